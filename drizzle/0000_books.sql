@@ -1,0 +1,435 @@
+CREATE TABLE "audit_entries" (
+	"company_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"at" timestamptz NOT NULL,
+	"device_at" timestamptz,
+	"user_id" uuid NOT NULL,
+	"user_email" text NOT NULL,
+	"entity" text NOT NULL,
+	"entity_id" uuid NOT NULL,
+	"action" text NOT NULL,
+	"label" text,
+	"party_id" uuid,
+	"document_date" date,
+	"reason" text,
+	"before" text,
+	"after" text,
+	"hash" text NOT NULL,
+	CONSTRAINT "audit_entries_company_id_seq_pk" PRIMARY KEY("company_id","seq")
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"gstin" text,
+	"state_code" text NOT NULL,
+	"fy_start" date NOT NULL,
+	"address" text NOT NULL,
+	"city" text,
+	"pin" text,
+	"phone" text,
+	"msme_no" text,
+	"invoice_prefix" text NOT NULL,
+	"first_invoice_no" integer NOT NULL,
+	"allow_negative_stock" boolean NOT NULL,
+	"must_einvoice" boolean NOT NULL,
+	"agency_book" boolean NOT NULL,
+	"commission_basis" text NOT NULL,
+	"locked_until" date,
+	"bank_details" text,
+	"terms" text,
+	"audit_seq" integer DEFAULT 0 NOT NULL,
+	"audit_hash" text DEFAULT '' NOT NULL,
+	CONSTRAINT "companies_gstin_state" CHECK (left("companies"."gstin", 2) = "companies"."state_code")
+);
+--> statement-breakpoint
+CREATE TABLE "document_numbers" (
+	"company_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"year" integer NOT NULL,
+	"serial" integer NOT NULL,
+	"number" text NOT NULL,
+	"document_id" uuid NOT NULL,
+	CONSTRAINT "document_numbers_company_id_series_year_serial_pk" PRIMARY KEY("company_id","series","year","serial")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"can_add" boolean NOT NULL,
+	"can_edit" boolean NOT NULL,
+	"can_delete" boolean NOT NULL,
+	"can_view_reports" boolean NOT NULL,
+	"broker_party_id" uuid,
+	CONSTRAINT "memberships_company_id_user_id_pk" PRIMARY KEY("company_id","user_id"),
+	CONSTRAINT "memberships_broker" CHECK (("memberships"."role" = 'broker') = ("memberships"."broker_party_id" is not null))
+);
+--> statement-breakpoint
+CREATE TABLE "replies" (
+	"company_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"status" integer NOT NULL,
+	"body" json,
+	"at" timestamptz NOT NULL,
+	CONSTRAINT "replies_company_id_user_id_key_pk" PRIMARY KEY("company_id","user_id","key")
+);
+--> statement-breakpoint
+CREATE TABLE "accounts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"key" text,
+	"name" text NOT NULL,
+	"group" text NOT NULL,
+	"opening_balance" numeric(14, 2) NOT NULL,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "accounts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "items" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"gst_rate" text NOT NULL,
+	"rate" numeric(15, 3),
+	"opening_qty" numeric(15, 3) NOT NULL,
+	"opening_pieces" integer NOT NULL,
+	"opening_rate" numeric(15, 3) NOT NULL,
+	"is_service" boolean NOT NULL,
+	"price_band" boolean NOT NULL,
+	"account_id" uuid,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "items_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "items_opening" CHECK ("items"."opening_qty" >= 0 and "items"."opening_rate" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "parties" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"name" text NOT NULL,
+	"type" text NOT NULL,
+	"gstin" text,
+	"state_code" text NOT NULL,
+	"registration" text NOT NULL,
+	"phone" text,
+	"address" text,
+	"city" text,
+	"pin" text,
+	"credit_days" integer NOT NULL,
+	"broker_id" uuid,
+	"commission_pct" numeric(15, 3),
+	"commission_from" date,
+	"opening_balance" numeric(14, 2) NOT NULL,
+	"pan" text,
+	"is_msme" boolean NOT NULL,
+	"udyam_no" text,
+	"msme_category" text,
+	"is_trader" boolean NOT NULL,
+	"agreed_days" integer,
+	"msme_from" date,
+	"archived" boolean NOT NULL,
+	CONSTRAINT "parties_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "parties_gstin_state" CHECK (left("parties"."gstin", 2) = "parties"."state_code")
+);
+--> statement-breakpoint
+CREATE TABLE "account_months" (
+	"company_id" uuid NOT NULL,
+	"account_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"debit" numeric NOT NULL,
+	"credit" numeric NOT NULL,
+	CONSTRAINT "account_months_company_id_account_id_month_pk" PRIMARY KEY("company_id","account_id","month")
+);
+--> statement-breakpoint
+CREATE TABLE "dues" (
+	"company_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"reference" text NOT NULL,
+	"date" date NOT NULL,
+	"id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"side" text NOT NULL,
+	"kind" text NOT NULL,
+	"due_date" date NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"balance" numeric(14, 2) NOT NULL,
+	CONSTRAINT "dues_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "dues_balance" CHECK ("dues"."balance" between 0 and "dues"."amount")
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_lines" (
+	"company_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"reference" text NOT NULL,
+	"date" date NOT NULL,
+	"posting_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"account_id" uuid NOT NULL,
+	"party_id" uuid,
+	"amount" numeric(14, 2) NOT NULL,
+	CONSTRAINT "ledger_lines_company_id_posting_id_position_pk" PRIMARY KEY("company_id","posting_id","position"),
+	CONSTRAINT "ledger_lines_amount" CHECK ("ledger_lines"."amount" <> 0)
+);
+--> statement-breakpoint
+CREATE TABLE "settlements" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"credit_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"reason" text NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"discount" numeric(14, 2) NOT NULL,
+	"rate_difference" numeric(14, 2) NOT NULL,
+	"claim" numeric(14, 2) NOT NULL,
+	"tds" numeric(14, 2) NOT NULL,
+	"settled" numeric(14, 2) GENERATED ALWAYS AS (amount + discount + rate_difference + claim + tds) STORED NOT NULL,
+	CONSTRAINT "settlements_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_days" (
+	"company_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"pieces" integer NOT NULL,
+	"average" numeric NOT NULL,
+	"value" numeric NOT NULL,
+	CONSTRAINT "stock_days_company_id_item_id_date_pk" PRIMARY KEY("company_id","item_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_levels" (
+	"company_id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"pieces" integer NOT NULL,
+	"stale_from" date,
+	CONSTRAINT "stock_levels_company_id_item_id_pk" PRIMARY KEY("company_id","item_id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_moves" (
+	"company_id" uuid NOT NULL,
+	"source_id" uuid NOT NULL,
+	"source" text NOT NULL,
+	"reference" text NOT NULL,
+	"date" date NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"party_id" uuid,
+	"reason" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"pieces" integer NOT NULL,
+	"cost" numeric(14, 2),
+	CONSTRAINT "stock_moves_company_id_source_id_position_pk" PRIMARY KEY("company_id","source_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_accounts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"account_id" text NOT NULL,
+	"provider_id" text NOT NULL,
+	"password" text,
+	"access_token" text,
+	"refresh_token" text,
+	"id_token" text,
+	"access_token_expires_at" timestamp with time zone,
+	"refresh_token_expires_at" timestamp with time zone,
+	"scope" text
+);
+--> statement-breakpoint
+CREATE TABLE "auth_sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	"ip_address" text,
+	"user_agent" text,
+	CONSTRAINT "auth_sessions_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"email_verified" boolean NOT NULL,
+	"image" text,
+	CONSTRAINT "auth_users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "auth_verifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"identifier" text NOT NULL,
+	"value" text NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "server_secrets" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_lines" (
+	"company_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"id" uuid NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"is_service" boolean NOT NULL,
+	"price_band" boolean NOT NULL,
+	"account_id" uuid,
+	"order_line_id" uuid,
+	"against_line_id" uuid,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" numeric(15, 3) NOT NULL,
+	"discount_pct" numeric(15, 3) NOT NULL,
+	"pieces" integer,
+	"cut" numeric(15, 3),
+	"fold" numeric(15, 3),
+	"takas" json NOT NULL,
+	"design" text,
+	"shade" text,
+	"gst_rate" numeric NOT NULL,
+	"taxable" numeric(14, 2) NOT NULL,
+	"freight" numeric(14, 2) NOT NULL,
+	"cgst" numeric(14, 2) NOT NULL,
+	"sgst" numeric(14, 2) NOT NULL,
+	"igst" numeric(14, 2) NOT NULL,
+	CONSTRAINT "invoice_lines_company_id_invoice_id_position_pk" PRIMARY KEY("company_id","invoice_id","position"),
+	CONSTRAINT "invoice_lines_figures" CHECK ("invoice_lines"."qty" > 0 and "invoice_lines"."rate" >= 0 and "invoice_lines"."taxable" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "invoices" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"number" text,
+	"date" date NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"party_id" uuid NOT NULL,
+	"party" json NOT NULL,
+	"company" json NOT NULL,
+	"ship_to" json,
+	"broker_id" uuid,
+	"order_id" uuid,
+	"against_id" uuid,
+	"goods_returned" boolean NOT NULL,
+	"credit_days" integer NOT NULL,
+	"due_date" date NOT NULL,
+	"supplier_no" text,
+	"supplier_date" date,
+	"accepted_on" date,
+	"disputed" boolean NOT NULL,
+	"commission_pct" numeric(15, 3),
+	"place_of_supply" text NOT NULL,
+	"without_payment" boolean NOT NULL,
+	"reverse_charge" boolean NOT NULL,
+	"no_credit" boolean NOT NULL,
+	"printed_cgst" numeric(14, 2),
+	"printed_sgst" numeric(14, 2),
+	"printed_igst" numeric(14, 2),
+	"discount" numeric(14, 2) NOT NULL,
+	"taxable" numeric(14, 2) NOT NULL,
+	"freight" numeric(14, 2) NOT NULL,
+	"cgst" numeric(14, 2) NOT NULL,
+	"sgst" numeric(14, 2) NOT NULL,
+	"igst" numeric(14, 2) NOT NULL,
+	"round_off" numeric(14, 2) NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"haste" text,
+	"remarks" text,
+	"cancel_reason" text,
+	"vehicle_no" text,
+	"distance_km" integer,
+	"transporter" text,
+	"transporter_id" text,
+	"lr_no" text,
+	"lr_date" date,
+	"bales" integer,
+	"station" text,
+	"irn" text,
+	"ack_no" text,
+	"ack_date" timestamptz,
+	"signed_qr" text,
+	"outcome_unknown" boolean NOT NULL,
+	"ewb_no" text,
+	"ewb_date" timestamptz,
+	"ewb_valid_until" timestamptz,
+	"portal_test" boolean NOT NULL,
+	CONSTRAINT "invoices_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "invoices_number" CHECK (("invoices"."status" = 'draft') = ("invoices"."number" is null)),
+	CONSTRAINT "invoices_note" CHECK (("invoices"."type" = 'invoice') = ("invoices"."against_id" is null)),
+	CONSTRAINT "invoices_split" CHECK ("invoices"."igst" = 0 or "invoices"."cgst" + "invoices"."sgst" = 0),
+	CONSTRAINT "invoices_total" CHECK ("invoices"."total" = "invoices"."taxable" + "invoices"."freight" + "invoices"."round_off" + case when "invoices"."reverse_charge" then 0 else "invoices"."cgst" + "invoices"."sgst" + "invoices"."igst" end)
+);
+--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "accounts" ADD CONSTRAINT "accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "items" ADD CONSTRAINT "items_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parties" ADD CONSTRAINT "parties_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "parties" ADD CONSTRAINT "parties_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "account_months" ADD CONSTRAINT "account_months_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dues" ADD CONSTRAINT "dues_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_lines" ADD CONSTRAINT "ledger_lines_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_lines" ADD CONSTRAINT "ledger_lines_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_bill" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."dues"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "settlements" ADD CONSTRAINT "settlements_credit" FOREIGN KEY ("company_id","credit_id") REFERENCES "public"."dues"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_days" ADD CONSTRAINT "stock_days_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoices" ADD CONSTRAINT "invoices_against" FOREIGN KEY ("company_id","against_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_company_id_entity_id_seq_index" ON "audit_entries" USING btree ("company_id","entity_id","seq");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "accounts_id_index" ON "accounts" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "items_id_index" ON "items" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "items_by_name" ON "items" USING btree ("company_id",lower("name"),"id");--> statement-breakpoint
+CREATE UNIQUE INDEX "parties_id_index" ON "parties" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "parties_by_name" ON "parties" USING btree ("company_id",lower("name"),"id");--> statement-breakpoint
+CREATE INDEX "dues_company_id_source_id_index" ON "dues" USING btree ("company_id","source_id");--> statement-breakpoint
+CREATE INDEX "dues_open" ON "dues" USING btree ("company_id","side","party_id","date") WHERE "dues"."balance" <> 0;--> statement-breakpoint
+CREATE INDEX "ledger_lines_company_id_account_id_date_index" ON "ledger_lines" USING btree ("company_id","account_id","date");--> statement-breakpoint
+CREATE INDEX "ledger_lines_company_id_party_id_date_index" ON "ledger_lines" USING btree ("company_id","party_id","date") WHERE "ledger_lines"."party_id" is not null;--> statement-breakpoint
+CREATE INDEX "settlements_company_id_bill_id_index" ON "settlements" USING btree ("company_id","bill_id");--> statement-breakpoint
+CREATE INDEX "settlements_company_id_credit_id_index" ON "settlements" USING btree ("company_id","credit_id");--> statement-breakpoint
+CREATE INDEX "settlements_company_id_date_index" ON "settlements" USING btree ("company_id","date");--> statement-breakpoint
+CREATE INDEX "stock_moves_company_id_item_id_date_index" ON "stock_moves" USING btree ("company_id","item_id","date");--> statement-breakpoint
+CREATE INDEX "auth_accounts_user_id_index" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invoices_id_index" ON "invoices" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","date","entered_at","id");--> statement-breakpoint
+CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
+CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;

@@ -1,0 +1,63 @@
+import { index, integer, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
+import { amount, day, measure } from '../db/columns'
+import { ofCompany, sameCompany } from './company-tables'
+import { items } from './master-tables'
+import { fromSource } from './posting-tables'
+
+export type StockReason =
+  'opening' | 'sale' | 'purchase' | 'jobIssue' | 'jobReceipt' | 'shrinkage' | 'adjust'
+
+export const stockMoves = pgTable(
+  'stock_moves',
+  {
+    ...fromSource,
+    position: integer().notNull(),
+    itemId: uuid().notNull(),
+    partyId: uuid(),
+    reason: text().$type<StockReason>().notNull(),
+    /** Inward is positive. */
+    qty: measure().notNull(),
+    pieces: integer().notNull(),
+    /** What the move adds to the stock's cost; null moves at the day's average. */
+    cost: amount(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.companyId, t.sourceId, t.position] }),
+    index().on(t.companyId, t.itemId, t.date),
+    sameCompany('stock_moves_item', t, t.itemId, items),
+  ],
+)
+
+export const stockLevels = pgTable(
+  'stock_levels',
+  {
+    ...ofCompany,
+    itemId: uuid().notNull(),
+    qty: measure().notNull(),
+    pieces: integer().notNull(),
+    /** The item's rows in stock_days are out of date from this day. */
+    staleFrom: day(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.companyId, t.itemId] }),
+    sameCompany('stock_levels_item', t, t.itemId, items).onDelete('cascade'),
+  ],
+)
+
+/** An item's closing figures for each day on which it moved: the valuation's checkpoints. */
+export const stockDays = pgTable(
+  'stock_days',
+  {
+    ...ofCompany,
+    itemId: uuid().notNull(),
+    date: day().notNull(),
+    qty: measure().notNull(),
+    pieces: integer().notNull(),
+    average: numeric().notNull(),
+    value: numeric().notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.companyId, t.itemId, t.date] }),
+    sameCompany('stock_days_item', t, t.itemId, items).onDelete('cascade'),
+  ],
+)

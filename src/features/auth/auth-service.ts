@@ -1,0 +1,90 @@
+import type { Session, signInInput, signUpInput } from '@textile/core/auth'
+import { say } from '@textile/core/phrase'
+import { invalid, Refusal } from '@textile/core/refusal'
+import { drizzleAdapter } from 'better-auth/adapters/drizzle'
+import { isAPIError } from 'better-auth/api'
+import { betterAuth } from 'better-auth/minimal'
+import { bearer } from 'better-auth/plugins/bearer'
+import type { z } from 'zod'
+import type { Db } from '../../db/sql'
+import { signedOut } from '../../http/errors'
+import type { SessionTokens } from '../../http/tokens'
+import { authAccounts, authSessions, authUsers, authVerifications } from './auth-tables'
+
+const SESSION_SECONDS = 90 * 24 * 3600
+
+export interface Accounts {
+  signUp(input: z.output<typeof signUpInput>): Promise<Session>
+  signIn(input: z.output<typeof signInInput>): Promise<Session>
+  refresh(refreshToken: string): Promise<Session>
+  signOut(refreshToken: string): Promise<void>
+}
+
+/** Better Auth's session is our refresh token; the short session token only names it. */
+export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
+  const { api } = betterAuth({
+    secret: tokens.secret,
+    // Its own routes are never mounted, so this address is never used.
+    baseURL: 'http://localhost',
+    database: drizzleAdapter(db, {
+      provider: 'pg',
+      schema: {
+        user: authUsers,
+        session: authSessions,
+        account: authAccounts,
+        verification: authVerifications,
+      },
+    }),
+    emailAndPassword: { enabled: true },
+    session: { expiresIn: SESSION_SECONDS },
+    advanced: { database: { generateId: 'uuid' } },
+    plugins: [bearer({ requireSignature: true })],
+    telemetry: { enabled: false },
+    logger: { disabled: true },
+  })
+  const carrying = (refreshToken: string): Headers =>
+    new Headers({ authorization: `Bearer ${refreshToken}` })
+
+  async function refresh(refreshToken: string): Promise<Session> {
+    const found = await api.getSession({ headers: carrying(refreshToken) })
+    if (!found) throw signedOut()
+    const { id, email, name, createdAt } = found.user
+    const user = { id, email, displayName: name, createdAt: createdAt.toISOString() }
+    return { token: await tokens.sign(found.session.id), refreshToken, user }
+  }
+
+  async function opened(
+    attempt: Promise<{ headers: Headers }>,
+    code: RegExp,
+    refusal: Refusal,
+  ): Promise<Session> {
+    const { headers } = await attempt.catch((error: unknown) => {
+      throw isAPIError(error) && code.test(error.body?.code ?? '') ? refusal : error
+    })
+    return refresh(headers.get('set-auth-token') ?? '')
+  }
+
+  return {
+    refresh,
+    signUp: ({ email, password, displayName }) =>
+      opened(
+        api.signUpEmail({
+          body: { email, password, name: displayName ?? email },
+          returnHeaders: true,
+        }),
+        /^USER_ALREADY_EXISTS/,
+        invalid('emailTaken', say('This e-mail has an account already. Sign in instead.'), 'email'),
+      ),
+    signIn: (body) =>
+      opened(
+        api.signInEmail({ body, returnHeaders: true }),
+        /^INVALID_EMAIL/,
+        new Refusal(401, 'wrongPassword', say('The e-mail or the password is wrong.'), {
+          field: 'password',
+        }),
+      ),
+    async signOut(refreshToken) {
+      await api.signOut({ headers: carrying(refreshToken) })
+    },
+  }
+}

@@ -1,0 +1,188 @@
+import { formatDay, yearEnd, yearStart } from '@textile/core/dates'
+import type { Invoice, InvoiceInput } from '@textile/core/invoice'
+import { exact, formatQty, formatRupees, sum } from '@textile/core/money'
+import { say } from '@textile/core/phrase'
+import { invalid } from '@textile/core/refusal'
+import { sql } from 'drizzle-orm'
+import type { Books } from '../../books/books'
+import { notInBooks } from '../../books/record-store'
+import { firstRow, rows } from '../../db/sql'
+import { readInvoices } from './invoices-store'
+
+/** The posted bill that a note corrects; null for a bill. */
+export async function billBehind(
+  { db, companyId }: Books,
+  input: InvoiceInput,
+): Promise<Invoice | null> {
+  if ((input.type === 'invoice') !== (input.againstId === null)) {
+    throw invalid(
+      'noteNeedsBill',
+      say('A note, and only a note, is made against a bill.'),
+      'againstId',
+    )
+  }
+  if (!input.againstId) return null
+  const [bill] = await readInvoices(db, companyId, [input.againstId])
+  if (!bill) throw notInBooks('againstId')
+  if (
+    bill.type !== 'invoice' ||
+    bill.status !== 'posted' ||
+    bill.kind !== input.kind ||
+    bill.partyId !== input.partyId
+  ) {
+    throw invalid(
+      'wrongBill',
+      say('A note is made against a posted bill of the same party.'),
+      'againstId',
+    )
+  }
+  if (input.date < bill.date) {
+    throw invalid(
+      'beforeBill',
+      say('A note cannot be dated before its bill, {{day}}.', { day: formatDay(bill.date) }),
+      'date',
+    )
+  }
+  return bill
+}
+
+export async function liveNotes({ db, companyId }: Books, billId: string): Promise<Invoice[]> {
+  const found = await rows<{ id: string }>(
+    db,
+    sql`select id from invoices where company_id = ${companyId} and against_id = ${billId} and status = 'posted'`,
+  )
+  return found.length
+    ? readInvoices(
+        db,
+        companyId,
+        found.map(({ id }) => id),
+      )
+    : []
+}
+
+function returnedQty(notes: Invoice[], billLineId: string | null): string {
+  const returns = notes.filter((note) => note.goodsReturned).flatMap((note) => note.lines)
+  return sum(
+    returns.filter((line) => line.againstLineId === billLineId).map((line) => line.qty),
+  ).toFixed()
+}
+
+/** The bill's taxable value, with debit notes added and credit notes taken off. */
+function valueLeft(bill: Invoice, notes: Invoice[]): string {
+  return sum(
+    [bill, ...notes].map((each) => exact(each.taxable).times(each.type === 'creditNote' ? -1 : 1)),
+  ).toFixed()
+}
+
+/** Returns in parts each round on their own, so together they may pass the bill by some paise. */
+const ROUNDING_ROOM = -1
+
+export async function assertNoteFits(books: Books, note: Invoice, bill: Invoice): Promise<void> {
+  const notes = [note, ...(await liveNotes(books, bill.id)).filter(({ id }) => id !== note.id)]
+  note.lines.forEach((line, index) => {
+    const billed = bill.lines.find(({ id }) => id === line.againstLineId)?.qty
+    const over = exact(returnedQty(notes, line.againstLineId)).minus(billed ?? 0)
+    if (over.gt(0)) {
+      const phrase = say('This returns {{qty}} {{unit}} more than the bill has left.', {
+        qty: formatQty(over),
+        unit: line.unit,
+      })
+      throw invalid('overReturned', phrase, `lines.${index}.qty`)
+    }
+  })
+  const left = exact(valueLeft(bill, notes))
+  if (left.lt(ROUNDING_ROOM)) {
+    throw invalid(
+      'overCredited',
+      say('Credit notes would pass the value of the bill by {{amount}}.', {
+        amount: formatRupees(left.neg()),
+      }),
+      'lines.0.rate',
+    )
+  }
+}
+
+const taxTerms = ({
+  partyId,
+  party,
+  placeOfSupply,
+  reverseCharge,
+  withoutPayment,
+  noCredit,
+  brokerId,
+}: Invoice): string =>
+  JSON.stringify([
+    partyId,
+    party.gstin,
+    party.stateCode,
+    party.registration,
+    placeOfSupply,
+    reverseCharge,
+    withoutPayment,
+    noCredit,
+    brokerId,
+  ])
+
+/** An edited bill must still bear its notes. */
+export function assertNotesStillFit(bill: Invoice, before: Invoice, notes: Invoice[]): void {
+  for (const note of notes) {
+    const refuse = (field: string): never => {
+      throw invalid(
+        'noteInTheWay',
+        say('This change does not fit the note {{number}}. Cancel that note first.', {
+          number: note.number ?? '',
+        }),
+        field,
+      )
+    }
+    if (taxTerms(bill) !== taxTerms(before)) refuse('partyId')
+    if (note.date < bill.date) refuse('date')
+    for (const { againstLineId, itemId, gstRate } of note.lines) {
+      const index = bill.lines.findIndex(
+        (line) => line.id === againstLineId && line.itemId === itemId && line.gstRate === gstRate,
+      )
+      if (index < 0) refuse('lines')
+      if (exact(returnedQty(notes, againstLineId)).gt(bill.lines[index]?.qty ?? 0))
+        refuse(`lines.${index}.qty`)
+    }
+    if (exact(valueLeft(bill, notes)).lt(ROUNDING_ROOM)) refuse('lines.0.rate')
+  }
+}
+
+/** Credit on a bill booked twice is claimed twice. */
+export async function assertSupplierBill(
+  { db, companyId }: Books,
+  purchase: Invoice,
+): Promise<void> {
+  const { id, partyId, type, supplierNo, supplierDate, date } = purchase
+  if (supplierDate && supplierDate > date) {
+    throw invalid(
+      'billedLater',
+      say("The supplier's date cannot be after the day the bill is booked."),
+      'supplierDate',
+    )
+  }
+  if (!supplierNo) {
+    if (type !== 'invoice' || !purchase.party.gstin) return
+    throw invalid('supplierNoNeeded', say("Enter the number on the supplier's bill."), 'supplierNo')
+  }
+  const billDate = supplierDate ?? date
+  const twin = await firstRow<{ number: string }>(
+    db,
+    sql`select number from invoices where company_id = ${companyId} and party_id = ${partyId} and id <> ${id}
+      and kind = 'purchase' and type = ${type} and status = 'posted' and upper(supplier_no) = upper(${supplierNo})
+      and coalesce(supplier_date, date) between ${yearStart(billDate)} and ${yearEnd(billDate)} limit 1`,
+  )
+  if (twin)
+    throw invalid(
+      'repeatedBill',
+      say("This supplier's bill is booked already, as {{number}}.", twin),
+      'supplierNo',
+    )
+}
+
+export function assertWithinLimit({ total, taxable }: Invoice): void {
+  if (exact(total).gte(1e12) || exact(taxable).gte(1e12)) {
+    throw invalid('tooLarge', say('A bill must be below ₹10,00,00,00,00,000.'), 'lines.0.rate')
+  }
+}

@@ -1,0 +1,224 @@
+import { randomUUID } from 'node:crypto'
+import { isDeepStrictEqual } from 'node:util'
+import type { Stored } from '@textile/core/fields'
+import {
+  invoiceInput,
+  isHeldByPortal,
+  seriesOf,
+  transportInput,
+  type Invoice,
+  type InvoiceInput,
+  type PortalFacts,
+} from '@textile/core/invoice'
+import { drawUpInvoice } from '@textile/core/invoice-draw-up'
+import { exact } from '@textile/core/money'
+import { say } from '@textile/core/phrase'
+import { invalid } from '@textile/core/refusal'
+import { assertOpenDay, type Books } from '../../books/books'
+import type { Source } from '../../books/ledger'
+import { items, parties } from '../../books/master-tables'
+import { numberFor } from '../../books/numbers'
+import { post, unpost } from '../../books/post'
+import { readRows, referenced, withIds } from '../../books/record-store'
+import { readRecord, type RecordKind } from '../../books/records'
+import { readDues, settle } from '../../books/settlements'
+import { assertBroker } from '../parties/parties-service'
+import { invoicePostings } from './invoice-postings'
+import {
+  assertNoteFits,
+  assertNotesStillFit,
+  assertSupplierBill,
+  assertWithinLimit,
+  billBehind,
+  liveNotes,
+} from './invoice-rules'
+import { listInvoices, patchInvoice, readInvoices, storeInvoice } from './invoices-store'
+import { invoices } from './invoices-tables'
+
+const NOT_SENT: PortalFacts = {
+  irn: null,
+  ackNo: null,
+  ackDate: null,
+  signedQr: null,
+  outcomeUnknown: false,
+  ewbNo: null,
+  ewbDate: null,
+  ewbValidUntil: null,
+  portalTest: false,
+}
+
+const sourceOf = ({ id, number, date }: Invoice): Source => ({
+  id,
+  entity: 'invoice',
+  reference: number ?? '',
+  date,
+})
+
+function assertNotCancelled({ status }: Invoice): void {
+  if (status === 'cancelled') throw invalid('cancelled', say('This document is cancelled.'))
+}
+
+function assertEditable(before: Invoice, input: InvoiceInput): void {
+  assertNotCancelled(before)
+  if (
+    input.kind !== before.kind ||
+    input.type !== before.type ||
+    input.againstId !== before.againstId
+  ) {
+    throw invalid('otherDocument', say('A document cannot become one of another kind.'), 'kind')
+  }
+  if (before.status === 'posted' && input.status === 'draft') {
+    throw invalid('posted', say('A posted document cannot become a draft again.'), 'status')
+  }
+}
+
+function changesOnlyTransport(input: InvoiceInput, before: Invoice): boolean {
+  const transport = transportInput.parse(input)
+  const brokerId = input.brokerId === undefined ? before.brokerId : input.brokerId
+  return isDeepStrictEqual({ ...input, brokerId }, { ...invoiceInput.parse(before), ...transport })
+}
+
+async function drawUp(
+  books: Books,
+  input: InvoiceInput,
+  stamp: Stored,
+  before: Invoice | null,
+  bill: Invoice | null,
+): Promise<Invoice> {
+  const party = await referenced(books, parties, input.partyId, 'partyId')
+  const used = await readRows(
+    books.db,
+    items,
+    books.companyId,
+    input.lines.map((line) => line.itemId),
+  )
+  const itemsById = new Map(used.map((item) => [item.id, item]))
+  const drawn = drawUpInvoice(input, {
+    company: books.company,
+    party,
+    before,
+    bill,
+    itemOf: (id) => itemsById.get(id),
+    newLineId: randomUUID,
+  })
+  if (
+    drawn.brokerId &&
+    ![party.brokerId, before?.brokerId, bill?.brokerId].includes(drawn.brokerId)
+  )
+    await assertBroker(books, drawn.brokerId)
+  const enteredAt = before?.status === 'posted' ? before.enteredAt : books.now.toISOString()
+  return { ...NOT_SENT, ...before, ...drawn, ...stamp, enteredAt, number: null, balanceDue: '0.00' }
+}
+
+/** A credit note settles its own bill first. What the bill has no room for stays on account. */
+async function settleNote(books: Books, note: Invoice, bill: Invoice): Promise<void> {
+  const pair = await readDues(books, [note.id, bill.id])
+  if (pair.length === 2)
+    await settle(books, { billId: bill.id, creditId: note.id, date: note.date, amount: note.total })
+}
+
+async function save(
+  books: Books,
+  input: InvoiceInput,
+  stamp: Stored,
+  before: Invoice | null,
+): Promise<Invoice> {
+  if (before) assertEditable(before, input)
+  if (before?.status === 'posted') {
+    if (changesOnlyTransport(input, before))
+      return patchInvoice(books.db, before, { ...transportInput.parse(input), ...stamp })
+    if (isHeldByPortal(before, books.now)) {
+      throw invalid(
+        'heldByPortal',
+        say(
+          'This bill has an IRN or an e-way bill, so only its transport details can change. Cancel it, or make a note.',
+        ),
+      )
+    }
+  }
+  const bill = await billBehind(books, input)
+  const invoice = await drawUp(books, input, stamp, before, bill)
+  assertWithinLimit(invoice)
+  if (invoice.status === 'draft') {
+    await storeInvoice(books.db, invoice)
+    return invoice
+  }
+
+  assertOpenDay(books, invoice.date)
+  if (invoice.kind === 'purchase') await assertSupplierBill(books, invoice)
+  if (bill) await assertNoteFits(books, invoice, bill)
+  else if (before) assertNotesStillFit(invoice, before, await liveNotes(books, before.id))
+
+  invoice.number = await numberFor(books, seriesOf(invoice), invoice, before)
+  await storeInvoice(books.db, invoice)
+  await post(books, sourceOf(invoice), invoicePostings(invoice), {
+    replacing: before?.status === 'posted',
+  })
+  if (bill && invoice.type === 'creditNote' && exact(invoice.total).gt(0))
+    await settleNote(books, invoice, bill)
+  // Nothing can have settled a new bill yet, which spares the commonest write a read.
+  return before || bill
+    ? readRecord(books, invoiceKind, invoice.id)
+    : { ...invoice, balanceDue: invoice.total }
+}
+
+/** Cancels by the books' own rules. The caller answers for the portal's side. */
+export async function cancelInBooks(
+  books: Books,
+  before: Invoice,
+  stamp: Stored,
+  reason: string | null,
+): Promise<Invoice> {
+  assertNotCancelled(before)
+  const [note] = await liveNotes(books, before.id)
+  if (note)
+    throw invalid(
+      'noteInTheWay',
+      say('Cancel the note {{number}} first.', { number: note.number ?? '' }),
+    )
+  await unpost(books, sourceOf(before))
+  const cancelled = await patchInvoice(books.db, before, {
+    ...stamp,
+    status: 'cancelled',
+    cancelReason: reason,
+  })
+  return { ...cancelled, balanceDue: '0.00' }
+}
+
+async function remove(
+  books: Books,
+  before: Invoice,
+  stamp: Stored,
+  reason: string | null,
+): Promise<Invoice | null> {
+  if (before.status === 'draft') {
+    await books.db.delete(invoices).where(withIds(invoices, books.companyId, [before.id]))
+    return null
+  }
+  assertNotCancelled(before)
+  if (isHeldByPortal(before, books.now) || before.outcomeUnknown) {
+    throw invalid(
+      'heldByPortal',
+      say('The portal holds this bill, or may hold it. It must be cancelled there too.'),
+    )
+  }
+  return cancelInBooks(books, before, stamp, reason)
+}
+
+export const invoiceKind: RecordKind<InvoiceInput, Invoice> = {
+  entity: 'invoice',
+  path: 'invoices',
+  table: invoices,
+  input: invoiceInput,
+  derived: ['balanceDue', 'against'],
+  read: readInvoices,
+  list: listInvoices,
+  describe: ({ number, partyId, date, status }) => ({
+    label: number,
+    partyId,
+    date: status === 'draft' ? null : date,
+  }),
+  save,
+  remove,
+  brokerMaySee: (invoice, brokerId) => invoice.brokerId === brokerId,
+}

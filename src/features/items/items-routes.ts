@@ -1,0 +1,4 @@
+import type { Feature } from '../feature'
+import { itemKind } from './items-service'
+
+export const itemsFeature: Feature = { records: [itemKind] }

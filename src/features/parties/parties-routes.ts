@@ -1,0 +1,4 @@
+import type { Feature } from '../feature'
+import { partyKind } from './parties-service'
+
+export const partiesFeature: Feature = { records: [partyKind] }

@@ -1,0 +1,78 @@
+import type { Day } from '@textile/core/dates'
+import type { Phrase } from '@textile/core/phrase'
+import type {
+  Report,
+  ReportChoice,
+  ReportColumn,
+  ReportListing,
+  ReportRow,
+} from '@textile/core/report'
+import { sql, type SQL } from 'drizzle-orm'
+import { anyOf, type Db } from '../../db/sql'
+
+/** What a report is asked for. */
+export interface ReportScope {
+  db: Db
+  /** Only companies where the user may view this report. Never empty. */
+  companyIds: string[]
+  from: Day
+  /** Also the as-of day. */
+  to: Day
+  partyId: string | null
+  itemId: string | null
+  accountId: string | null
+  brokerId: string | null
+  /** In the companies where the user is a broker, that broker's party. */
+  ownBroker: Record<string, string>
+  /** The report's own choices, each checked and with its default. */
+  choices: Record<string, string>
+  /** The whole query, unchecked. */
+  query: Record<string, unknown>
+  now: Date
+}
+
+export interface ReportDefinition extends Omit<ReportListing, 'choices'> {
+  choices?: ReportChoice[]
+  columns: ReportColumn[] | ((scope: Pick<ReportScope, 'choices'>) => ReportColumn[])
+  /** Keys of the default order, "-" for descending. Together they should tell rows apart. */
+  order: string[]
+  /** A broker may run it. Its query must then filter with `forBroker`. */
+  brokers?: boolean
+  /**
+   * One row for each line of the report, with `companyId`, a value for each column's key, and
+   * perhaps `href` and ids. Give a query where the database can aggregate, else the rows themselves.
+   */
+  rows(scope: ReportScope): SQL | Promise<SQL | ReportRow[]>
+  /** Figures that are no sum of a column, such as net profit. They are added to the totals. */
+  totals?(scope: ReportScope, sums: Report['totals']): Promise<Report['totals']>
+  notes?(scope: ReportScope): Promise<Phrase[]>
+  /** For a report too long to count and sum: it pages itself, and `rows` is not used. */
+  page?(
+    scope: ReportScope,
+    cursor: string | null,
+    limit: number,
+  ): Promise<Pick<Report, 'rows' | 'next'>>
+}
+
+/** `<alias>.company_id` is one of the scope's. */
+export function inScope(alias: string, { companyIds }: ReportScope): SQL {
+  const column = sql.raw(`${alias}.company_id`)
+  // A plain equality lets PostgreSQL read an index in order.
+  return companyIds.length === 1
+    ? sql`${column} = ${companyIds[0]}`
+    : sql`${column} = ${anyOf(companyIds)}`
+}
+
+/** `and <column> = value`, or nothing when the filter is not set. */
+export function filteredBy(column: string, value: string | null): SQL {
+  return value ? sql`and ${sql.raw(column)} = ${value}` : sql``
+}
+
+/** The broker filter, and a broker's limit to their own business. `broker` is a column of broker ids. */
+export function forBroker(alias: string, broker: string, scope: ReportScope): SQL {
+  const limits = Object.entries(scope.ownBroker).map(
+    ([companyId, brokerId]) =>
+      sql`and (${sql.raw(alias)}.company_id <> ${companyId} or ${sql.raw(broker)} = ${brokerId})`,
+  )
+  return sql.join([filteredBy(broker, scope.brokerId), ...limits], sql` `)
+}

@@ -1,0 +1,206 @@
+import { dayOf } from '@textile/core/dates'
+import { count, orElse } from '@textile/core/fields'
+import { fixed } from '@textile/core/money'
+import { label, say } from '@textile/core/phrase'
+import { invalid, notFound } from '@textile/core/refusal'
+import {
+  isTotalled,
+  type ColumnType,
+  type Report,
+  type ReportColumn,
+  type reportQuery,
+  type ReportRow,
+} from '@textile/core/report'
+import { sql, type SQL } from 'drizzle-orm'
+import { z } from 'zod'
+import { forbidden } from '../../books/books'
+import { rows, type Db } from '../../db/sql'
+import { parsed } from '../../http/errors'
+import { myCompanies } from '../companies/companies-service'
+import type { ReportDefinition, ReportScope } from './report-definition'
+
+type ReportQuery = z.output<typeof reportQuery>
+
+const COMPANY: ReportColumn = {
+  key: 'company',
+  label: label('Company'),
+  type: 'text',
+  groupable: true,
+}
+const PLACES: Partial<Record<ColumnType, number>> = { amount: 2, percent: 2, qty: 3, rate: 3 }
+
+function shown({ type }: ReportColumn, value: unknown): unknown {
+  if (value === null || value === undefined) return null
+  if (type === 'count') return Number(value)
+  if (type === 'moment') return new Date(value as string).toISOString()
+  const places = PLACES[type]
+  return places === undefined ? value : fixed(value as string, places)
+}
+
+/** Rows worked out in code become a table, so that one query sorts, pages and totals every report. */
+function asQuery(given: ReportRow[], columns: ReportColumn[], order: string[]): SQL {
+  const typeOf = (key: string): string => {
+    const type = columns.find((column) => column.key === key)?.type
+    const sample = given.find((row) => row[key] !== null && row[key] !== undefined)?.[key]
+    if (key === 'companyId') return 'uuid'
+    if (type) return type === 'count' || type in PLACES ? 'numeric' : 'text'
+    return (
+      { number: 'float8', string: 'text', undefined: 'text' }[typeof sample as string] ?? 'jsonb'
+    )
+  }
+  const keys = new Set([
+    'companyId',
+    ...columns.map(({ key }) => key),
+    ...order.map((key) => key.replace('-', '')),
+    ...given.flatMap(Object.keys),
+  ])
+  const shape = [...keys].map((key) => sql`${sql.identifier(key)} ${sql.raw(typeOf(key))}`)
+  return sql`select * from json_to_recordset(${JSON.stringify(given)}::json) as given(${sql.join(shape, sql`, `)})`
+}
+
+function columnNamed(columns: ReportColumn[], key: string, field: string): ReportColumn {
+  const column = columns.find((each) => each.key === key.replace(/^-/, ''))
+  if (!column) throw invalid('unknownColumn', say('This report has no such column.'), field)
+  return column
+}
+
+type Paged = Pick<Report, 'rows' | 'next' | 'totals' | 'subtotals' | 'rowCount'>
+
+async function runQuery(
+  definition: ReportDefinition,
+  scope: ReportScope,
+  columns: ReportColumn[],
+  query: ReportQuery,
+): Promise<Paged> {
+  const { cursor: offset } = parsed(z.object({ cursor: orElse(count(100_000_000), 0) }), query)
+  const given = await definition.rows(scope)
+  const source = Array.isArray(given)
+    ? asQuery(
+        given,
+        columns.filter((column) => column !== COMPANY),
+        definition.order,
+      )
+    : given
+  const group = query.groupBy ? columnNamed(columns, query.groupBy, 'groupBy') : null
+  if (query.sort) columnNamed(columns, query.sort, 'sort')
+
+  const keys = [
+    group?.key,
+    query.sort,
+    columns.includes(COMPANY) && 'company',
+    ...definition.order,
+  ].filter((key) => typeof key === 'string')
+  const order = keys.map(
+    (key) =>
+      sql`${sql.identifier(key.replace(/^-/, ''))} ${sql.raw(key.startsWith('-') ? 'desc nulls last' : 'asc')}`,
+  )
+  const totalled = columns.filter(isTotalled)
+  const sums = (over: SQL): SQL =>
+    sql`array[${sql.join([sql`count(*) over ${over}`, ...totalled.map(({ key }) => sql`sum(${sql.identifier(key)}) over ${over}`)], sql`, `)}]::numeric[]::text[]`
+
+  const found = await rows<ReportRow & { _all: string[]; _group: string[] }>(
+    scope.db,
+    sql`select *, ${sums(sql`()`)} as _all, ${group ? sums(sql`(partition by ${sql.identifier(group.key)})`) : sql`null`} as _group
+      from (select report.*, companies.name as company from (${source}) report join companies on companies.id = report."companyId") named
+      order by ${sql.join(order, sql`, `)} limit ${query.limit} offset ${offset}`,
+  )
+  const totalsOf = (figures: string[] = []): Report['totals'] =>
+    Object.fromEntries(
+      totalled.map((column, index) => [
+        column.key,
+        shown(column, figures[index + 1] ?? 0) as string | number,
+      ]),
+    )
+  const rowCount = Number(found[0]?._all[0] ?? 0)
+  return {
+    rows: found.map(({ _all, _group, ...row }) => row),
+    totals: totalsOf(found[0]?._all),
+    subtotals: group
+      ? Object.fromEntries(
+          found.map((row) => [String(shown(group, row[group.key]) ?? ''), totalsOf(row._group)]),
+        )
+      : undefined,
+    rowCount,
+    next: offset + found.length < rowCount ? String(offset + found.length) : null,
+  }
+}
+
+export async function runReport(
+  db: Db,
+  definition: ReportDefinition,
+  userId: string,
+  query: ReportQuery,
+  now: Date,
+): Promise<Report> {
+  const isAll = query.companyId === 'all'
+  const mine = await myCompanies(db, userId, isAll ? undefined : query.companyId)
+  const allowed = mine.filter(
+    ({ membership }) =>
+      membership.canViewReports && (definition.brokers || !membership.brokerPartyId),
+  )
+  if (!isAll && !allowed.length) throw mine.length ? forbidden() : notFound()
+
+  const choices = parsed(
+    z.object(
+      Object.fromEntries(
+        (definition.choices ?? []).map(({ key, options }) => [
+          key,
+          orElse(z.enum(options.map(({ value }) => value)), options[0]?.value ?? ''),
+        ]),
+      ),
+    ),
+    query,
+  )
+  const own =
+    typeof definition.columns === 'function' ? definition.columns({ choices }) : definition.columns
+  const columns = isAll ? [COMPANY, ...own] : own
+  const empty = {
+    title: definition.title,
+    columns,
+    rows: [],
+    totals: {},
+    rowCount: 0,
+    notes: [],
+    next: null,
+  }
+  const [firstDay] = allowed.map(({ fyStart }) => fyStart).sort()
+  if (!firstDay) return empty
+
+  const { partyId, itemId, accountId, brokerId } = query
+  const ownBroker = Object.fromEntries(
+    allowed.flatMap(({ id, membership }) =>
+      membership.brokerPartyId ? [[id, membership.brokerPartyId]] : [],
+    ),
+  )
+  const period = { from: query.from ?? firstDay, to: query.to ?? dayOf(now) }
+  if (query.from && period.from > period.to)
+    throw invalid('backwards', say('The period ends before it begins.'), 'to')
+  const scope: ReportScope = {
+    db,
+    companyIds: allowed.map(({ id }) => id),
+    ...period,
+    partyId,
+    itemId,
+    accountId,
+    brokerId,
+    ownBroker,
+    choices,
+    query,
+    now,
+  }
+
+  const paged = {
+    ...empty,
+    ...(await (definition.page?.(scope, query.cursor, query.limit) ??
+      runQuery(definition, scope, columns, query))),
+  }
+  return {
+    ...paged,
+    rows: paged.rows.map((row) => ({
+      ...row,
+      ...Object.fromEntries(columns.map((column) => [column.key, shown(column, row[column.key])])),
+    })),
+    totals: { ...paged.totals, ...(await definition.totals?.(scope, paged.totals)) },
+    notes: (await definition.notes?.(scope)) ?? [],
+  }
+}

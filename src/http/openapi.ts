@@ -1,0 +1,65 @@
+import { z } from 'zod'
+
+export type Method = 'get' | 'post' | 'put' | 'delete'
+
+export interface RouteDoc {
+  method: Method
+  path: string
+  summary: string
+  /** `anyone`, `user`, or the right needed in the company. */
+  needs: string
+  brokers: boolean
+  body?: z.ZodType
+  query?: z.ZodType
+}
+
+const jsonSchema = (schema: z.ZodType): z.core.JSONSchema.BaseSchema =>
+  z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })
+
+const REFUSAL = z.object({ error: z.string(), code: z.string(), field: z.string().optional() })
+
+function operation({ path, summary, needs, brokers, body, query }: RouteDoc): object {
+  const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
+    name,
+    in: 'path',
+    required: true,
+    schema: { type: 'string' },
+  }))
+  const inQuery = Object.entries((query && jsonSchema(query).properties) ?? {}).map(
+    ([name, schema]) => ({ name, in: 'query', schema }),
+  )
+  return {
+    summary,
+    'x-needs': needs,
+    'x-brokers': brokers,
+    security: needs === 'anyone' ? [] : [{ token: [] }],
+    parameters: [...inPath, ...inQuery],
+    requestBody: body && { content: { 'application/json': { schema: jsonSchema(body) } } },
+    responses: {
+      200: { description: 'Done' },
+      default: { $ref: '#/components/responses/refusal' },
+    },
+  }
+}
+
+export function openApiDocument(routes: RouteDoc[]): object {
+  const paths: Record<string, object> = {}
+  for (const route of routes) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}')
+    paths[path] = { ...paths[path], [route.method]: operation(route) }
+  }
+  return {
+    openapi: '3.1.0',
+    info: { title: 'Textile ERP', version: '1' },
+    paths,
+    components: {
+      securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
+      responses: {
+        refusal: {
+          description: 'Refused',
+          content: { 'application/json': { schema: jsonSchema(REFUSAL) } },
+        },
+      },
+    },
+  }
+}
