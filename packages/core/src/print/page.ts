@@ -1,0 +1,45 @@
+import { cssString, html, trusted, type Content } from './html'
+import { PAPER, STYLES } from './styles'
+
+export interface Page {
+  /** Names the PDF, and runs along the foot of every page beside the page number. */
+  title: string
+  /** Each sheet starts on a new page, and runs over as many as it needs. */
+  sheets: Content[]
+  /** Written faintly across every page: "Draft", "Cancelled". */
+  stamp?: string | null
+  landscape?: boolean
+}
+
+/** A whole A4 document. It loads nothing and runs nothing. */
+export function page({ title, sheets, stamp, landscape }: Page): string {
+  const foot = 'font: 7pt sans-serif; color: #515a68'
+  const paper = `@page {
+    size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: ${PAPER.margin}pt;
+    @bottom-left { content: ${cssString(title)}; ${foot} }
+    @bottom-right { content: "Page " counter(page) " of " counter(pages); ${foot} }
+  }`
+  return html`<!doctype html>
+    <html lang="en-IN">
+      <head>
+        <meta charset="utf-8" />
+        <meta
+          http-equiv="Content-Security-Policy"
+          content="default-src 'none'; style-src 'unsafe-inline'"
+        />
+        <title>${title}</title>
+        ${trusted(`<style>${paper}${STYLES}</style>`)}
+      </head>
+      <body>
+        ${stamp && html`<div class="stamp">${stamp}</div>`}
+        ${sheets.map((sheet) => html`<section class="sheet">${sheet}</section>`)}
+      </body>
+    </html>`.toString()
+}
+
+/** The copies that the CGST rules ask for: rule 48 for invoices, rule 55 for challans. */
+export const COPIES = {
+  goods: ['Original for recipient', 'Duplicate for transporter', 'Triplicate for supplier'],
+  services: ['Original for recipient', 'Duplicate for supplier'],
+  challan: ['Original for consignee', 'Duplicate for transporter', 'Triplicate for consigner'],
+} as const
