@@ -387,6 +387,21 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_total" CHECK ("invoices"."total" = "invoices"."taxable" + "invoices"."freight" + "invoices"."round_off" + case when "invoices"."reverse_charge" then 0 else "invoices"."cgst" + "invoices"."sgst" + "invoices"."igst" end)
 );
 --> statement-breakpoint
+CREATE TABLE "invitations" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"code" text NOT NULL,
+	"expires_at" timestamptz NOT NULL,
+	"role" text NOT NULL,
+	"can_add" boolean NOT NULL,
+	"can_edit" boolean NOT NULL,
+	"can_delete" boolean NOT NULL,
+	"can_view_reports" boolean NOT NULL,
+	"broker_party_id" uuid,
+	CONSTRAINT "invitations_company_id_email_pk" PRIMARY KEY("company_id","email")
+);
+--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -432,4 +447,5 @@ CREATE UNIQUE INDEX "invoices_id_index" ON "invoices" USING btree ("id");--> sta
 CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","date","entered_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
-CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;
+CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");

@@ -3,10 +3,32 @@ import * as field from './fields'
 
 export const signInInput = z.object({ email: field.email, password: z.string().min(1).max(128) })
 
+const newPassword = z.string().min(8).max(128)
+
+/** An invitation's or a password reset's code, however it was spaced or cased when typed. */
+export const oneTimeCode = field
+  .text(40)
+  .overwrite((code) => code.toUpperCase().replace(/[\s-]/g, ''))
+
+/** In two halves, to be read out over a phone. */
+export const formatCode = (code: string): string => `${code.slice(0, 5)}-${code.slice(5)}`
+
 export const signUpInput = z.object({
   email: field.email,
-  password: z.string().min(8).max(128),
+  password: newPassword,
   displayName: field.optional(field.name),
+  inviteCode: field.optional(oneTimeCode),
+})
+
+export const passwordChangeInput = z.object({
+  currentPassword: signInInput.shape.password,
+  password: newPassword,
+})
+export const resetRequestInput = z.object({ email: field.email })
+export const passwordResetInput = z.object({
+  email: field.email,
+  code: oneTimeCode,
+  password: newPassword,
 })
 
 export interface User {

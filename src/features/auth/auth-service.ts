@@ -14,7 +14,7 @@ import { authAccounts, authSessions, authUsers, authVerifications } from './auth
 const SESSION_SECONDS = 90 * 24 * 3600
 
 export interface Accounts {
-  signUp(input: z.output<typeof signUpInput>): Promise<Session>
+  signUp(input: Omit<z.output<typeof signUpInput>, 'inviteCode'>): Promise<Session>
   signIn(input: z.output<typeof signInInput>): Promise<Session>
   refresh(refreshToken: string): Promise<Session>
   signOut(refreshToken: string): Promise<void>
