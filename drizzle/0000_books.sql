@@ -402,6 +402,36 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_company_id_email_pk" PRIMARY KEY("company_id","email")
 );
 --> statement-breakpoint
+CREATE TABLE "statutory_figures" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"figure" text NOT NULL,
+	"state_code" text,
+	"from" date NOT NULL,
+	"checked_on" date NOT NULL,
+	"values" json NOT NULL,
+	CONSTRAINT "statutory_figures_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "tds_deductions" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"reference" text NOT NULL,
+	"section" text NOT NULL,
+	"waived" boolean NOT NULL,
+	"pan" text,
+	"amount" numeric(14, 2) NOT NULL,
+	"base" numeric(14, 2) NOT NULL,
+	"pct" numeric(15, 3) NOT NULL,
+	"tds" numeric(14, 2) NOT NULL,
+	CONSTRAINT "tds_deductions_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -426,6 +456,10 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FORE
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_against" FOREIGN KEY ("company_id","against_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "statutory_figures" ADD CONSTRAINT "statutory_figures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_entries_company_id_entity_id_seq_index" ON "audit_entries" USING btree ("company_id","entity_id","seq");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_id_index" ON "accounts" USING btree ("id");--> statement-breakpoint
@@ -448,4 +482,8 @@ CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");
+CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");--> statement-breakpoint
+CREATE UNIQUE INDEX "statutory_figures_id_index" ON "statutory_figures" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tds_deductions_id_index" ON "tds_deductions" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "tds_deductions_company_id_invoice_id_index" ON "tds_deductions" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "tds_deductions_company_id_party_id_date_index" ON "tds_deductions" USING btree ("company_id","party_id","date");

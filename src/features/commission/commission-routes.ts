@@ -1,3 +1,4 @@
 import type { Feature } from '../feature'
+import { statutoryFeature } from '../statutory/statutory-routes'
 
-export const commissionFeature: Feature = {}
+export const commissionFeature: Feature = { ...statutoryFeature }
