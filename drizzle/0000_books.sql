@@ -14,6 +14,11 @@ CREATE TABLE "audit_entries" (
 	"reason" text,
 	"before" text,
 	"after" text,
+	"cancels" boolean NOT NULL,
+	"back_dated" boolean NOT NULL,
+	"sensitive" boolean NOT NULL,
+	"touches" date,
+	"closed_until" date,
 	"hash" text NOT NULL,
 	CONSTRAINT "audit_entries_company_id_seq_pk" PRIMARY KEY("company_id","seq")
 );
@@ -460,7 +465,17 @@ ALTER TABLE "statutory_figures" ADD CONSTRAINT "statutory_figures_company_id_com
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "audit_entries_company_id_entity_id_seq_index" ON "audit_entries" USING btree ("company_id","entity_id","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_record" ON "audit_entries" USING btree ("company_id","entity_id","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_time" ON "audit_entries" USING btree ("company_id","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_user" ON "audit_entries" USING btree ("company_id","user_email","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_entity" ON "audit_entries" USING btree ("company_id","entity","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_action" ON "audit_entries" USING btree ("company_id","action","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_party" ON "audit_entries" USING btree ("company_id","party_id","at","seq");--> statement-breakpoint
+CREATE INDEX "audit_by_label" ON "audit_entries" USING btree ("company_id",lower("label"),"at","seq");--> statement-breakpoint
+CREATE INDEX "audit_view_cancelled" ON "audit_entries" USING btree ("company_id","at","seq") WHERE cancels;--> statement-breakpoint
+CREATE INDEX "audit_view_backdated" ON "audit_entries" USING btree ("company_id","at","seq") WHERE back_dated;--> statement-breakpoint
+CREATE INDEX "audit_view_afterclose" ON "audit_entries" USING btree ("company_id","at","seq") WHERE touches <= closed_until;--> statement-breakpoint
+CREATE INDEX "audit_view_sensitive" ON "audit_entries" USING btree ("company_id","at","seq") WHERE sensitive;--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_id_index" ON "accounts" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_id_index" ON "items" USING btree ("id");--> statement-breakpoint

@@ -1,0 +1,97 @@
+import { z } from 'zod'
+import type { FieldRow } from './audit-fields'
+import type { Day } from './dates'
+import * as field from './fields'
+import { label } from './phrase'
+
+export const AUDIT_VIEWS = {
+  all: label('Everything'),
+  cancelled: label('Cancelled and deleted'),
+  backDated: label('Back-dated'),
+  afterClose: label('Changed after lock or filing'),
+  sensitive: label('Bank details, MSME status and rights'),
+}
+export type AuditView = keyof typeof AUDIT_VIEWS
+
+const ENTITY_NAMES: Record<string, string> = {
+  company: label('Company'),
+  party: label('Party'),
+  item: label('Item'),
+  account: label('Account'),
+  invoice: label('Invoice'),
+  order: label('Order'),
+  voucher: label('Voucher'),
+  membership: label('User'),
+  invitation: label('Invitation'),
+  backup: label('Backup'),
+}
+
+const ACTION_NAMES: Record<string, string> = {
+  create: label('Added'),
+  edit: label('Edited'),
+  delete: label('Deleted or cancelled'),
+  cancel: label('Cancelled'),
+  conflict: label('Conflict'),
+  lock: label('Period locked'),
+  unlock: label('Period unlocked'),
+  file: label('Return filed'),
+  restore: label('Restored'),
+}
+
+/** "jobIssue" and "job-issue" both read "Job issue". */
+export function inWords(key: string): string {
+  const words = key
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .replace(/[-_]/g, ' ')
+    .toLowerCase()
+  return words.charAt(0).toUpperCase() + words.slice(1)
+}
+
+export const entityName = (entity: string): string => ENTITY_NAMES[entity] ?? inWords(entity)
+export const actionName = (action: string): string => ACTION_NAMES[action] ?? inWords(action)
+
+/** The trail's own filters, beside the period and party that every report has. */
+export const auditFilters = z.object({
+  /** An e-mail address. */
+  user: field.optional(field.text(200)),
+  entity: field.optional(field.text(50)),
+  action: field.optional(field.text(50)),
+  entityId: field.optional(field.id),
+  /** A whole document number or name, in any case. */
+  number: field.optional(field.text(200)),
+})
+
+/** The values that occur in a company's trail. */
+export type AuditFacets = Record<'user' | 'entity' | 'action', string[]>
+
+export interface AuditRow {
+  companyId: string
+  company: string
+  seq: number
+  at: string
+  deviceAt: string | null
+  user: string
+  entity: string
+  entityId: string
+  action: string
+  number: string | null
+  party: string | null
+  documentDate: Day | null
+  reason: string | null
+  before: Record<string, unknown> | null
+  after: Record<string, unknown> | null
+  /** The first few fields that changed, and how many did. */
+  changes: FieldRow[]
+  changeCount: number
+}
+
+export interface AuditDetail extends AuditRow {
+  fields: FieldRow[]
+  hash: string
+  /** The record's own screen, while the record exists. */
+  recordHref: string | null
+  isMine: boolean
+}
+
+export const entryHref = ({ companyId, seq }: Pick<AuditRow, 'companyId' | 'seq'>): string =>
+  `/audit/${seq}?companyId=${companyId}`
