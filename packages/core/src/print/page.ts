@@ -43,3 +43,10 @@ export const COPIES = {
   services: ['Original for recipient', 'Duplicate for supplier'],
   challan: ['Original for consignee', 'Duplicate for transporter', 'Triplicate for consigner'],
 } as const
+
+/** The paper that a document from `page` asks for, in points. */
+export function paperOf(document: string): { width: number; height: number; margin: number } {
+  const { width, height } = PAPER
+  const turned = /size: A4 (\w+)/.exec(document.slice(document.indexOf('<style>')))?.[1]
+  return turned === 'landscape' ? { ...PAPER, width: height, height: width } : PAPER
+}

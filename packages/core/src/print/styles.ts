@@ -35,16 +35,16 @@ h2 { font-size: 7pt; font-weight: 700; letter-spacing: .06em; text-transform: up
 .boxes { display: flex; border: .6pt solid var(--rule); break-inside: avoid; }
 .boxes > div { flex: 1; min-width: 0; padding: 5pt 7pt; }
 .boxes > div + div { border-left: .6pt solid var(--rule); }
-.boxes > div > * + * { margin-top: 5pt; }
+.boxes > div > div + div { margin-top: 5pt; }
 .columns { display: flex; gap: 14pt; align-items: flex-start; break-inside: avoid; }
 .columns > div { flex: 1; min-width: 0; }
 .columns > div > * + * { margin-top: 6pt; }
 .name { font-size: 10.5pt; font-weight: 700; }
 
-.facts { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 1pt 8pt; }
+.facts { display: grid; grid-template-columns: max-content minmax(0, 1fr); gap: 1pt 8pt; align-items: baseline; }
 .facts dt, .strip dt { color: var(--soft); }
 .facts dd, .strip dd { font-weight: 600; }
-.strip { display: flex; flex-wrap: wrap; gap: 3pt 18pt; padding: 4pt 7pt; border: .6pt solid var(--rule); break-inside: avoid; }
+.strip { display: flex; flex-wrap: wrap; gap: 3pt 14pt; padding: 4pt 7pt; border: .6pt solid var(--rule); break-inside: avoid; }
 .strip > div { max-width: 100%; }
 .strip dt { font-size: 7pt; }
 
@@ -78,6 +78,9 @@ th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; }
 .notice { padding: 4pt 7pt; border: .9pt solid; font-weight: 700; text-align: center; break-inside: avoid; }
 .notice.alarm { color: var(--alarm); }
 .stamp { position: fixed; top: 42%; left: 0; right: 0; text-align: center; font-size: 54pt; font-weight: 700; text-transform: uppercase; color: var(--alarm); opacity: .1; transform: rotate(-28deg); z-index: -1; }
+.beside-qr { display: flex; gap: 4pt; align-items: stretch; }
+.beside-qr .whole { flex: 1; min-width: 0; display: flex; flex-direction: column; }
+.beside-qr .boxes { flex: auto; }
 .qr { display: block; flex: none; width: 46mm; height: 46mm; }
 .signature { text-align: right; break-inside: avoid; }
 .signature .line { display: inline-block; min-width: 120pt; margin-top: 30pt; padding-top: 2pt; border-top: .6pt solid var(--rule); color: var(--soft); }

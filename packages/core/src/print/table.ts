@@ -1,4 +1,4 @@
-import { formatQty, sum } from '../money'
+import { formatRate, sum } from '../money'
 import { html, isBlank, type Content, type Html } from './html'
 
 export interface Column<Row> {
@@ -62,14 +62,14 @@ export function takaGrid(takas: string[], caption?: Content): Html {
       Array.from({ length: GRID_COLUMNS }, (_, index) => html`<td>${cell(grid[index] ?? [])}</td>`)
     const rows = (grid[0] ?? []).map((_, row) => {
       const cells = across(
-        ({ [row]: taka }) => taka && html`<i>${taka.serial}</i>${formatQty(taka.length)}`,
+        ({ [row]: taka }) => taka && html`<i>${taka.serial}</i>${formatRate(taka.length)}`,
       )
       return html`<tr>
         ${cells}
       </tr>`
     })
     const totals = across(
-      (column) => column.length > 0 && formatQty(sum(column.map(({ length }) => length))),
+      (column) => column.length > 0 && formatRate(sum(column.map(({ length }) => length))),
     )
     return html`<div class="takas">
       ${!isBlank(caption) && html`<p>${caption}${at > 0 && ' (continued)'}</p>`}
