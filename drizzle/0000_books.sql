@@ -407,6 +407,15 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_company_id_email_pk" PRIMARY KEY("company_id","email")
 );
 --> statement-breakpoint
+CREATE TABLE "report_views" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"report_type" text NOT NULL,
+	"name" text NOT NULL,
+	"columns" json NOT NULL,
+	"filters" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "statutory_figures" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -498,6 +507,7 @@ CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_
 CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");--> statement-breakpoint
+CREATE UNIQUE INDEX "report_views_user_id_report_type_name_index" ON "report_views" USING btree ("user_id","report_type","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "statutory_figures_id_index" ON "statutory_figures" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_id_index" ON "tds_deductions" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_company_id_invoice_id_index" ON "tds_deductions" USING btree ("company_id","invoice_id");--> statement-breakpoint

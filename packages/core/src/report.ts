@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { Day } from './dates'
 import * as field from './fields'
 import { label, type Phrase } from './phrase'
 
@@ -30,6 +31,8 @@ export interface ReportColumn {
   /** Off until chosen in the column chooser. */
   optional?: boolean
   groupable?: boolean
+  /** An amount whose sign is a side: positive shows as Dr, negative as Cr. */
+  drCr?: boolean
 }
 
 /** A filter of the report's own, sent as a query parameter. The first option is the default. */
@@ -40,7 +43,15 @@ export interface ReportChoice {
 }
 
 /** `period` is from and to; `asOf` is only to. */
-export type ReportFilter = 'period' | 'asOf' | 'partyId' | 'brokerId' | 'itemId' | 'accountId'
+export type ReportFilter = 'period' | 'asOf' | RecordFilter
+
+export const RECORD_FILTERS = {
+  partyId: label('Party'),
+  brokerId: label('Broker'),
+  itemId: label('Item'),
+  accountId: label('Account'),
+}
+export type RecordFilter = keyof typeof RECORD_FILTERS
 
 export interface ReportListing {
   type: string
@@ -51,9 +62,21 @@ export interface ReportListing {
   choices: ReportChoice[]
   /** Bars of one column's figures, named by another column. */
   chart?: { by: string; value: string }
+  /** Totals that stand above the table, such as net profit. */
+  figures?: ReportColumn[]
+  /** It has no rows until one of these is set. */
+  needsOneOf?: RecordFilter[]
+  /** Its rows mean something only in their own order, as with a running balance. */
+  fixedOrder?: boolean
+  /** The screen opens grouped by this column. */
+  groupedBy?: string
+  /** The screen opens on this period; else on the financial year so far. */
+  opensOn?: 'today' | 'thisMonth' | 'lastMonth' | 'allTime'
+  /** A broker may run it. Its query must then filter with `forBroker`. */
+  brokers?: boolean
 }
 
-/** Besides its columns, a row may hold `href`: the app's screen for what lies behind it. */
+/** Besides its columns, a row may hold `href` (the screen for what lies behind it) and `strong`. */
 export type ReportRow = Record<string, unknown>
 
 export interface Report {
@@ -65,10 +88,13 @@ export interface Report {
   subtotals?: Record<string, Record<string, string | number>>
   rowCount: number
   notes: Phrase[]
+  /** What was asked for, with defaults filled in and records named. */
+  asked: { from: Day; to: Day; companies: string[]; names: Partial<Record<RecordFilter, string>> }
   next: string | null
 }
 
 export const MAX_EXPORT_ROWS = 200_000
+export const EXPORT_PAGE_ROWS = 10_000
 
 export const reportQuery = z.looseObject({
   companyId: z.union([z.literal('all'), field.id]),
@@ -87,3 +113,18 @@ export const reportQuery = z.looseObject({
 
 export const isTotalled = (column: ReportColumn): boolean =>
   column.total ?? column.type === 'amount'
+
+export const reportViewInput = z.object({
+  reportType: field.text(50),
+  name: field.text(60),
+  columns: z.array(field.text(50)).max(100),
+  /** The report screen's parameters: filters, sorting and grouping. */
+  filters: z
+    .record(field.text(50), field.text(200))
+    .refine((filters) => Object.keys(filters).length <= 30, label('This is not valid.')),
+})
+
+export interface ReportView extends z.output<typeof reportViewInput> {
+  id: string
+  userId: string
+}

@@ -36,13 +36,13 @@ export interface ReportDefinition extends Omit<ReportListing, 'choices'> {
   columns: ReportColumn[] | ((scope: Pick<ReportScope, 'choices'>) => ReportColumn[])
   /** Keys of the default order, "-" for descending. Together they should tell rows apart. */
   order: string[]
-  /** A broker may run it. Its query must then filter with `forBroker`. */
-  brokers?: boolean
   /**
    * One row for each line of the report, with `companyId`, a value for each column's key, and
    * perhaps `href` and ids. Give a query where the database can aggregate, else the rows themselves.
    */
   rows(scope: ReportScope): SQL | Promise<SQL | ReportRow[]>
+  /** Fills in, for one page, columns too costly to work out for every row. Needs `fixedOrder`. */
+  complete?(scope: ReportScope, page: ReportRow[]): Promise<ReportRow[]>
   /** Figures that are no sum of a column, such as net profit. They are added to the totals. */
   totals?(scope: ReportScope, sums: Report['totals']): Promise<Report['totals']>
   notes?(scope: ReportScope): Promise<Phrase[]>
@@ -75,4 +75,18 @@ export function forBroker(alias: string, broker: string, scope: ReportScope): SQ
       sql`and (${sql.raw(alias)}.company_id <> ${companyId} or ${sql.raw(broker)} = ${brokerId})`,
   )
   return sql.join([filteredBy(broker, scope.brokerId), ...limits], sql` `)
+}
+
+/** A `case` that names each value of a column, for a `label` column. */
+export function named(column: string, names: Record<string, string>): SQL {
+  const whens = Object.entries(names).map(([value, name]) => sql`when ${value} then ${name}`)
+  return sql`(case ${sql.raw(column)}::text ${sql.join(whens, sql` `)} end)::text`
+}
+
+/** The address of another report. An SQL value, such as a row's id, makes it differ by row. */
+export function reportLink(type: string, filters: Record<string, string | SQL | null>): SQL {
+  const parts = Object.entries(filters)
+    .filter(([, value]) => value !== null)
+    .map(([key, value]) => sql`${`${key}=`}::text || (${value})::text`)
+  return sql`(${`/reports/${type}?`}::text || concat_ws('&', ${sql.join(parts, sql`, `)}))`
 }

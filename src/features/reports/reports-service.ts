@@ -6,6 +6,7 @@ import { invalid, notFound } from '@textile/core/refusal'
 import {
   isTotalled,
   type ColumnType,
+  type RecordFilter,
   type Report,
   type ReportColumn,
   type reportQuery,
@@ -17,7 +18,7 @@ import { forbidden } from '../../books/books'
 import { rows, type Db } from '../../db/sql'
 import { parsed } from '../../http/errors'
 import { myCompanies } from '../companies/companies-service'
-import type { ReportDefinition, ReportScope } from './report-definition'
+import { forBroker, inScope, type ReportDefinition, type ReportScope } from './report-definition'
 
 type ReportQuery = z.output<typeof reportQuery>
 
@@ -81,6 +82,8 @@ async function runQuery(
         definition.order,
       )
     : given
+  if (definition.fixedOrder && query.sort)
+    throw invalid('fixedOrder', say('This report cannot be sorted.'), 'sort')
   const group = query.groupBy ? columnNamed(columns, query.groupBy, 'groupBy') : null
   if (query.sort) columnNamed(columns, query.sort, 'sort')
 
@@ -111,9 +114,10 @@ async function runQuery(
         shown(column, figures[index + 1] ?? 0) as string | number,
       ]),
     )
+  const page = found.map(({ _all, _group, ...row }) => row)
   const rowCount = Number(found[0]?._all[0] ?? 0)
   return {
-    rows: found.map(({ _all, _group, ...row }) => row),
+    rows: (await definition.complete?.(scope, page)) ?? page,
     totals: totalsOf(found[0]?._all),
     subtotals: group
       ? Object.fromEntries(
@@ -123,6 +127,31 @@ async function runQuery(
     rowCount,
     next: offset + found.length < rowCount ? String(offset + found.length) : null,
   }
+}
+
+/** The names behind the filters' ids. A broker learns none outside their own business. */
+async function namesOf(scope: ReportScope): Promise<Report['asked']['names']> {
+  const own = { ...scope, brokerId: null }
+  const noBrokers = forBroker('r', 'null', own)
+  const sources: Record<RecordFilter, [table: string, limit: SQL]> = {
+    partyId: ['parties', forBroker('r', 'r.broker_id', own)],
+    brokerId: ['parties', forBroker('r', 'r.id', own)],
+    itemId: ['items', noBrokers],
+    accountId: ['accounts', noBrokers],
+  }
+  const lookUps = (Object.keys(sources) as RecordFilter[])
+    .filter((filter) => scope[filter])
+    .map((filter) => {
+      const [table, limit] = sources[filter]
+      return sql`select ${filter}::text as filter, name from ${sql.raw(table)} r
+        where ${inScope('r', scope)} and r.id = ${scope[filter]} ${limit}`
+    })
+  if (!lookUps.length) return {}
+  const found = await rows<{ filter: string; name: string }>(
+    scope.db,
+    sql.join(lookUps, sql` union all `),
+  )
+  return Object.fromEntries(found.map(({ filter, name }) => [filter, name]))
 }
 
 export async function runReport(
@@ -154,17 +183,7 @@ export async function runReport(
   const own =
     typeof definition.columns === 'function' ? definition.columns({ choices }) : definition.columns
   const columns = isAll ? [COMPANY, ...own] : own
-  const empty = {
-    title: definition.title,
-    columns,
-    rows: [],
-    totals: {},
-    rowCount: 0,
-    notes: [],
-    next: null,
-  }
-  const [firstDay] = allowed.map(({ fyStart }) => fyStart).sort()
-  if (!firstDay) return empty
+  const [firstDay = dayOf(now)] = allowed.map(({ fyStart }) => fyStart).sort()
 
   const { partyId, itemId, accountId, brokerId } = query
   const ownBroker = Object.fromEntries(
@@ -188,6 +207,18 @@ export async function runReport(
     query,
     now,
   }
+
+  const empty: Report = {
+    title: definition.title,
+    columns,
+    rows: [],
+    totals: {},
+    rowCount: 0,
+    notes: [],
+    asked: { ...period, companies: allowed.map(({ name }) => name), names: await namesOf(scope) },
+    next: null,
+  }
+  if (!allowed.length || definition.needsOneOf?.every((filter) => !scope[filter])) return empty
 
   const paged = {
     ...empty,
