@@ -407,6 +407,58 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_company_id_email_pk" PRIMARY KEY("company_id","email")
 );
 --> statement-breakpoint
+CREATE TABLE "voucher_lines" (
+	"company_id" uuid NOT NULL,
+	"voucher_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"account_id" uuid,
+	"party_id" uuid,
+	"side" text,
+	"debit" numeric(14, 2) NOT NULL,
+	"credit" numeric(14, 2) NOT NULL,
+	CONSTRAINT "voucher_lines_company_id_voucher_id_position_pk" PRIMARY KEY("company_id","voucher_id","position"),
+	CONSTRAINT "voucher_lines_target" CHECK (("voucher_lines"."account_id" is null) <> ("voucher_lines"."party_id" is null))
+);
+--> statement-breakpoint
+CREATE TABLE "vouchers" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"status" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"party_id" uuid,
+	"for_account_id" uuid,
+	"refund" boolean NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"mode" text,
+	"account_id" uuid,
+	"instrument_no" text,
+	"narration" text,
+	"bounced_on" date,
+	"cancel_reason" text,
+	"notices" json NOT NULL,
+	CONSTRAINT "vouchers_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "vouchers_amount" CHECK ("vouchers"."amount" >= 0),
+	CONSTRAINT "vouchers_bounce" CHECK ("vouchers"."bounced_on" >= "vouchers"."date")
+);
+--> statement-breakpoint
+CREATE TABLE "opening_bills" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"party_id" uuid NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"accepted_on" date,
+	"amount" numeric(14, 2) NOT NULL,
+	CONSTRAINT "opening_bills_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "opening_bills_amount" CHECK ("opening_bills"."amount" <> 0)
+);
+--> statement-breakpoint
 CREATE TABLE "report_views" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -470,6 +522,15 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FORE
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_against" FOREIGN KEY ("company_id","against_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_voucher" FOREIGN KEY ("company_id","voucher_id") REFERENCES "public"."vouchers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_for_account" FOREIGN KEY ("company_id","for_account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statutory_figures" ADD CONSTRAINT "statutory_figures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -507,6 +568,11 @@ CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_
 CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");--> statement-breakpoint
+CREATE UNIQUE INDEX "vouchers_id_index" ON "vouchers" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "vouchers_by_date" ON "vouchers" USING btree ("company_id","date","entered_at","id");--> statement-breakpoint
+CREATE INDEX "vouchers_by_party" ON "vouchers" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "opening_bills_id_index" ON "opening_bills" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "opening_bills_company_id_party_id_date_index" ON "opening_bills" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "report_views_user_id_report_type_name_index" ON "report_views" USING btree ("user_id","report_type","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "statutory_figures_id_index" ON "statutory_figures" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_id_index" ON "tds_deductions" USING btree ("id");--> statement-breakpoint

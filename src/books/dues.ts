@@ -16,6 +16,8 @@ export interface DeclaredDue {
   side: Side
   /** Positive is a bill; negative is a credit that can settle bills of that side. */
   amount: Figure
+  /** Needed only where the amount is zero. */
+  kind?: Due['kind']
   date?: Day
   dueDate?: Day
   reference?: string
@@ -30,7 +32,7 @@ export function dueRows(companyId: string, source: Source, declared: DeclaredDue
       reference: due.reference ?? source.reference,
       partyId: due.partyId,
       side: due.side,
-      kind: exact(due.amount).lt(0) ? 'credit' : 'bill',
+      kind: due.kind ?? (exact(due.amount).lt(0) ? 'credit' : 'bill'),
       date: due.date ?? source.date,
       dueDate: due.dueDate ?? due.date ?? source.date,
       amount,

@@ -3,6 +3,7 @@ import type { AccountKey } from '@textile/core/accounts'
 import { latestDay, type Day } from '@textile/core/dates'
 import { exact, least, most, sum, toAmount, type Exact, type Figure } from '@textile/core/money'
 import type { Side } from '@textile/core/party'
+import { DEDUCTIONS, settledBy, type Deduction, type Parts } from '@textile/core/settlement'
 import { and, asc, eq, or, sql, type SQL } from 'drizzle-orm'
 import { anyOf, insertion, together } from '../db/sql'
 import { firstUnlocked, type Books } from './books'
@@ -12,13 +13,13 @@ import { dues, settlements } from './posting-tables'
 export type Due = typeof dues.$inferSelect
 export type Settlement = typeof settlements.$inferSelect
 
-const DEDUCTIONS = ['tds', 'claim', 'rateDifference', 'discount'] as const
-/** When a settlement must shrink, money gives way first: it alone can stay on account. */
+/**
+ * The order in which a settlement shrinks. Money gives way first, since it alone can stay on
+ * account, and TDS last, since the government already has it.
+ */
 const PARTS = ['amount', ...DEDUCTIONS] as const
 
-export type Parts = Record<(typeof PARTS)[number], string>
-
-const DEDUCTION_ACCOUNTS: Record<Side, Record<(typeof DEDUCTIONS)[number], AccountKey>> = {
+const DEDUCTION_ACCOUNTS: Record<Side, Record<Deduction, AccountKey>> = {
   receivable: {
     discount: 'discountAllowed',
     rateDifference: 'rateDifferenceAllowed',
@@ -36,12 +37,11 @@ const DEDUCTION_ACCOUNTS: Record<Side, Record<(typeof DEDUCTIONS)[number], Accou
 const partsBy = (figure: (part: keyof Parts) => Figure): Parts =>
   Object.fromEntries(PARTS.map((part) => [part, toAmount(figure(part))])) as Parts
 
-const totalOf = (parts: Parts): Exact => sum(PARTS.map((part) => parts[part]))
 const added = (list: Parts[]): Parts => partsBy((part) => sum(list.map((parts) => parts[part])))
 const isNothing = (parts: Parts): boolean => PARTS.every((part) => exact(parts[part]).isZero())
 
 function cutTo(parts: Parts, room: Figure): Parts {
-  let excess = most(totalOf(parts).minus(room), 0)
+  let excess = most(settledBy(parts).minus(room), 0)
   return partsBy((part) => {
     const cut = least(excess, most(parts[part], 0))
     excess = excess.minus(cut)
@@ -55,7 +55,10 @@ function groupBy<Row>(list: Row[], keyOf: (row: Row) => string): Map<string, Row
   return groups
 }
 
-export async function readDues({ db, companyId }: Books, ids: string[]): Promise<Due[]> {
+export async function readDues(
+  { db, companyId }: Pick<Books, 'db' | 'companyId'>,
+  ids: string[],
+): Promise<Due[]> {
   return db
     .select()
     .from(dues)
@@ -64,7 +67,7 @@ export async function readDues({ db, companyId }: Books, ids: string[]): Promise
 
 /** Every settlement in which these dues are the bill or the credit, in date order. */
 export async function settlementsOf(
-  { db, companyId }: Books,
+  { db, companyId }: Pick<Books, 'db' | 'companyId'>,
   ids: string[],
 ): Promise<Settlement[]> {
   const involved = or(
@@ -79,7 +82,7 @@ export async function settlementsOf(
 }
 
 const drawnFrom = (due: Due, parts: Parts): Exact =>
-  due.kind === 'bill' ? totalOf(parts) : exact(parts.amount)
+  due.kind === 'bill' ? settledBy(parts) : exact(parts.amount)
 
 /** The least that is left of a due on `date` or any later day: a bounce can reopen it in between. */
 function roomFrom(due: Due, history: Settlement[], date: Day): Exact {
@@ -98,7 +101,7 @@ function rebalancing(companyId: string, ids: string[]): SQL {
     where d.company_id = ${companyId} and d.id = ${anyOf(ids)}`
 }
 
-export interface Entry extends Parts {
+interface Entry extends Parts {
   billId: string
   date: Day
   reason: Settlement['reason']
@@ -108,7 +111,7 @@ export interface Entry extends Parts {
 async function store({ db, companyId }: Books, credit: Due, entry: Entry): Promise<void> {
   const id = randomUUID()
   const sign = credit.side === 'receivable' ? 1 : -1
-  const deducted = totalOf(entry).minus(entry.amount)
+  const deducted = settledBy(entry).minus(entry.amount)
   const lines: LedgerLine[] = [
     ...DEDUCTIONS.map((part) => ({
       account: DEDUCTION_ACCOUNTS[credit.side][part],
@@ -159,44 +162,81 @@ export async function settle(books: Books, wanted: Allocation): Promise<Parts> {
   return parts
 }
 
-/** Reopens, from `date`, every bill that a credit settles. Earlier days stay as they were. */
-export async function reopenBills(books: Books, creditId: string, date: Day): Promise<void> {
-  const [credit] = await readDues(books, [creditId])
-  if (!credit) return
-  const history = await settlementsOf(books, [creditId])
-  for (const group of groupBy(
-    history,
-    (row) => `${row.billId} ${latestDay(row.date, date)}`,
-  ).values()) {
-    const [net, last] = [added(group), group.at(-1)]
-    if (!last || isNothing(net)) continue
-    await store(books, credit, {
-      billId: last.billId,
-      date: latestDay(last.date, date),
-      reason: 'bounce',
-      ...partsBy((part) => exact(net[part]).neg()),
-    })
-  }
-  await books.db.execute(
-    rebalancing(books.companyId, [creditId, ...history.map((row) => row.billId)]),
-  )
+export interface Standing extends Parts {
+  billId: string
+  creditId: string
+  date: Day
 }
 
-/** Removes settlements as if they had never been made, for a document that is being rewritten. */
-export async function forgetSettlements(books: Books, gone: Settlement[]): Promise<void> {
-  if (!gone.length) return
-  const { db, companyId } = books
+const pairOf = (row: Settlement): string => `${row.billId} ${row.creditId}`
+
+/** One row for each bill, credit and day. Days before `from` count as that day. */
+function netByDay(history: Settlement[], from = ''): Standing[] {
+  const groups = groupBy(history, (row) => `${pairOf(row)} ${latestDay(row.date, from)}`)
+  return [...groups.values()].flatMap((group) => {
+    const [net, [first]] = [added(group), group]
+    if (!first || isNothing(net)) return []
+    return [
+      { billId: first.billId, creditId: first.creditId, date: latestDay(first.date, from), ...net },
+    ]
+  })
+}
+
+/** The allocations that still hold, after releases and without those that bounced. */
+export function standingAllocations(history: Settlement[]): Standing[] {
+  const pairs = [...groupBy(history, pairOf).values()]
+  return pairs.filter((rows) => !isNothing(added(rows))).flatMap((rows) => netByDay(rows))
+}
+
+/** Takes back, from `date`, every settlement that a due is part of. Earlier days stay as they were. */
+export async function reopen(books: Books, dueId: string, date: Day): Promise<void> {
+  const history = await settlementsOf(books, [dueId])
+  const ids = history.flatMap((row) => [row.billId, row.creditId])
+  const involved = await readDues(books, ids)
+  for (const net of netByDay(history, date)) {
+    const credit = involved.find((due) => due.id === net.creditId)
+    const back = partsBy((part) => exact(net[part]).neg())
+    if (credit)
+      await store(books, credit, { billId: net.billId, date: net.date, reason: 'bounce', ...back })
+  }
+  await books.db.execute(rebalancing(books.companyId, ids))
+}
+
+async function erase({ db, companyId }: Books, gone: Settlement[]): Promise<void> {
   const ids = gone.map((row) => row.id)
   await db.execute(unpostingLedger(companyId, ids))
   await db.execute(
     sql`delete from settlements where company_id = ${companyId} and id = ${anyOf(ids)}`,
   )
-  await db.execute(
-    rebalancing(
-      companyId,
-      gone.flatMap((row) => [row.billId, row.creditId]),
+}
+
+/** Removes settlements as if they had never been made. Give all the rows of a bill and credit, or none. */
+export async function forgetSettlements(books: Books, gone: Settlement[]): Promise<void> {
+  if (!gone.length) return
+  await erase(books, gone)
+  const ids = gone.flatMap((row) => [row.billId, row.creditId])
+  await books.db.execute(rebalancing(books.companyId, ids))
+}
+
+/** Sets against another bill what `before` had allocated and the books no longer hold. */
+export async function moveReleased(
+  books: Books,
+  before: Settlement[],
+  toBillId: string,
+): Promise<void> {
+  const now = standingAllocations(
+    await settlementsOf(
+      books,
+      before.map((row) => row.billId),
     ),
   )
+  for (const was of standingAllocations(before)) {
+    const kept = now.find(
+      (row) => row.billId === was.billId && row.creditId === was.creditId && row.date === was.date,
+    )
+    const released = partsBy((part) => exact(was[part]).minus(kept?.[part] ?? 0))
+    if (settledBy(released).gt(0)) await settle(books, { ...was, ...released, billId: toBillId })
+  }
 }
 
 /**
@@ -218,7 +258,7 @@ export async function refitBill(books: Books, bill: Due, history: Settlement[]):
     if (!isNothing(parts)) await store(books, credit, { billId: bill.id, date, reason, ...parts })
   }
   const early = history.filter((row) => row.date < bill.date)
-  await forgetSettlements(books, early)
+  if (early.length) await erase(books, early)
 
   for (const [date, rowsOfDay] of groupBy(history, (row) => latestDay(row.date, bill.date))) {
     const byCredit = [...groupBy(rowsOfDay, (row) => row.creditId)].map(([id, group]) => ({
@@ -228,7 +268,7 @@ export async function refitBill(books: Books, bill: Due, history: Settlement[]):
     }))
     // Bounces first: they make room for the day's allocations.
     for (const { id, group, net } of byCredit.sort((a, b) =>
-      totalOf(a.net).comparedTo(totalOf(b.net)),
+      settledBy(a.net).comparedTo(settledBy(b.net)),
     )) {
       const credit = credits.find((due) => due.id === id)
       if (!credit) continue
@@ -236,7 +276,7 @@ export async function refitBill(books: Books, bill: Due, history: Settlement[]):
       const returnable = partsBy((part) => most(net[part], exact(before[part]).neg()))
       const fitting = cutTo(
         returnable,
-        exact(bill.amount).minus(totalOf(added([...kept.values()]))),
+        exact(bill.amount).minus(settledBy(added([...kept.values()]))),
       )
       for (const row of group.filter((row) => early.includes(row)))
         await correct(

@@ -10,12 +10,12 @@ import {
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { and, eq, or } from 'drizzle-orm'
-import { assertUnlocked, openingDay, type Access, type Books } from '../../books/books'
+import type { Access, Books } from '../../books/books'
 import { byName, mastersPage, nameKey } from '../../books/master-list'
 import { parties } from '../../books/master-tables'
-import { post, type Postings } from '../../books/post'
 import { deleteOrArchive, pageOf, readRows, referenced, storeRow } from '../../books/record-store'
 import type { RecordKind } from '../../books/records'
+import { changeOpening } from './opening-balance'
 
 export async function assertBroker(
   access: Access,
@@ -25,20 +25,6 @@ export async function assertBroker(
   const broker = await referenced(access, parties, brokerId, field)
   if (broker.type !== 'broker')
     throw invalid('notBroker', say('{{name}} is not a broker.', { name: broker.name }), field)
-}
-
-/** An opening balance is a bill of the day before the books begin, with the party's own id. */
-function openingPostings({ id, type, openingBalance }: Party): Postings {
-  if (exact(openingBalance).isZero()) return {}
-  const side = usualSide(type)
-  const debit = exact(openingBalance).times(side === 'receivable' ? 1 : -1)
-  return {
-    ledger: [
-      { account: side, partyId: id, amount: debit },
-      { account: 'openingDifference', amount: debit.neg() },
-    ],
-    dues: [{ partyId: id, side, amount: openingBalance }],
-  }
 }
 
 async function save(
@@ -52,17 +38,11 @@ async function save(
     await assertBroker(books, party.brokerId)
   await storeRow(books.db, parties, party)
 
-  const opening = openingPostings(party)
-  if (JSON.stringify(opening) !== JSON.stringify(before ? openingPostings(before) : {})) {
-    const date = openingDay(books.company)
-    assertUnlocked(books, date, 'openingBalance')
-    await post(
-      books,
-      { id: party.id, entity: 'party', reference: 'Opening balance', date },
-      opening,
-      { replacing: before !== null },
-    )
-  }
+  const isSame = before
+    ? party.openingBalance === before.openingBalance &&
+      usualSide(party.type) === usualSide(before.type)
+    : exact(party.openingBalance).isZero()
+  if (!isSame) await changeOpening(books, party, before)
   return party
 }
 
