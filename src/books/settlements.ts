@@ -148,18 +148,22 @@ export async function settle(books: Books, wanted: Allocation): Promise<Parts> {
   if (!bill || !credit || bill.partyId !== credit.partyId || bill.side !== credit.side) {
     throw new Error(`${wanted.creditId} cannot settle ${wanted.billId}`)
   }
-  const date = firstUnlocked(books, latestDay(wanted.date, bill.date, credit.date))
+  const first = firstUnlocked(books, latestDay(wanted.date, bill.date, credit.date))
   const history = await settlementsOf(books, ids)
-  const asked = partsBy((part) => wanted[part] ?? 0)
-  const funded = {
-    ...asked,
-    amount: toAmount(least(asked.amount, roomFrom(credit, history, date))),
+  // A payment may be older than the bounce that made room for it. It then waits for that day.
+  const reopenings = history.filter((row) => row.reason === 'bounce' && row.date > first)
+  let made = added([])
+  for (const date of new Set([first, ...reopenings.map((row) => row.date)])) {
+    const left = partsBy((part) => exact(wanted[part]).minus(made[part]))
+    const funds = roomFrom(credit, history, date).minus(made.amount)
+    const funded = { ...left, amount: toAmount(least(left.amount, funds)) }
+    const parts = cutTo(funded, roomFrom(bill, history, date).minus(settledBy(made)))
+    if (isNothing(parts)) continue
+    await store(books, credit, { billId: bill.id, date, reason: 'allocation', ...parts })
+    made = added([made, parts])
   }
-  const parts = cutTo(funded, roomFrom(bill, history, date))
-  if (isNothing(parts)) return parts
-  await store(books, credit, { billId: bill.id, date, reason: 'allocation', ...parts })
-  await books.db.execute(rebalancing(books.companyId, ids))
-  return parts
+  if (!isNothing(made)) await books.db.execute(rebalancing(books.companyId, ids))
+  return made
 }
 
 export interface Standing extends Parts {
