@@ -13,6 +13,7 @@ import type { ItemInput } from './item'
 import { letterheadOf, type PartyInput } from './party'
 import { say } from './phrase'
 import { invalid } from './refusal'
+import type { DatedFigure } from './statutory'
 
 /** What a bill is drawn up from, besides what was typed. */
 export interface InvoiceContext {
@@ -23,6 +24,7 @@ export interface InvoiceContext {
   before: Invoice | null
   /** The bill that a note corrects. */
   bill: Invoice | null
+  ownFigures?: DatedFigure[]
   newLineId(): string
 }
 
@@ -143,7 +145,12 @@ export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): Dra
       pieces: line.takas.length || line.pieces,
     }
   })
-  const figures = calculateInvoice({ ...input, ...terms, lines: copied })
+  const figures = calculateInvoice({
+    ...input,
+    ...terms,
+    lines: copied,
+    ownFigures: context.ownFigures,
+  })
   const creditDays = input.creditDays ?? party.creditDays
   const usualBroker = input.brokerId === undefined ? party.brokerId : input.brokerId
   return {

@@ -5,14 +5,9 @@ import type { Registration } from './party'
 import { say } from './phrase'
 import { invalid } from './refusal'
 import { OVERSEAS } from './states'
+import { figureOn, type DatedFigure } from './statutory'
 
 export const TAX_HEADS = ['cgst', 'sgst', 'igst'] as const
-
-/** Garments and made-ups by the piece, newest first. Checked to November 2026. */
-const PRICE_BANDS = [
-  { from: '2025-09-22', upTo: '2500', low: '5', high: '18' },
-  { from: '1900-01-01', upTo: '1000', low: '5', high: '12' },
-] as const
 
 export interface Supply {
   kind: InvoiceKind
@@ -33,6 +28,8 @@ export interface TaxableLine {
 
 export interface TaxableBill extends Supply {
   date: Day
+  /** The company's own rows of the dated tables, for the price band. */
+  ownFigures?: DatedFigure[]
   discount: string
   freight: string
   printedCgst?: string | null
@@ -81,9 +78,9 @@ export function assessable(figures: { taxable: string; freight: string }): strin
 
 export const taxOf = ({ cgst, sgst, igst }: Taxes): string => toAmount(sum([cgst, sgst, igst]))
 
-function rateOf(line: TaxableLine, taxable: string, date: Day): string {
+function rateOf(line: TaxableLine, taxable: string, bill: TaxableBill): string {
   if (!line.priceBand) return line.gstRate
-  const band = PRICE_BANDS.find(({ from }) => from <= date) ?? PRICE_BANDS[1]
+  const band = figureOn('priceBand', bill.date, bill.ownFigures ?? []).values
   return exact(taxable).lte(exact(band.upTo).times(line.qty)) ? band.low : band.high
 }
 
@@ -129,7 +126,7 @@ export function calculateInvoice(bill: TaxableBill): InvoiceFigures & { lines: L
   const lines = bill.lines.map((line, index): LineFigures => {
     const taxable = toAmount(exact(values[index]).minus(discounts[index] ?? 0))
     const freight = freights[index] ?? '0.00'
-    const gstRate = rateOf(line, taxable, bill.date)
+    const gstRate = rateOf(line, taxable, bill)
     const base = taxed ? assessable({ taxable, freight }) : '0'
     const half = interState ? '0.00' : percentOf(base, exact(gstRate).div(2))
     const igst = interState ? percentOf(base, gstRate) : '0.00'

@@ -1,4 +1,5 @@
 import { z } from 'zod'
+import type { AccountGroup } from './accounts'
 import * as field from './fields'
 import { label } from './phrase'
 
@@ -51,3 +52,6 @@ export interface Item extends ItemInput, field.Stored {
   stockQty: string
   stockPieces: number
 }
+
+/** Where a purchased service may be booked. */
+export const SERVICE_ACCOUNT_GROUPS: AccountGroup[] = ['expenses', 'directExpenses', 'fixedAssets']

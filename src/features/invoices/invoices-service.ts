@@ -23,6 +23,7 @@ import { readRows, referenced, withIds } from '../../books/record-store'
 import { readRecord, type RecordKind } from '../../books/records'
 import { readDues, settle } from '../../books/settlements'
 import { assertBroker } from '../parties/parties-service'
+import { ownFigures } from '../statutory/statutory-service'
 import { invoicePostings } from './invoice-postings'
 import {
   assertNoteFits,
@@ -93,12 +94,14 @@ async function drawUp(
     input.lines.map((line) => line.itemId),
   )
   const itemsById = new Map(used.map((item) => [item.id, item]))
+  const isBanded = [...used, ...(before?.lines ?? [])].some(({ priceBand }) => priceBand)
   const drawn = drawUpInvoice(input, {
     company: books.company,
     party,
     before,
     bill,
     itemOf: (id) => itemsById.get(id),
+    ownFigures: isBanded ? await ownFigures(books.db, books.companyId) : [],
     newLineId: randomUUID,
   })
   if (

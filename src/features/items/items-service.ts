@@ -1,5 +1,5 @@
 import type { Page, Stored } from '@textile/core/fields'
-import { itemInput, type Item, type ItemInput } from '@textile/core/item'
+import { itemInput, SERVICE_ACCOUNT_GROUPS, type Item, type ItemInput } from '@textile/core/item'
 import { exact, negated, toAmount } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
@@ -95,7 +95,7 @@ async function save(
   if (before) await assertSameGoods(books, item, before)
   if (item.accountId) {
     const { group } = await referenced(books, accounts, item.accountId, 'accountId')
-    if (group !== 'expenses' && group !== 'directExpenses' && group !== 'fixedAssets') {
+    if (!SERVICE_ACCOUNT_GROUPS.includes(group)) {
       throw invalid('notExpense', say('Choose an expense or a fixed asset account.'), 'accountId')
     }
   }

@@ -1,0 +1,1 @@
+export { BooksLayout as default } from '@/features/home/books-layout'

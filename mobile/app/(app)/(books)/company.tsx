@@ -1,0 +1,1 @@
+export { EditCompanyScreen as default } from '@/features/companies/company-form-screen'

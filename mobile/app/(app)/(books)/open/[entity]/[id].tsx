@@ -1,0 +1,1 @@
+export { OpenRecord as default } from '@/features/home/open-record'

@@ -1,0 +1,1 @@
+export { EditPartyScreen as default } from '@/features/parties/party-form-screen'

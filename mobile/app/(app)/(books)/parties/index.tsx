@@ -1,0 +1,1 @@
+export { PartyListScreen as default } from '@/features/parties/party-list-screen'

@@ -1,0 +1,1 @@
+export { NewPartyScreen as default } from '@/features/parties/party-form-screen'

@@ -1,0 +1,3 @@
+import '@/theme/global.css'
+
+export { RootLayout as default } from '@/features/home/root-layout'

@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { Badges, type BadgeProps } from '../ui/badge'
+import { Icon, IconTile, type IconName } from '../ui/icon'
+import { Text } from '../ui/text'
+
+export interface RowProps {
+  title: string
+  subtitle?: string
+  figure?: string
+  /** Small, under the figure. */
+  figureNote?: string
+  icon?: IconName
+  badges?: BadgeProps[]
+  onPress?(): void
+  children?: ReactNode
+}
+
+const BOX =
+  'min-h-12 flex-row items-center gap-3 rounded-control border border-line bg-page px-4 py-3'
+
+/** The outlined row of every list. */
+export function Row({
+  title,
+  subtitle,
+  figure,
+  figureNote,
+  icon,
+  badges = [],
+  onPress,
+  children,
+}: RowProps): ReactElement {
+  const content = (
+    <>
+      {icon && <IconTile name={icon} />}
+      <View className="flex-1 gap-1">
+        <View className="flex-row gap-3">
+          <View className="flex-1">
+            <Text strong numberOfLines={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text size="label" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {figure ? (
+            <View className="items-end">
+              <Text strong>{figure}</Text>
+              {figureNote ? (
+                <Text size="label" color="muted">
+                  {figureNote}
+                </Text>
+              ) : null}
+            </View>
+          ) : null}
+        </View>
+        <Badges badges={badges} />
+        {children}
+      </View>
+      {onPress && <Icon name="chevron-forward" size={16} color="chevron" />}
+    </>
+  )
+  if (!onPress) return <View className={BOX}>{content}</View>
+  return (
+    <Pressable role="button" onPress={onPress} className={`${BOX} active:bg-quiet`}>
+      {content}
+    </Pressable>
+  )
+}

@@ -1,0 +1,70 @@
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import type { Stored } from '@textile/core/fields'
+import { useCan, useCompany } from '@/lib/company'
+import { t } from '@/lib/i18n'
+import { goBack } from '@/lib/navigation'
+import { remove, type Removable } from '../data/removal'
+import { Button, IconButton } from '../ui/button'
+import { Screen, type ScreenProps } from './screen'
+
+interface DetailScreenProps extends ScreenProps {
+  collection: string
+  record: Stored
+  /** Whether the record can be edited at all; the user's right is checked here. */
+  editable?: boolean
+  removal?: Removable['how'] | false
+}
+
+/** A record's own screen, with Edit, its history, and Cancel or Delete for those who may. */
+export function DetailScreen({
+  collection,
+  record,
+  editable,
+  removal: how,
+  actions,
+  children,
+  ...screen
+}: DetailScreenProps): ReactElement {
+  const [canEdit, canDelete, canView] = [
+    useCan('canEdit'),
+    useCan('canDelete'),
+    useCan('canViewReports'),
+  ]
+  const isBroker = useCompany().membership.role === 'broker'
+  const { id, version } = record
+  const headerActions = (
+    <>
+      {actions}
+      {canView && !isBroker && (
+        <IconButton
+          icon="time-outline"
+          label={t('History')}
+          onPress={() => router.push(`/history/${id}`)}
+        />
+      )}
+      {editable && canEdit && (
+        <IconButton
+          icon="create-outline"
+          label={t('Edit')}
+          onPress={() => router.push(`/${collection}/${id}/edit`)}
+        />
+      )}
+    </>
+  )
+  return (
+    <Screen {...screen} actions={headerActions}>
+      {children}
+      {how && canDelete && (
+        <Button
+          look="danger"
+          icon="trash-outline"
+          label={how === 'cancel' ? t('Cancel this document') : t('Delete')}
+          onPress={async () =>
+            (await remove({ collection, id, version, name: screen.title, how })) && goBack()
+          }
+        />
+      )}
+    </Screen>
+  )
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import type { FormStatus } from '@/lib/form'
+import { t } from '@/lib/i18n'
+import { useWarnOnClose } from '@/lib/warn-on-close'
+import { Button } from '../ui/button'
+import { confirm } from '../ui/confirm'
+import { Notice } from '../ui/notice'
+import { Screen, type ScreenProps } from './screen'
+
+/** Leaving a half-filled form asks first. */
+export function useLeaveGuard(form: FormStatus): void {
+  const navigation = useNavigation()
+  useWarnOnClose(() => form.isDirty && form.hasUnsavedWork())
+  usePreventRemove(form.isDirty, ({ data }) => {
+    if (!form.hasUnsavedWork()) return navigation.dispatch(data.action)
+    void confirm({
+      title: t('Leave without saving?'),
+      message: t('What you typed here will be lost.'),
+      yes: t('Leave'),
+      no: t('Keep editing'),
+      danger: true,
+    }).then((leave) => leave && navigation.dispatch(data.action))
+  })
+}
+
+/** Says that a save failed. The reason is given here only if no field on screen gives it. */
+export function FormFault({ form }: { form: FormStatus }): ReactElement | null {
+  const { fault, reveal } = form
+  const [message, setMessage] = useState<string | null>(null)
+  useEffect(() => {
+    // A moment later: the fault may still be opening the step or the fold that holds its field.
+    const timer = setTimeout(
+      () =>
+        setMessage(
+          fault && (reveal(fault.field) ? t('Mend the marked field to go on.') : fault.message),
+        ),
+      30,
+    )
+    return () => clearTimeout(timer)
+  }, [fault, reveal])
+  return fault && message ? <Notice tone="danger" message={message} /> : null
+}
+
+interface FormScreenProps extends ScreenProps {
+  form: FormStatus
+  onSave(): unknown
+  saveLabel?: string
+  /** Above the button, such as live totals. */
+  summary?: ReactNode
+}
+
+export function FormScreen({
+  form,
+  onSave,
+  saveLabel,
+  summary,
+  ...screen
+}: FormScreenProps): ReactElement {
+  useLeaveGuard(form)
+  const footer = (
+    <>
+      <FormFault form={form} />
+      {summary}
+      <Button label={saveLabel ?? t('Save')} busy={form.busy} onPress={() => onSave()} />
+    </>
+  )
+  return <Screen {...screen} footer={footer} />
+}

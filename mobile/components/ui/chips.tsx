@@ -1,0 +1,65 @@
+import clsx from 'clsx'
+import type { ReactElement } from 'react'
+import { Pressable, ScrollView, View } from 'react-native'
+import { Text } from './text'
+
+export interface Option<Value extends string = string> {
+  value: Value
+  label: string
+  /** A second line, in a picker. */
+  detail?: string
+}
+
+interface ChipsProps<Value extends string> {
+  options: readonly Option<Value>[]
+  value: string | null
+  onChange(value: Value): void
+  /** One line that scrolls, in place of wrapping. */
+  scroll?: boolean
+}
+
+export function Chips<Value extends string>({
+  options,
+  value,
+  onChange,
+  scroll,
+}: ChipsProps<Value>): ReactElement {
+  const chips = options.map((option) => {
+    const chosen = option.value === value
+    return (
+      <Pressable
+        key={option.value}
+        role="radio"
+        aria-checked={chosen}
+        hitSlop={3}
+        onPress={() => onChange(option.value)}
+        className={clsx(
+          'min-h-[38px] min-w-11 max-w-64 items-center justify-center rounded-full border px-3.5 active:opacity-70',
+          chosen ? 'border-primary-edge bg-primary-tint' : 'border-line bg-page',
+        )}
+      >
+        <Text strong size="label" color={chosen ? 'primary-deep' : 'ink'} numberOfLines={1}>
+          {option.label}
+        </Text>
+      </Pressable>
+    )
+  })
+  if (!scroll)
+    return (
+      <View role="radiogroup" className="flex-row flex-wrap gap-2">
+        {chips}
+      </View>
+    )
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      className="grow-0"
+    >
+      <View role="radiogroup" className="flex-row gap-2">
+        {chips}
+      </View>
+    </ScrollView>
+  )
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react'
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
+import { colors, fonts, textSizes, type Color, type TextSize } from '@/theme/tokens'
+
+export interface TextProps extends NativeTextProps {
+  size?: TextSize
+  color?: Color
+  strong?: boolean
+  align?: TextStyle['textAlign']
+}
+
+/** Line height, figures and alignment go by `style`: their classes are wrong on a phone. */
+export function textStyle({ size = 'body', color = 'ink', strong, align }: TextProps): TextStyle {
+  return {
+    fontFamily: strong ? fonts.strong : fonts.regular,
+    fontSize: textSizes[size],
+    color: colors[color],
+    textAlign: align,
+    fontVariant: ['tabular-nums'],
+  }
+}
+
+export function Text({
+  size = 'body',
+  color,
+  strong,
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const lineHeight = Math.round(textSizes[size] * 1.4)
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...props}
+      style={[textStyle({ size, color, strong, align }), { lineHeight }, style]}
+    />
+  )
+}

@@ -1,0 +1,128 @@
+import type { Home } from '@textile/core/company'
+import { formatDay, today } from '@textile/core/dates'
+import { formatRupees } from '@textile/core/money'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { Pressable, View } from 'react-native'
+import { Shortcuts } from '@/components/data/shortcuts'
+import { Loaded } from '@/components/data/states'
+import { Tiles, type Tile } from '@/components/data/tiles'
+import { Screen } from '@/components/layout/screen'
+import { Section, Stacked } from '@/components/layout/section'
+import { Icon } from '@/components/ui/icon'
+import { Notice } from '@/components/ui/notice'
+import { Text } from '@/components/ui/text'
+import { useCan, useCompany } from '@/lib/company'
+import { useCompanyPath, useGet } from '@/lib/data'
+import { spoken, t } from '@/lib/i18n'
+import { useLinks } from '../areas'
+
+function tilesOf(home: Home): Tile[] {
+  return [
+    {
+      title: t("Today's sales"),
+      figure: formatRupees(home.todaySales),
+      hint: t('Billed today'),
+      icon: 'trending-up-outline',
+      tone: 'info',
+      href: '/sales',
+    },
+    {
+      title: t('Stock value'),
+      figure: formatRupees(home.stockValue),
+      hint: t('At average cost'),
+      icon: 'cube-outline',
+      tone: 'stock',
+      href: '/reports/stock',
+    },
+    {
+      title: t('Receivables'),
+      figure: formatRupees(home.receivables),
+      hint: t('To collect'),
+      icon: 'download-outline',
+      tone: 'success',
+      href: '/reports/outstanding',
+    },
+    {
+      title: t('Payables'),
+      figure: formatRupees(home.payables),
+      hint: t('To pay'),
+      icon: 'wallet-outline',
+      tone: 'danger',
+      href: '/reports/outstanding?side=payable',
+    },
+  ]
+}
+
+function Figures(): ReactElement {
+  const query = useGet<Home>(useCompanyPath()('home'))
+  return (
+    <Loaded query={query}>
+      {(home) => (
+        <Stacked>
+          <Tiles tiles={tilesOf(home)} />
+          <Notice
+            icon="bus-outline"
+            tone={home.pendingEwayBills ? 'warning' : 'neutral'}
+            message={t('Pending e-way bills: {{count}}', { count: home.pendingEwayBills })}
+            onPress={() => router.push('/portal')}
+          />
+          {home.alerts.map(({ phrase, href }) => (
+            <Notice
+              key={phrase.text}
+              tone="warning"
+              message={spoken(phrase)}
+              onPress={() => router.push(href)}
+            />
+          ))}
+        </Stacked>
+      )}
+    </Loaded>
+  )
+}
+
+export function HomeScreen(): ReactElement {
+  const company = useCompany()
+  const canView = useCan('canViewReports')
+  const [create, browse] = [useLinks('create'), useLinks('browse')]
+  const heading = (
+    <Pressable
+      role="button"
+      aria-label={t('Change company')}
+      onPress={() => router.push('/companies')}
+      className="min-h-11 justify-center active:opacity-60"
+    >
+      <View className="flex-row items-center gap-1">
+        <Text size="total" strong numberOfLines={1} className="shrink">
+          {company.name}
+        </Text>
+        <Icon name="chevron-down" size={18} color="primary" />
+      </View>
+      <Text size="label" color="muted">
+        {company.gstin ?? t('Not registered for GST')}
+      </Text>
+    </Pressable>
+  )
+  return (
+    <Screen
+      kind="tab"
+      title={company.name}
+      heading={heading}
+      actions={
+        <Text size="label" color="muted" className="px-2">
+          {formatDay(today())}
+        </Text>
+      }
+    >
+      {canView && company.membership.role !== 'broker' && <Figures />}
+      {create.length > 0 && (
+        <Section icon="flash-outline" title={t('Quick actions')}>
+          <Shortcuts shortcuts={create} />
+        </Section>
+      )}
+      <Section icon="eye-outline" title={t('Look up')}>
+        <Shortcuts shortcuts={browse} />
+      </Section>
+    </Screen>
+  )
+}

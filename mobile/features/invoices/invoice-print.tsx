@@ -1,0 +1,19 @@
+import type { Invoice } from '@textile/core/invoice'
+import { invoiceHtml } from '@textile/core/print/invoice-html'
+import type { ReactElement } from 'react'
+import { PrintActions } from '@/components/document/print-actions'
+import { useCompany } from '@/lib/company'
+import { useGet, useParties } from '@/lib/data'
+
+export function InvoicePrint({ invoice }: { invoice: Invoice }): ReactElement {
+  const company = useCompany()
+  const brokerName = useParties().data?.find(({ id }) => id === invoice.brokerId)?.name
+  const orderNumber = useGet<{ number: string }>(invoice.orderId && `/orders/${invoice.orderId}`)
+    .data?.number
+  return (
+    <PrintActions
+      fileName={`${invoice.number ?? 'Draft'} ${invoice.party.name}`}
+      html={() => invoiceHtml(invoice, company, { brokerName, orderNumber })}
+    />
+  )
+}

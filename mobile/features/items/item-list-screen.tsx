@@ -1,0 +1,39 @@
+import type { Item } from '@textile/core/item'
+import { formatQty, formatRate } from '@textile/core/money'
+import type { ReactElement } from 'react'
+import { Shortcuts } from '@/components/data/shortcuts'
+import { ListScreen } from '@/components/layout/list-screen'
+import { dotted, t } from '@/lib/i18n'
+import { useLinks } from '../areas'
+
+export function ItemListScreen(): ReactElement {
+  return (
+    <ListScreen<Item>
+      kind="tab"
+      title={t('Items and stock')}
+      collection="items"
+      searchHint={t('Search name or HSN')}
+      empty={t('No items yet. Add the fabrics and yarns that you buy and sell.')}
+      add={{ label: t('Add item'), href: '/items/new' }}
+      above={<Shortcuts shortcuts={useLinks('stock')} />}
+      filters={[
+        { value: 'all', label: t('In use'), query: {} },
+        { value: 'archived', label: t('Archived'), query: { archived: 'true' } },
+      ]}
+      row={(item) => ({
+        title: item.name,
+        subtitle: dotted(
+          t('HSN {{hsn}}', { hsn: item.hsn }),
+          item.rate && `₹${formatRate(item.rate)}/${item.unit}`,
+        ),
+        figure: item.isService ? t('Service') : `${formatQty(item.stockQty)} ${item.unit}`,
+        figureNote:
+          item.stockPieces > 0 && item.unit !== 'pcs'
+            ? t('{{count}} pcs', { count: item.stockPieces })
+            : undefined,
+        editable: true,
+        removal: !item.archived && 'delete',
+      })}
+    />
+  )
+}

@@ -1,0 +1,247 @@
+import type { Stored } from '@textile/core/fields'
+import { fieldFaults, Refusal } from '@textile/core/refusal'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useCallback, useEffect, useRef, useState } from 'react'
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form'
+import { z } from 'zod'
+import { useCompanyPath, write } from './data'
+import { spoken, t } from './i18n'
+import { goBack, handBack } from './navigation'
+import { newId } from './new-id'
+import { messageOf, notify, notifyError } from './notify'
+
+/** A record's values as a form holds them: the blank draft gives the keys, and text stands for numbers and null. */
+export function draftOf<Draft extends object>(
+  blank: Draft,
+  values: object | null | undefined,
+): Draft {
+  const given = (values ?? {}) as Record<string, unknown>
+  const entries = Object.entries(blank).map(([key, empty]: [string, unknown]) => {
+    const value = given[key]
+    if (value === undefined) return [key, empty]
+    return [key, typeof empty === 'string' ? String(value ?? '') : (value ?? empty)]
+  })
+  return Object.fromEntries(entries) as Draft
+}
+
+/** The fields in the address's `prefill`, as `prefilled` wrote them. */
+export function usePrefill(): Record<string, unknown> {
+  const { prefill } = useLocalSearchParams<{ prefill?: string }>()
+  try {
+    return z.looseObject({}).parse(JSON.parse(prefill ?? '{}'))
+  } catch {
+    return {}
+  }
+}
+
+export interface Fault {
+  /** Empty when the fault is about no one field. */
+  field: string
+  message: string
+}
+
+/** What a screen's frame needs of its form. */
+export interface FormStatus {
+  busy: boolean
+  /** The first fault of the last attempt. A new object each time. */
+  fault: Fault | null
+  /** Brings a field into view, and says whether it is on screen to show its own error. */
+  reveal(field: string): boolean
+  hasUnsavedWork(): boolean
+  isDirty: boolean
+}
+
+export interface EntryForm<Draft extends FieldValues, Input>
+  extends UseFormReturn<Draft>, FormStatus {
+  /** Marks the faults of the fields that pass `only`, and says whether there were none. */
+  check(only?: (field: string) => boolean): boolean
+  /** Checks the draft and runs `save`. A refusal lands on its field, and the typed text stays. */
+  submit(save: (input: Input) => Promise<unknown>): Promise<void>
+}
+
+export interface EntryFormOptions<Draft, Input> {
+  /** The same schema that the server checks with. */
+  schema: z.ZodType<Input>
+  initial: Draft
+  /** Where the draft is not already in the schema's shape. */
+  toInput?(draft: Draft): unknown
+}
+
+type ShownFields = Map<string, { current: { focus(): void } | null }>
+
+const shownFields = new WeakMap<object, ShownFields>()
+
+/** The names of a form's fields that are on screen. */
+export function fieldsShownBy(control: object): ShownFields {
+  const shown = shownFields.get(control) ?? new Map()
+  shownFields.set(control, shown)
+  return shown
+}
+
+export function useEntryForm<Draft extends FieldValues, Input>({
+  schema,
+  initial,
+  toInput,
+}: EntryFormOptions<Draft, Input>): EntryForm<Draft, Input> {
+  const form = useForm<Draft>({ defaultValues: initial as DefaultValues<Draft> })
+  const [busy, setBusy] = useState(false)
+  const [fault, setFault] = useState<Fault | null>(null)
+  // A ref, because a second tap and the leaving that follows a save both come before the next render.
+  const saving = useRef(false)
+  const saved = useRef<string | null>(null)
+
+  // Once the user changes anything, the last attempt's fault is no longer news.
+  const { subscribe } = form
+  useEffect(
+    () =>
+      fault
+        ? subscribe({
+            formState: { values: true },
+            callback: ({ type }) => type === 'change' && setFault(null),
+          })
+        : undefined,
+    [fault, subscribe],
+  )
+
+  function mark(faults: Fault[]): boolean {
+    form.clearErrors()
+    for (const { field, message } of faults.filter((each) => each.field).reverse())
+      form.setError(field as FieldPath<Draft>, { message })
+    setFault(faults[0] ?? null)
+    return !faults.length
+  }
+  const parse = (): z.ZodSafeParseResult<Input> =>
+    schema.safeParse(toInput ? toInput(form.getValues()) : form.getValues())
+
+  function check(only: (field: string) => boolean = () => true): boolean {
+    const { error } = parse()
+    const faults = error ? fieldFaults(error).filter(({ field }) => only(field)) : []
+    return mark(faults.map(({ field, phrase }) => ({ field, message: spoken(phrase) })))
+  }
+
+  async function submit(save: (input: Input) => Promise<unknown>): Promise<void> {
+    if (saving.current || !check()) return
+    saving.current = true
+    setBusy(true)
+    try {
+      await save(parse().data as Input)
+      saved.current = JSON.stringify(form.getValues())
+    } catch (error) {
+      mark([
+        { field: (error instanceof Refusal && error.extra.field) || '', message: messageOf(error) },
+      ])
+    } finally {
+      saving.current = false
+      setBusy(false)
+    }
+  }
+
+  const shown = fieldsShownBy(form.control)
+  const reveal = useCallback(
+    (field: string) => {
+      shown.get(field)?.current?.focus()
+      return shown.has(field)
+    },
+    [shown],
+  )
+
+  return {
+    ...form,
+    busy,
+    fault,
+    check,
+    submit,
+    isDirty: form.formState.isDirty,
+    reveal,
+    hasUnsavedWork: () => !saving.current && saved.current !== JSON.stringify(form.getValues()),
+  }
+}
+
+export interface RecordFormOptions<Draft, Input, Item> extends EntryFormOptions<Draft, Input> {
+  collection: string
+  /** The record being edited; null adds one. */
+  record: Item | null
+  title(input: Input): string
+  /** How the record looks while it is queued, where that is more than its input. */
+  preview?(input: Input): object
+  /** Where an edit is sent, if not to the record's own address. */
+  editPath?: string
+  /** Else a new record's screen opens, and an edit goes back. `saved` is null when the entry was queued. */
+  onSaved?(saved: Item | null, id: string): void
+}
+
+export interface RecordForm<Draft extends FieldValues, Input> extends EntryForm<Draft, Input> {
+  /** `change` overrides fields of the input, for a second button such as "Save draft". */
+  save(change?: Partial<Input>): Promise<void>
+}
+
+/** The form that adds or edits one record of the open company. */
+export function useRecordForm<Draft extends FieldValues, Input, Item extends Stored>(
+  options: RecordFormOptions<Draft, Input, Item>,
+): RecordForm<Draft, Input> {
+  const { collection } = options
+  const form = useEntryForm(options)
+  const inCompany = useCompanyPath()
+  const { returning } = useLocalSearchParams<{ returning?: string }>()
+  // The version that the draft was made from, even if a newer one is fetched meanwhile.
+  const [{ id, version }] = useState(() => ({
+    id: options.record?.id ?? newId(),
+    version: options.record?.version,
+  }))
+
+  function leave(saved: Item | null): void {
+    notify(
+      saved ? t('Saved') : t('Saved on this phone. It will be sent when there is a connection.'),
+    )
+    if (returning) handBack(id)
+    else if (version || !saved) goBack()
+    else router.replace(`/${collection}/${id}`)
+  }
+
+  const save = (change?: Partial<Input>): Promise<void> =>
+    form.submit(async (input) => {
+      const body = { ...input, ...change, id, version }
+      const target = version
+        ? ({ method: 'PUT', path: options.editPath ?? `/${collection}/${id}` } as const)
+        : ({ method: 'POST', path: inCompany(collection) } as const)
+      try {
+        const saved = await write<Item>({
+          ...target,
+          id,
+          collection,
+          body,
+          title: options.title(input),
+          preview: options.preview?.(body),
+        })
+        ;(options.onSaved ?? leave)(saved, id)
+      } catch (error) {
+        // Neither can be mended here: the change is dropped, and the server's version stands.
+        if (
+          !(error instanceof Refusal) ||
+          (error.status !== 403 && error.code !== 'changedElsewhere')
+        )
+          throw error
+        notifyError(error)
+        goBack()
+      }
+    })
+
+  return { ...form, save }
+}
+
+/** Fills a field for the user, as if they had typed it. */
+export function setField<Draft extends FieldValues, Name extends FieldPath<Draft>>(
+  form: Pick<UseFormReturn<Draft>, 'setValue' | 'clearErrors'>,
+  name: Name,
+  value: FieldPathValue<Draft, Name>,
+): void {
+  form.setValue(name, value, { shouldDirty: true })
+  form.clearErrors(name)
+}

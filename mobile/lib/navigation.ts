@@ -1,0 +1,26 @@
+import { router } from 'expo-router'
+
+/** A screen opened by its address has nothing behind it, so Back leads Home. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back()
+  else router.replace('/')
+}
+
+/** The address of a form that opens with these fields of its input filled in. */
+export function prefilled(href: string, fields: object): string {
+  return `${href}${href.includes('?') ? '&' : '?'}prefill=${encodeURIComponent(JSON.stringify(fields))}`
+}
+
+let waiting: ((id: string) => void) | null = null
+
+/** Opens a record's form from inside another form, and comes back with the new record's id. */
+export function addAndReturn(href: string, fields: object, onAdded: (id: string) => void): void {
+  waiting = onAdded
+  router.push(`${prefilled(href, fields)}&returning=1`)
+}
+
+export function handBack(id: string): void {
+  waiting?.(id)
+  waiting = null
+  goBack()
+}

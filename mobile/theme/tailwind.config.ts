@@ -1,0 +1,3 @@
+import { colors, radii } from './tokens'
+
+export default { theme: { extend: { colors, borderRadius: radii } } }
