@@ -445,6 +445,44 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_bounce" CHECK ("vouchers"."bounced_on" >= "vouchers"."date")
 );
 --> statement-breakpoint
+CREATE TABLE "order_lines" (
+	"company_id" uuid NOT NULL,
+	"order_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" numeric(15, 3) NOT NULL,
+	"discount_pct" numeric(15, 3) NOT NULL,
+	"design" text,
+	"shade" text,
+	"amount" numeric(14, 2) NOT NULL,
+	"billed_qty" numeric(15, 3) NOT NULL,
+	CONSTRAINT "order_lines_company_id_order_id_id_pk" PRIMARY KEY("company_id","order_id","id"),
+	CONSTRAINT "order_lines_figures" CHECK ("order_lines"."qty" > 0 and "order_lines"."rate" >= 0 and "order_lines"."billed_qty" >= 0)
+);
+--> statement-breakpoint
+CREATE TABLE "orders" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"number" text NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"due_date" date NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"party_id" uuid NOT NULL,
+	"broker_id" uuid,
+	"reference" text,
+	"remarks" text,
+	"total" numeric(14, 2) NOT NULL,
+	"closed_short_on" date,
+	"end_reason" text,
+	CONSTRAINT "orders_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "orders_due" CHECK ("orders"."due_date" >= "orders"."date")
+);
+--> statement-breakpoint
 CREATE TABLE "opening_bills" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -498,6 +536,33 @@ CREATE TABLE "tds_deductions" (
 	CONSTRAINT "tds_deductions_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "stock_entries" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"kind" text NOT NULL,
+	"number" text NOT NULL,
+	"status" text NOT NULL,
+	"date" date NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"reason" text NOT NULL,
+	"cancel_reason" text,
+	CONSTRAINT "stock_entries_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "stock_entry_lines" (
+	"company_id" uuid NOT NULL,
+	"entry_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"direction" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"pieces" integer,
+	"rate" numeric(15, 3),
+	CONSTRAINT "stock_entry_lines_company_id_entry_id_position_pk" PRIMARY KEY("company_id","entry_id","position"),
+	CONSTRAINT "stock_entry_lines_qty" CHECK ("stock_entry_lines"."qty" > 0)
+);
+--> statement-breakpoint
 ALTER TABLE "memberships" ADD CONSTRAINT "memberships_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "accounts" ADD CONSTRAINT "accounts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "items" ADD CONSTRAINT "items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -529,12 +594,20 @@ ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_company_id_companies_id_fk" FORE
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_for_account" FOREIGN KEY ("company_id","for_account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "orders" ADD CONSTRAINT "orders_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statutory_figures" ADD CONSTRAINT "statutory_figures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_entries" ADD CONSTRAINT "stock_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_entry_lines" ADD CONSTRAINT "stock_entry_lines_entry" FOREIGN KEY ("company_id","entry_id") REFERENCES "public"."stock_entries"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stock_entry_lines" ADD CONSTRAINT "stock_entry_lines_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "audit_by_record" ON "audit_entries" USING btree ("company_id","entity_id","seq");--> statement-breakpoint
 CREATE INDEX "audit_by_time" ON "audit_entries" USING btree ("company_id","at","seq");--> statement-breakpoint
 CREATE INDEX "audit_by_user" ON "audit_entries" USING btree ("company_id","user_email","at","seq");--> statement-breakpoint
@@ -571,10 +644,17 @@ CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code
 CREATE UNIQUE INDEX "vouchers_id_index" ON "vouchers" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "vouchers_by_date" ON "vouchers" USING btree ("company_id","date","entered_at","id");--> statement-breakpoint
 CREATE INDEX "vouchers_by_party" ON "vouchers" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "order_lines_company_id_item_id_index" ON "order_lines" USING btree ("company_id","item_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "orders_id_index" ON "orders" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "orders_by_date" ON "orders" USING btree ("company_id","kind","date","entered_at","id");--> statement-breakpoint
+CREATE INDEX "orders_by_party" ON "orders" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "orders_pending" ON "orders" USING btree ("company_id","kind","due_date") WHERE "orders"."status" in ('open', 'partlyBilled');--> statement-breakpoint
 CREATE UNIQUE INDEX "opening_bills_id_index" ON "opening_bills" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "opening_bills_company_id_party_id_date_index" ON "opening_bills" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "report_views_user_id_report_type_name_index" ON "report_views" USING btree ("user_id","report_type","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "statutory_figures_id_index" ON "statutory_figures" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_id_index" ON "tds_deductions" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_company_id_invoice_id_index" ON "tds_deductions" USING btree ("company_id","invoice_id");--> statement-breakpoint
-CREATE INDEX "tds_deductions_company_id_party_id_date_index" ON "tds_deductions" USING btree ("company_id","party_id","date");
+CREATE INDEX "tds_deductions_company_id_party_id_date_index" ON "tds_deductions" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "stock_entries_id_index" ON "stock_entries" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "stock_entries_by_date" ON "stock_entries" USING btree ("company_id","date","entered_at","id");

@@ -114,7 +114,7 @@ export async function acceptInvitation(
     { companyId, actor: user, right: 'member', now: now(), watchers, founding },
     (books) =>
       books.audit({
-        entity: 'member',
+        entity: 'membership',
         entityId: user.id,
         action: 'create',
         label: email,

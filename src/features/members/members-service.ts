@@ -58,7 +58,7 @@ export async function changeMember(
 
   const after = rights && { ...before, ...rights }
   await books.audit({
-    entity: 'member',
+    entity: 'membership',
     entityId: userId,
     action: after ? 'edit' : 'delete',
     label: before.email,
