@@ -84,11 +84,9 @@ export function usePhones(server) {
   afterEach(async ({ task }) => {
     for (const context of contexts.splice(0)) {
       if (task.result?.state === 'fail')
-        await context
-          .pages()[0]
-          ?.screenshot({
-            path: `e2e/screenshots/failed-${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`,
-          })
+        await context.pages()[0]?.screenshot({
+          path: `e2e/screenshots/failed-${task.name.replace(/\W+/g, '-').slice(0, 60)}.png`,
+        })
       await context.close()
     }
     expect(thrown.splice(0)).toEqual([])
@@ -99,7 +97,7 @@ export function usePhones(server) {
   return async function newPhone(books = null, { user = books?.user, path = '/', ...device } = {}) {
     const context = await browser.newContext({ ...PHONE, ...device })
     contexts.push(context)
-    context.setDefaultTimeout(30_000)
+    context.setDefaultTimeout(Number(process.env.BROWSER_TIMEOUT_MS ?? 30_000))
     const page = await context.newPage()
     page.on('pageerror', (error) => thrown.push(error.stack ?? error.message))
     page.on('dialog', (dialog) => dialog.accept())

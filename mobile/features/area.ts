@@ -24,6 +24,7 @@ export interface Link {
 /** What one business area hangs on the shared screens. A panel that does not apply gives null. */
 export interface Area {
   links?: Link[]
+  homePanels?: ComponentType[]
   invoicePanels?: ComponentType<{ invoice: Invoice }>[]
   partyPanels?: ComponentType<{ party: Party }>[]
   itemPanels?: ComponentType<{ item: Item }>[]

@@ -197,11 +197,11 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
   }))
 
   function leave(saved: Item | null): void {
+    if (returning) return handBack(id)
     notify(
       saved ? t('Saved') : t('Saved on this phone. It will be sent when there is a connection.'),
     )
-    if (returning) handBack(id)
-    else if (version || !saved) goBack()
+    if (version || !saved) goBack()
     else router.replace(`/${collection}/${id}`)
   }
 

@@ -171,7 +171,9 @@ export class Api {
     this.routes.push({ ...doc, summary, body, query })
     const limit = bodyLimit({
       maxSize: megabytes * 1024 * 1024,
-      onError: () => {
+      onError: (c) => {
+        // The rest of the body is never read, so this connection cannot carry another request.
+        c.header('connection', 'close')
         throw new Refusal(
           413,
           'tooLarge',

@@ -34,7 +34,7 @@ export function Chips<Value extends string>({
         hitSlop={3}
         onPress={() => onChange(option.value)}
         className={clsx(
-          'min-h-[38px] min-w-11 max-w-64 items-center justify-center rounded-full border px-3.5 active:opacity-70',
+          'min-h-[38px] min-w-11 max-w-64 items-center justify-center rounded-full border px-3 active:opacity-70',
           chosen ? 'border-primary-edge bg-primary-tint' : 'border-line bg-page',
         )}
       >

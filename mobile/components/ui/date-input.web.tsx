@@ -1,8 +1,11 @@
+import { formatDay, isDay } from '@textile/core/dates'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { t } from '@/lib/i18n'
 import { colors, fonts, textSizes } from '@/theme/tokens'
 import type { DateInputProps } from './date-input'
 import { boxClasses, Labelled } from './input'
+import { Text } from './text'
 
 const STYLE = {
   flex: 1,
@@ -32,12 +35,23 @@ export function DateInput({
           max="2099-12-31"
           aria-label={labelling.label}
           aria-invalid={Boolean(labelling.error)}
-          style={STYLE}
+          style={{ ...STYLE, color: focused ? colors.ink : 'transparent' }}
           value={value}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
         />
+        {/* A browser may put the month first, so at rest the day is spelled out over its text. */}
+        {!focused && (
+          <Text
+            aria-hidden
+            color={value ? 'ink' : 'muted'}
+            className="absolute left-3"
+            style={{ pointerEvents: 'none' }}
+          >
+            {isDay(value) ? formatDay(value) : t('Choose a date')}
+          </Text>
+        )}
       </View>
     </Labelled>
   )

@@ -10,6 +10,8 @@ interface NoticeProps {
   tone?: Tone
   icon?: IconName
   onPress?(): void
+  /** Pressing puts it away; else pressing leads somewhere. */
+  dismisses?: boolean
 }
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -19,7 +21,13 @@ const ICONS: Partial<Record<Tone, IconName>> = {
 }
 
 /** A tinted strip with one sentence. */
-export function Notice({ message, tone = 'info', icon, onPress }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  tone = 'info',
+  icon,
+  onPress,
+  dismisses,
+}: NoticeProps): ReactElement {
   const { box, color } = TONES[tone]
   const className = clsx(
     'min-h-11 flex-row items-center gap-2.5 rounded-control border px-3 py-2',
@@ -31,7 +39,7 @@ export function Notice({ message, tone = 'info', icon, onPress }: NoticeProps): 
       <Text color={color} className="flex-1">
         {message}
       </Text>
-      {onPress && <Icon name="chevron-forward" size={16} color={color} />}
+      {onPress && <Icon name={dismisses ? 'close' : 'chevron-forward'} size={16} color={color} />}
     </>
   )
   if (!onPress)

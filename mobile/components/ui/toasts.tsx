@@ -3,20 +3,30 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import Toast, { type ToastConfig } from 'react-native-toast-message'
 import { Notice } from './notice'
-import type { Tone } from './tone'
+import { Text } from './text'
 
-const strip =
-  (tone: Tone): ToastConfig[string] =>
-  ({ text1 = '', isVisible }) =>
+const CONFIG: ToastConfig = {
+  success: ({ text1, isVisible }) =>
     isVisible && (
-      <View className="w-full max-w-[640px] px-4">
-        <Notice tone={tone} message={text1} />
+      <View role="status" className="max-w-[70%] rounded-sheet bg-ink px-4 py-2">
+        <Text strong color="page" align="center">
+          {text1}
+        </Text>
       </View>
-    )
-
-const CONFIG: ToastConfig = { success: strip('success'), error: strip('danger') }
+    ),
+  error: ({ text1 = '', isVisible, hide }) =>
+    isVisible && (
+      <View
+        role="alert"
+        className="mt-12 w-full max-w-[640px] px-4"
+        style={{ pointerEvents: 'box-none' }}
+      >
+        <Notice tone="danger" message={text1} onPress={() => hide()} dismisses />
+      </View>
+    ),
+}
 
 /** A modal covers the root's toasts, so each sheet has its own. */
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 56} />
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 10} />
 }

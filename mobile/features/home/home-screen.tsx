@@ -15,7 +15,7 @@ import { Text } from '@/components/ui/text'
 import { useCan, useCompany } from '@/lib/company'
 import { useCompanyPath, useGet } from '@/lib/data'
 import { spoken, t } from '@/lib/i18n'
-import { useLinks } from '../areas'
+import { AREAS, useLinks } from '../areas'
 
 function tilesOf(home: Home): Tile[] {
   return [
@@ -115,6 +115,9 @@ export function HomeScreen(): ReactElement {
       }
     >
       {canView && company.membership.role !== 'broker' && <Figures />}
+      {AREAS.flatMap((area) => area.homePanels ?? []).map((Panel, index) => (
+        <Panel key={index} />
+      ))}
       {create.length > 0 && (
         <Section icon="flash-outline" title={t('Quick actions')}>
           <Shortcuts shortcuts={create} />
