@@ -36,7 +36,7 @@ async function home({ db, companyId, now }: Access): Promise<Partial<Home>> {
       where company_id = ${companyId} and kind = 'sale' and ${pendingIn('orders')} and due_date < ${dayOf(now)}`,
   )
   const phrase = say('Sale orders past their due date: {{orders}}', { orders: late })
-  return { alerts: late ? [{ phrase, href: '/orders?kind=sale&show=overdue' }] : [] }
+  return { alerts: late ? [{ phrase, href: '/reports/pending-orders?show=overdue' }] : [] }
 }
 
 export const ordersFeature: Feature = {

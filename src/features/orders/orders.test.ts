@@ -234,7 +234,7 @@ describe('pending orders', () => {
     expect(await numbers('show=pending')).toEqual([inTime.order.number, late.order.number])
     expect((await books.user.get(books.at('home'))).alerts).toContainEqual({
       phrase: expect.objectContaining({ values: { orders: 1 } }),
-      href: '/orders?kind=sale&show=overdue',
+      href: '/reports/pending-orders?show=overdue',
     })
   })
 

@@ -1,0 +1,1 @@
+export { EditStockEntryScreen as default } from '@/features/stock/stock-entry-form-screen'

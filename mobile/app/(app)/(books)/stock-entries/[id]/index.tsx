@@ -1,0 +1,1 @@
+export { StockEntryScreen as default } from '@/features/stock/stock-entry-screens'

@@ -1,0 +1,1 @@
+export { StockEntryListScreen as default } from '@/features/stock/stock-entry-screens'

@@ -1,0 +1,1 @@
+export { NewStockEntryScreen as default } from '@/features/stock/stock-entry-form-screen'

@@ -1,0 +1,156 @@
+import { today } from '@textile/core/dates'
+import {
+  STOCK_ENTRY_NAMES,
+  stockEntryInput,
+  type StockEntry,
+  type StockEntryInput,
+} from '@textile/core/stock-entry'
+import { useState, type ReactElement } from 'react'
+import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form'
+import { LineCard } from '@/components/document/line-card'
+import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '@/components/form/fields'
+import { describeItem, ItemField } from '@/components/form/master-fields'
+import { FormScreen } from '@/components/layout/form-screen'
+import { FieldRow, Stacked } from '@/components/layout/section'
+import { WithRecord } from '@/components/layout/with-record'
+import { Button } from '@/components/ui/button'
+import { useItems } from '@/lib/data'
+import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
+import { dotted, t } from '@/lib/i18n'
+
+const BLANK_LINE = { itemId: '', direction: 'out', qty: '', pieces: '', rate: '' }
+const BLANK = { kind: 'shrinkage', date: '', reason: '', lines: [BLANK_LINE] }
+type Draft = typeof BLANK
+
+function entryDraft(values: object): Draft {
+  const draft = draftOf(BLANK, { date: today(), ...values })
+  return { ...draft, lines: draft.lines.map((line) => draftOf(BLANK_LINE, line)) }
+}
+
+const comesIn = (kind: string, line: typeof BLANK_LINE): boolean =>
+  kind === 'adjust' && line.direction === 'in'
+
+/** What is hidden by another choice is not sent. */
+const toInput = (draft: Draft): Draft => ({
+  ...draft,
+  lines: draft.lines.map((line) =>
+    comesIn(draft.kind, line) ? line : { ...line, direction: 'out', rate: '' },
+  ),
+})
+
+function EntryLine({
+  form,
+  index,
+  onRemove,
+}: {
+  form: UseFormReturn<Draft>
+  index: number
+  onRemove?(): void
+}): ReactElement {
+  const at = `lines.${index}` as const
+  const [kind, line] = useWatch({ control: form.control, name: ['kind', at] })
+  const item = useItems().data?.find(({ id }) => id === line.itemId)
+  const directions = [
+    { value: 'out', label: t('Take out') },
+    { value: 'in', label: t('Add in') },
+  ]
+  return (
+    <LineCard title={t('Line {{number}}', { number: index + 1 })} onRemove={onRemove}>
+      <ItemField
+        only="goods"
+        form={form}
+        name={`${at}.itemId`}
+        label={t('Item')}
+        hint={item && describeItem(item)}
+      />
+      {kind === 'adjust' && (
+        <ChoiceField form={form} name={`${at}.direction`} label={t('Stock')} options={directions} />
+      )}
+      <FieldRow>
+        <NumberField
+          grow
+          form={form}
+          name={`${at}.qty`}
+          label={t('Quantity')}
+          suffix={item?.unit}
+        />
+        {item?.unit !== 'pcs' && (
+          <NumberField grow whole form={form} name={`${at}.pieces`} label={t('Pieces')} />
+        )}
+      </FieldRow>
+      {comesIn(kind, line) && (
+        <NumberField
+          form={form}
+          name={`${at}.rate`}
+          label={t('Cost')}
+          suffix={item ? `₹/${item.unit}` : '₹'}
+          hint={t('Leave it blank to use the average cost.')}
+        />
+      )}
+    </LineCard>
+  )
+}
+
+function StockEntryForm({ entry }: { entry: StockEntry | null }): ReactElement {
+  const prefill = usePrefill()
+  const [initial] = useState(() => entryDraft(entry ?? prefill))
+  const { data: items } = useItems()
+  const form = useRecordForm<Draft, StockEntryInput, StockEntry>({
+    collection: 'stock-entries',
+    record: entry,
+    schema: stockEntryInput,
+    initial,
+    toInput,
+    title: ({ kind, reason }) => dotted(t(STOCK_ENTRY_NAMES[kind]), reason),
+    preview: (input) => ({
+      ...input,
+      status: 'posted',
+      lines: input.lines.map((line) => {
+        const item = items?.find(({ id }) => id === line.itemId)
+        return { ...line, itemName: item?.name, unit: item?.unit }
+      }),
+    }),
+  })
+  const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' })
+  return (
+    <FormScreen form={form} onSave={form.save} title={entry?.number ?? t('New stock entry')}>
+      <Stacked>
+        <ChoiceField
+          form={form}
+          name="kind"
+          label={t('Kind of entry')}
+          options={optionsOf(STOCK_ENTRY_NAMES)}
+        />
+        <DateField form={form} name="date" label={t('Date')} />
+        <TextField
+          form={form}
+          name="reason"
+          label={t('Reason')}
+          placeholder={t('Godown count, damage, samples…')}
+        />
+        {fields.map(({ id }, index) => (
+          <EntryLine
+            key={id}
+            form={form}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+        <Button
+          look="tinted"
+          icon="add"
+          label={t('Add line')}
+          onPress={() => append(BLANK_LINE, { shouldFocus: false })}
+        />
+      </Stacked>
+    </FormScreen>
+  )
+}
+
+export const NewStockEntryScreen = (): ReactElement => <StockEntryForm entry={null} />
+
+export const EditStockEntryScreen = (): ReactElement => (
+  <WithRecord<StockEntry> collection="stock-entries" title={t('Stock entry')}>
+    {(entry) => <StockEntryForm entry={entry} />}
+  </WithRecord>
+)
