@@ -506,6 +506,28 @@ CREATE TABLE "report_views" (
 	"filters" json NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "gst_returns" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"form" text NOT NULL,
+	"period" text NOT NULL,
+	"span" text NOT NULL,
+	"from" date NOT NULL,
+	"to" date NOT NULL,
+	"reference" text NOT NULL,
+	"filed_on" date NOT NULL,
+	"set_off" json,
+	CONSTRAINT "gst_returns_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "gstr2b_files" (
+	"company_id" uuid NOT NULL,
+	"month" date NOT NULL,
+	"documents" json NOT NULL,
+	CONSTRAINT "gstr2b_files_company_id_month_pk" PRIMARY KEY("company_id","month")
+);
+--> statement-breakpoint
 CREATE TABLE "statutory_figures" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -601,6 +623,7 @@ ALTER TABLE "orders" ADD CONSTRAINT "orders_party" FOREIGN KEY ("company_id","pa
 ALTER TABLE "orders" ADD CONSTRAINT "orders_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opening_bills" ADD CONSTRAINT "opening_bills_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "gst_returns" ADD CONSTRAINT "gst_returns_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "statutory_figures" ADD CONSTRAINT "statutory_figures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tds_deductions" ADD CONSTRAINT "tds_deductions_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -652,6 +675,8 @@ CREATE INDEX "orders_pending" ON "orders" USING btree ("company_id","kind","due_
 CREATE UNIQUE INDEX "opening_bills_id_index" ON "opening_bills" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "opening_bills_company_id_party_id_date_index" ON "opening_bills" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE UNIQUE INDEX "report_views_user_id_report_type_name_index" ON "report_views" USING btree ("user_id","report_type","name");--> statement-breakpoint
+CREATE UNIQUE INDEX "gst_returns_id_index" ON "gst_returns" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "gst_returns_company_id_form_to_index" ON "gst_returns" USING btree ("company_id","form","to");--> statement-breakpoint
 CREATE UNIQUE INDEX "statutory_figures_id_index" ON "statutory_figures" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_id_index" ON "tds_deductions" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "tds_deductions_company_id_invoice_id_index" ON "tds_deductions" USING btree ("company_id","invoice_id");--> statement-breakpoint
