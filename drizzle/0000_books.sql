@@ -445,6 +445,19 @@ CREATE TABLE "vouchers" (
 	CONSTRAINT "vouchers_bounce" CHECK ("vouchers"."bounced_on" >= "vouchers"."date")
 );
 --> statement-breakpoint
+CREATE TABLE "msme_terms" (
+	"company_id" uuid NOT NULL,
+	"party_id" uuid NOT NULL,
+	"from" date NOT NULL,
+	"is_msme" boolean NOT NULL,
+	"udyam_no" text,
+	"pan" text,
+	"msme_category" text,
+	"is_trader" boolean NOT NULL,
+	"agreed_days" integer,
+	CONSTRAINT "msme_terms_company_id_party_id_from_pk" PRIMARY KEY("company_id","party_id","from")
+);
+--> statement-breakpoint
 CREATE TABLE "order_lines" (
 	"company_id" uuid NOT NULL,
 	"order_id" uuid NOT NULL,
@@ -616,6 +629,7 @@ ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_company_id_companies_id_fk" FORE
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vouchers" ADD CONSTRAINT "vouchers_for_account" FOREIGN KEY ("company_id","for_account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "msme_terms" ADD CONSTRAINT "msme_terms_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_order" FOREIGN KEY ("company_id","order_id") REFERENCES "public"."orders"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "order_lines" ADD CONSTRAINT "order_lines_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "orders" ADD CONSTRAINT "orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -21,7 +21,8 @@ const ENTITY_NAMES: Record<string, string> = {
   invoice: label('Invoice'),
   order: label('Order'),
   voucher: label('Voucher'),
-  membership: label('User'),
+  member: label('User'),
+  tdsDeduction: label('TDS deduction'),
   invitation: label('Invitation'),
   backup: label('Backup'),
 }
@@ -35,6 +36,8 @@ const ACTION_NAMES: Record<string, string> = {
   lock: label('Period locked'),
   unlock: label('Period unlocked'),
   file: label('Return filed'),
+  allocate: label('Set against bills'),
+  bounce: label('Cheque bounced'),
   restore: label('Restored'),
 }
 

@@ -47,6 +47,8 @@ const trail: ReportDefinition = {
   ],
   columns: ({ choices }) => trailColumns(choices.view),
   order: [],
+  fixedOrder: true,
+  opensOn: 'allTime',
   rows: async () => [],
   async page(scope, cursor, limit) {
     const { db, companyIds, partyId } = scope

@@ -16,7 +16,7 @@ import {
 import { companies } from '../../books/company-tables'
 import { cursorOf } from '../../books/record-store'
 import type { RecordKind } from '../../books/records'
-import { splitCompany } from '../../books/write'
+import { MEMBERSHIP, splitCompany } from '../../books/write'
 import { onlyRow, rows, type Db } from '../../db/sql'
 import type { Services } from '../../http/services'
 import { lastVersions, type Version } from './audit-store'
@@ -109,6 +109,8 @@ function faultIn(
 const companyKind: Checked = {
   entity: 'company',
   table: companies,
+  // It follows the members, whose own entries are checked.
+  derived: ['ownerId'],
   describe: () => ({ label: null }),
   read: async (db, companyId, ids) =>
     ids.includes(companyId)
@@ -158,9 +160,32 @@ async function recordsStep(
     }
   }
   const lastId = ids[RECORDS_PER_STEP - 1]
+  if (!lastId) problems.push(...(await faultsInRights(db, companyId)))
   // Ids are random, so how far one lies along their range is how much is done.
   const progress = lastId ? 0.5 + parseInt(lastId.slice(0, 4), 16) / 0x20000 : 1
   return { entries: 0, records, problems, progress, next: lastId ? { afterId: lastId } : null }
+}
+
+/** Rights are no versioned record. The founder's come with the company's first entry. */
+async function faultsInRights(db: Db, companyId: string): Promise<Problem[]> {
+  const found = await rows<{ entityId: string; email: string }>(
+    db,
+    sql`with entered as (
+        select distinct on (user_id) user_id, rights from (
+          select entity_id as user_id, seq, after::jsonb as rights from audit_entries
+          where company_id = ${companyId} and entity = 'member'
+          union all select user_id, seq, '{"role": "owner"}' from audit_entries where company_id = ${companyId} and seq = 1
+        ) changes order by user_id, seq desc
+      ), held as (select user_id, (${MEMBERSHIP})::jsonb as rights from memberships m where company_id = ${companyId})
+      select user_id as "entityId", coalesce(u.email, user_id::text) as email
+      from entered full join held using (user_id) left join auth_users u on u.id = user_id
+      where coalesce(entered.rights, held.rights) is not null
+        and not coalesce(entered.rights @> held.rights or held.rights @> entered.rights, false)`,
+  )
+  return found.map(({ entityId, email }) => ({
+    entityId,
+    phrase: say('The rights of {{email}} were changed outside the app.', { email }),
+  }))
 }
 
 /** The standard accounts come with the company, and have no entry until someone edits them. */
