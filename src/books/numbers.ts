@@ -3,7 +3,7 @@ import { documentNumber, LAST_SERIAL, SERIES, type Series } from '@textile/core/
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
-import { onlyRow } from '../db/sql'
+import { onlyRow, repeated } from '../db/sql'
 import type { Books } from './books'
 
 /** The next number of a series. It is taken inside the write, so a refusal leaves no gap. */
@@ -19,11 +19,11 @@ export async function takeNumber(
   const prefix = documentNumber(isSale ? company.invoicePrefix : SERIES[series].prefix, year, '')
   const taken = await onlyRow<{ number: string; serial: number }>(
     db,
-    sql`insert into document_numbers (company_id, series, year, serial, number, document_id)
+    repeated(sql`insert into document_numbers (company_id, series, year, serial, number, document_id)
       select ${company.id}::uuid, ${series}::text, ${year}::int, serial, ${prefix}::text || serial, ${documentId}::uuid
       from (select coalesce(max(serial) + 1, ${first}::int) as serial from document_numbers
         where company_id = ${company.id} and series = ${series} and year = ${year}) next
-      returning number, serial`,
+      returning number, serial`),
   )
   if (taken.serial > LAST_SERIAL)
     throw invalid('seriesFull', say("This year's series has no numbers left."), 'date')

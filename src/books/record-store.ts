@@ -4,7 +4,15 @@ import { invalid } from '@textile/core/refusal'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
-import { anyOf, FOREIGN_KEY_VIOLATION, insertion, sqlState, together, type Db } from '../db/sql'
+import {
+  anyOf,
+  FOREIGN_KEY_VIOLATION,
+  insertion,
+  selectRows,
+  sqlState,
+  together,
+  type Db,
+} from '../db/sql'
 import type { Access } from './books'
 import type { ListQuery } from './records'
 
@@ -20,10 +28,8 @@ export async function readRows<Table extends RecordTable>(
   companyId: string,
   ids: string[],
 ): Promise<Table['$inferSelect'][]> {
-  return db
-    .select()
-    .from(table as RecordTable)
-    .where(withIds(table, companyId, ids))
+  const wanted = ids.length === 1 ? ids[0] : anyOf(ids)
+  return selectRows(db, table, sql`where company_id = ${companyId} and id = ${wanted}`)
 }
 
 /** Inserts version 1 and updates any later one. */

@@ -6,7 +6,7 @@ import { notFound, Refusal } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
 import type { PgTable } from 'drizzle-orm/pg-core'
 import type { z } from 'zod'
-import { firstRow, type Db } from '../db/sql'
+import { firstRow, repeated, type Db } from '../db/sql'
 import { assertOpenDay, assertUnlocked, forbidden, type Access, type Books } from './books'
 import { StaleWrite } from './write'
 
@@ -86,7 +86,7 @@ export async function createRecord<Input, Item extends Stored>(
   // Postings are keyed by their source's id, so it must be new among records of every kind.
   const used = sql`select from ${kind.table} where id = ${id}
     union all select from audit_entries where company_id = ${books.companyId} and entity_id = ${id} limit 1`
-  if (id && (await firstRow(books.db, used))) throw idTaken()
+  if (id && (await firstRow(books.db, repeated(used)))) throw idTaken()
 
   const after = await kind.save(
     books,

@@ -2,8 +2,8 @@ import type { Membership, Right } from '@textile/core/access'
 import type { Company } from '@textile/core/company'
 import { say } from '@textile/core/phrase'
 import { invalid, notFound, Refusal } from '@textile/core/refusal'
-import { eq, sql, type SQL } from 'drizzle-orm'
-import { firstRow, insertion, together, type Db } from '../db/sql'
+import { sql, type SQL } from 'drizzle-orm'
+import { firstRow, insertion, repeated, selectRows, together, type Db } from '../db/sql'
 import { appending, type ChainHead } from './audit-chain'
 import { assertRight, type Actor, type Books, type Change, type Watcher } from './books'
 import { companies, replies } from './company-tables'
@@ -60,11 +60,7 @@ export async function lockCompany(
   tx: Db,
   companyId: string,
 ): Promise<ReturnType<typeof splitCompany>> {
-  const [row] = await tx
-    .select()
-    .from(companies)
-    .where(eq(companies.id, companyId))
-    .for('no key update')
+  const [row] = await selectRows(tx, companies, sql`where id = ${companyId} for no key update`)
   if (!row) throw notFound()
   return splitCompany(row)
 }
@@ -93,9 +89,9 @@ export function write(
     // A statement of its own, so that it sees what committed while this one waited for the lock.
     const standing = await firstRow<Standing>(
       tx,
-      sql`select ${MEMBERSHIP} as membership, r.fingerprint, r.status, r.body from memberships m
+      repeated(sql`select ${MEMBERSHIP} as membership, r.fingerprint, r.status, r.body from memberships m
         left join replies r on r.company_id = m.company_id and r.user_id = m.user_id and r.key = ${idempotency?.key ?? null}
-        where m.company_id = ${companyId} and m.user_id = ${actor.id}`,
+        where m.company_id = ${companyId} and m.user_id = ${actor.id}`),
     )
     if (!standing) throw notFound()
     if (standing.fingerprint) {

@@ -1,4 +1,4 @@
-import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import { toSnakeCase } from 'drizzle-orm/casing'
 import type { PgDatabase, PgQueryResultHKT, PgTable } from 'drizzle-orm/pg-core'
 
@@ -26,6 +26,40 @@ export function anyOf(ids: readonly string[]): SQL {
   return sql`any(${sql.param(ids)}::uuid[])`
 }
 
+export const REPEATED = '/* repeated */'
+
+/** Marks a statement that runs on every write and finds its rows by key, so one plan serves it always. */
+export const repeated = (query: SQL): SQL => sql`${sql.raw(REPEATED)} ${query}`
+
+// Drizzle's builders cost more than the statements themselves on wide tables, so the text is made once.
+const statementHeads = new Map<string, string>()
+
+function once(key: string, make: () => string): SQL {
+  const text = statementHeads.get(key) ?? make()
+  statementHeads.set(key, text)
+  return sql.raw(text)
+}
+
+/** Whole rows of a table. `rest` is the statement from `where` on. */
+export async function selectRows<Table extends PgTable>(
+  db: Db,
+  table: Table,
+  rest: SQL,
+): Promise<Table['$inferSelect'][]> {
+  const [name, columns] = [getTableName(table), Object.entries(getTableColumns(table))]
+  const head = once(
+    name,
+    () =>
+      `select ${columns.map(([key]) => `"${toSnakeCase(key)}" as "${key}"`).join(', ')} from "${name}"`,
+  )
+  const found = await rows<Record<string, unknown>>(db, repeated(sql`${head} ${rest}`))
+  for (const row of found) {
+    for (const [key, column] of columns)
+      if (row[key] !== null) row[key] = column.mapFromDriverValue(row[key])
+  }
+  return found as Table['$inferSelect'][]
+}
+
 /** Any number of rows in one parameter. Every row must have the first row's keys. */
 export function insertion<Table extends PgTable>(
   table: Table,
@@ -33,11 +67,17 @@ export function insertion<Table extends PgTable>(
 ): SQL | null {
   const [first] = values
   if (!first) return null
+  const name = getTableName(table)
   const columns = Object.entries(getTableColumns(table)).filter(([key]) => key in first)
-  const targets = columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ')
-  const shape = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', ')
-  return sql`insert into ${table} (${sql.raw(targets)})
-    select * from json_to_recordset(${JSON.stringify(values)}::json) as given(${sql.raw(shape)})`
+  const keys = columns.map(([key]) => key).join()
+  const into = once(
+    `${name} (${keys})`,
+    () => `"${name}" (${columns.map(([key]) => `"${toSnakeCase(key)}"`).join(', ')})`,
+  )
+  const shape = once(`${name} as ${keys}`, () =>
+    columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(', '),
+  )
+  return sql`insert into ${into} select * from json_to_recordset(${JSON.stringify(values)}::json) as given(${shape})`
 }
 
 /** Runs writes in one round trip. None of them sees what another changes. */
@@ -45,7 +85,7 @@ export async function together(db: Db, ...writes: (SQL | null)[]): Promise<void>
   const steps = writes
     .filter((write) => write !== null)
     .map((write, index) => sql`${sql.raw(`step${index}`)} as (${write})`)
-  if (steps.length) await db.execute(sql`with ${sql.join(steps, sql`, `)} select`)
+  if (steps.length) await db.execute(repeated(sql`with ${sql.join(steps, sql`, `)} select`))
 }
 
 /** A pattern for `ilike` in which the user's % and _ are ordinary characters. */

@@ -5,7 +5,7 @@ import { sql } from 'drizzle-orm'
 import type { Actor } from '../books/books'
 import type { RecordKind } from '../books/records'
 import { MEMBERSHIP } from '../books/write'
-import { firstRow, type Db } from '../db/sql'
+import { firstRow, repeated, type Db } from '../db/sql'
 import { signedOut } from './errors'
 
 export interface Caller extends Actor {
@@ -40,10 +40,10 @@ async function standingOf(
     : sql`${id}`
   const standing = await firstRow<Standing>(
     db,
-    sql`select u.id, u.email, s.id as "sessionId", m.company_id as "companyId", ${MEMBERSHIP} as membership
+    repeated(sql`select u.id, u.email, s.id as "sessionId", m.company_id as "companyId", ${MEMBERSHIP} as membership
       from auth_sessions s join auth_users u on u.id = s.user_id
       left join memberships m on m.user_id = u.id and m.company_id = ${company}
-      where s.id = ${sessionId} and s.expires_at > ${now.toISOString()}`,
+      where s.id = ${sessionId} and s.expires_at > ${now.toISOString()}`),
   )
   if (!standing) throw signedOut()
   return standing
