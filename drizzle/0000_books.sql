@@ -510,6 +510,37 @@ CREATE TABLE "opening_bills" (
 	CONSTRAINT "opening_bills_amount" CHECK ("opening_bills"."amount" <> 0)
 );
 --> statement-breakpoint
+CREATE TABLE "eway_bills" (
+	"company_id" uuid NOT NULL,
+	"path" text NOT NULL,
+	"document_id" uuid NOT NULL,
+	"ewb_no" text NOT NULL,
+	"party_id" uuid NOT NULL,
+	"made_at" timestamptz NOT NULL,
+	"valid_until" timestamptz,
+	"cancelled_at" timestamptz,
+	"test" boolean NOT NULL,
+	"typed" boolean NOT NULL,
+	"consignment" json NOT NULL,
+	"dispatch" json NOT NULL,
+	"legs" json NOT NULL,
+	CONSTRAINT "eway_bills_company_id_ewb_no_pk" PRIMARY KEY("company_id","ewb_no")
+);
+--> statement-breakpoint
+CREATE TABLE "portal_states" (
+	"company_id" uuid NOT NULL,
+	"path" text NOT NULL,
+	"document_id" uuid NOT NULL,
+	"busy_until" timestamptz,
+	"doubts" json NOT NULL,
+	"sent" json NOT NULL,
+	"other_irn" json,
+	"other_eway" json,
+	"signed_invoice" text,
+	"irn_cancelled" boolean NOT NULL,
+	CONSTRAINT "portal_states_company_id_document_id_pk" PRIMARY KEY("company_id","document_id")
+);
+--> statement-breakpoint
 CREATE TABLE "report_views" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -688,6 +719,10 @@ CREATE INDEX "orders_by_party" ON "orders" USING btree ("company_id","party_id",
 CREATE INDEX "orders_pending" ON "orders" USING btree ("company_id","kind","due_date") WHERE "orders"."status" in ('open', 'partlyBilled');--> statement-breakpoint
 CREATE UNIQUE INDEX "opening_bills_id_index" ON "opening_bills" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "opening_bills_company_id_party_id_date_index" ON "opening_bills" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE UNIQUE INDEX "eway_bills_one_a_document" ON "eway_bills" USING btree ("company_id","document_id") WHERE "eway_bills"."cancelled_at" is null;--> statement-breakpoint
+CREATE INDEX "eway_bills_by_party" ON "eway_bills" USING btree ("company_id","party_id","made_at");--> statement-breakpoint
+CREATE INDEX "eway_bills_by_end" ON "eway_bills" USING btree ("company_id","valid_until");--> statement-breakpoint
+CREATE INDEX "portal_states_in_doubt" ON "portal_states" USING btree ("company_id") WHERE json_array_length("portal_states"."doubts") > 0;--> statement-breakpoint
 CREATE UNIQUE INDEX "report_views_user_id_report_type_name_index" ON "report_views" USING btree ("user_id","report_type","name");--> statement-breakpoint
 CREATE UNIQUE INDEX "gst_returns_id_index" ON "gst_returns" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "gst_returns_company_id_form_to_index" ON "gst_returns" USING btree ("company_id","form","to");--> statement-breakpoint

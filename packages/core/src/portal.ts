@@ -264,3 +264,8 @@ export function assertDispatch(dispatch: Dispatch): void {
   if (!dispatch.distanceKm)
     throw invalid('distanceNeeded', say('Enter the distance in km.'), 'distanceKm')
 }
+
+/** Exempt goods alone make a bill of supply, which is never an e-invoice. */
+export function needsIrn({ mustEinvoice }: { mustEinvoice: boolean }, invoice: Invoice): boolean {
+  return mustEinvoice && !irnBar(invoice) && invoice.lines.some((line) => Number(line.gstRate) > 0)
+}

@@ -1,0 +1,196 @@
+import { invoiceConsignment } from '@textile/core/consignment'
+import { dayOf } from '@textile/core/dates'
+import { ewayNeed, haulOf } from '@textile/core/eway-rules'
+import { invoiceInput, type Invoice } from '@textile/core/invoice'
+import { say } from '@textile/core/phrase'
+import { dispatchOf, HOUR_MS, type Credentials, type Dispatch } from '@textile/core/portal'
+import { invalid } from '@textile/core/refusal'
+import type { Books } from '../../books/books'
+import { readRecord, updateRecord } from '../../books/records'
+import { invoiceKind } from '../invoices/invoices-service'
+import { ownFigures } from '../statutory/statutory-service'
+import { assertRegistrable, einvoicePayload, expectedIrn, invoiceFigures } from './einvoice-payload'
+import { addDoubt, runErrand, type Errand, type Job } from './errand'
+import { assertShippable, irpCarriage } from './eway-payload'
+import { obtainEway, prepareEway } from './eway-service'
+import { refreshInvoice } from './invoice-consignor'
+import { amendPapers, assertIdle, readPapers, settle, type Papers } from './papers'
+import { sameFigures, type Registration } from './signed-invoice'
+
+/** The portal gives an IRN back for about two days. After that, "not found" proves nothing. */
+export const pastLookUp = (at: string, now: Date): boolean =>
+  now.getTime() - Date.parse(at) > 48 * HOUR_MS
+
+/** Binds an IRN only if the portal signed this very bill. Gives the audit trail's name for what happened. */
+export function takeIrn({ document, state }: Papers<Invoice>, found: Registration): string {
+  if (found.irn !== expectedIrn(document))
+    throw invalid(
+      'otherDocument',
+      say('This IRN belongs to {{number}}, or to another company.', { number: found.number }),
+    )
+  if (found.cancelled) {
+    Object.assign(state, { irnCancelled: true, otherIrn: null })
+    settle(state, 'irn')
+    return 'irnCancel'
+  }
+  if (!sameFigures(found.figures, invoiceFigures(document))) {
+    state.otherIrn = found
+    // The portal holds something, so the bill must stay flagged until that is cleared up.
+    if (!state.doubts.some(({ about }) => about === 'irn'))
+      state.doubts.push({ about: 'irn', via: 'upload', at: found.ackDate })
+    return 'portalClash'
+  }
+  const { irn, ackNo, ackDate, signedQr, signedInvoice } = found
+  Object.assign(document, { irn, ackDate, signedQr, ackNo: ackNo ?? document.ackNo })
+  document.portalTest ||= found.test
+  Object.assign(state, {
+    signedInvoice: signedInvoice ?? state.signedInvoice,
+    otherIrn: null,
+    sent: [],
+  })
+  settle(state, 'irn')
+  return 'einvoice'
+}
+
+function keepIrn(errand: Errand<Invoice>, found: Registration): Promise<void> {
+  return errand.keep((papers) => ({
+    action: takeIrn(papers, { ...found, test: found.test || errand.session.test }),
+  }))
+}
+
+/** Brings the books up to date with what the invoice portal holds. It makes nothing there. */
+export async function checkIrn(errand: Errand<Invoice>): Promise<void> {
+  const { document, state } = errand.papers
+  if (state.irnCancelled || !(document.irn || errand.doubts('irn'))) return
+  const found = (await errand.session.findIrn(expectedIrn(document))) ?? state.otherIrn
+  if (found && (found.cancelled || !document.irn)) return keepIrn(errand, found)
+  await errand.keep(({ state: kept }, { now }) => {
+    kept.doubts = kept.doubts.filter((doubt) => doubt.about !== 'irn' || pastLookUp(doubt.at, now))
+    return undefined
+  })
+}
+
+export function assertIrnUsable({ state }: Papers): void {
+  if (state.irnCancelled)
+    throw invalid(
+      'irnCancelled',
+      say(
+        'The IRN of this number is cancelled on the portal, and a number is never used again. Cancel this bill and make a new one.',
+      ),
+    )
+}
+
+export function assertNoClash({ state }: Papers): void {
+  if (state.otherIrn)
+    throw invalid(
+      'irnDiffers',
+      say(
+        'The portal holds this number with other figures. Go back to those figures, or cancel the bill.',
+      ),
+    )
+}
+
+function noteSent({ document, state }: Papers<Invoice>): void {
+  const figures = invoiceFigures(document)
+  // Of versions with equal figures the portal kept the first.
+  if (!state.sent.some((each) => sameFigures(each.figures, figures)))
+    state.sent = [...state.sent, { figures, input: invoiceInput.parse(document) }]
+}
+
+async function prepareIrn(books: Books, papers: Papers<Invoice>): Promise<Invoice> {
+  assertIrnUsable(papers)
+  await refreshInvoice(books, papers.document)
+  const invoice = await readRecord(books, invoiceKind, papers.document.id)
+  assertRegistrable(invoice, dayOf(books.now))
+  return invoice
+}
+
+async function obtainIrn(errand: Errand<Invoice>): Promise<void> {
+  await checkIrn(errand)
+  const { document, state } = errand.papers
+  if (!document.irn && !state.otherIrn && !state.irnCancelled) {
+    const hsns = document.lines.map((line) => line.hsn)
+    const send = (): Promise<Registration> =>
+      errand.session.generateIrn(einvoicePayload(document), expectedIrn(document), hsns)
+    await keepIrn(errand, await errand.risk('irn', send, noteSent))
+  }
+  assertIrnUsable(errand.papers)
+  assertNoClash(errand.papers)
+}
+
+/** With `ewayBill`, both in one go. The IRN is stored first, so it stands if the e-way bill is refused. */
+export function generateIrn(
+  job: Job<Invoice>,
+  credentials: Credentials | null,
+  ewayBill: Dispatch | null,
+): Promise<Invoice> {
+  return runErrand(job, credentials, {
+    async prepare(books, papers) {
+      const { irn, ewbNo, company } = papers.document
+      if (!irn) await prepareIrn(books, papers)
+      if (ewayBill && !ewbNo) await prepareEway(books, job, ewayBill)
+      else if (irn) return null
+      return company.gstin
+    },
+    async talk(errand) {
+      if (!errand.papers.document.irn) await obtainIrn(errand)
+      if (ewayBill && !errand.papers.document.ewbNo) await obtainEway(errand, ewayBill)
+    },
+  })
+}
+
+/** The transport details, if the bill needs an e-way bill and has all that it takes. */
+async function carriageFor(books: Books, invoice: Invoice): Promise<object | undefined> {
+  const consignment = invoiceConsignment(invoice)
+  if (!consignment || invoice.ewbNo || invoice.type !== 'invoice') return undefined
+  const own = await ownFigures(books.db, books.companyId)
+  if (!ewayNeed(haulOf(consignment, invoice.distanceKm), own).needed) return undefined
+  try {
+    assertShippable(consignment, dispatchOf(invoice), dayOf(books.now))
+    return irpCarriage(consignment, dispatchOf(invoice))
+  } catch {
+    return undefined
+  }
+}
+
+/** One bill's entry in the website's upload file. From here on the portal may hold it. */
+export function irnForUpload({ id, write }: Job<Invoice>): Promise<object> {
+  return write(async (books) => {
+    const found = await readPapers(books, invoiceKind, id)
+    assertIdle(found.state, books.now)
+    if (found.document.irn) throw invalid('hasIrn', say('This bill has an IRN already.'))
+    const invoice = await prepareIrn(books, found)
+    await amendPapers(books, invoiceKind, id, (papers) => {
+      addDoubt(papers, { about: 'irn', via: 'upload', at: books.now.toISOString() })
+      noteSent(papers)
+      return { action: 'uploadFile' }
+    })
+    return { ...einvoicePayload(invoice), EwbDtls: await carriageFor(books, invoice) }
+  })
+}
+
+export function registeredVersion({
+  otherIrn,
+  sent,
+}: Papers['state']): Papers['state']['sent'][number] | undefined {
+  return sent.find(({ figures }) => otherIrn && sameFigures(otherIrn.figures, figures))
+}
+
+/** Edits the bill back to what the portal registered, and takes that IRN. */
+export function restoreRegistered({ id, write }: Job<Invoice>): Promise<Invoice> {
+  return write(async (books) => {
+    const { document, state } = await readPapers(books, invoiceKind, id)
+    const [version, found] = [registeredVersion(state), state.otherIrn]
+    if (!version || !found)
+      throw invalid(
+        'nothingToRestore',
+        say('The registered figures did not come from these books. Edit the bill to match them.'),
+      )
+    await updateRecord(books, invoiceKind, id, version.input, document.version)
+    const papers = await amendPapers(books, invoiceKind, id, (each) => ({
+      action: takeIrn(each, found),
+    }))
+    assertNoClash(papers)
+    return papers.document
+  })
+}
