@@ -146,6 +146,20 @@ CREATE TABLE "parties" (
 	CONSTRAINT "parties_gstin_state" CHECK (left("parties"."gstin", 2) = "parties"."state_code")
 );
 --> statement-breakpoint
+CREATE TABLE "held_numbers" (
+	"company_id" uuid NOT NULL,
+	"series" text NOT NULL,
+	"year" integer NOT NULL,
+	"serial" integer NOT NULL,
+	"claimed_by" uuid,
+	CONSTRAINT "held_numbers_company_id_series_year_serial_pk" PRIMARY KEY("company_id","series","year","serial")
+);
+--> statement-breakpoint
+CREATE TABLE "unconfirmed_books" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"backup_at" timestamptz NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "account_months" (
 	"company_id" uuid NOT NULL,
 	"account_id" uuid NOT NULL,
@@ -290,6 +304,24 @@ CREATE TABLE "auth_verifications" (
 CREATE TABLE "server_secrets" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "backup_failures" (
+	"company_id" uuid PRIMARY KEY NOT NULL,
+	"at" timestamptz NOT NULL,
+	"cause" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "backups" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamptz NOT NULL,
+	"size_bytes" bigint NOT NULL,
+	"path" text NOT NULL,
+	"trigger" text NOT NULL,
+	"before_restore" boolean NOT NULL,
+	"for_day" date,
+	CONSTRAINT "backups_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "invoice_lines" (
@@ -703,6 +735,7 @@ CREATE INDEX "settlements_company_id_date_index" ON "settlements" USING btree ("
 CREATE INDEX "stock_moves_company_id_item_id_date_index" ON "stock_moves" USING btree ("company_id","item_id","date");--> statement-breakpoint
 CREATE INDEX "auth_accounts_user_id_index" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "backups_company_id_for_day_index" ON "backups" USING btree ("company_id","for_day");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_id_index" ON "invoices" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","date","entered_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint

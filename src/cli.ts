@@ -1,6 +1,10 @@
 import { networkInterfaces } from 'node:os'
 import { startServer, type RunningServer } from './app'
 import { enterDemo, SAMPLE_LOGINS } from './demo/demo'
+import { verifyCommand } from './features/audit/audit-command'
+import { resetPasswordCommand } from './features/auth/auth-commands'
+import { loadBackupCommand } from './features/backups/load-backup'
+import type { Services } from './http/services'
 import { readSettings } from './settings'
 
 function announce({ url, services, close }: RunningServer): void {
@@ -16,6 +20,16 @@ function announce({ url, services, close }: RunningServer): void {
   for (const signal of ['SIGINT', 'SIGTERM'])
     process.on(signal, () => void close().then(() => process.exit(0)))
 }
+
+/** Opens the books for one piece of work, without the usual port or the daily backup. */
+const onTheBooks =
+  (work: (services: Services, args: string[]) => Promise<unknown>) =>
+  async (args: string[]): Promise<void> => {
+    const { services, close } = await startServer(
+      readSettings({ ...process.env, HOST: '', PORT: '0', DAILY_BACKUPS: 'off' }),
+    )
+    if ((await work(services, args).finally(close)) === false) process.exitCode = 1
+  }
 
 const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   async serve() {
@@ -36,6 +50,10 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
     await enterDemo(server.url)
     announce(server)
   },
+
+  verify: onTheBooks(verifyCommand),
+  'load-backup': onTheBooks(loadBackupCommand),
+  'reset-password': onTheBooks(resetPasswordCommand),
 }
 
 const [name = 'serve', ...args] = process.argv.slice(2)

@@ -18,7 +18,8 @@ const CHECKS: BooksCheck[] = [
     ) both_ways group by account_id, month having sum(debit) <> 0 or sum(credit) <> 0`,
 
   (id) => sql`select 'The series ' || series || ' of ' || year || ' has a gap.' as problem
-    from document_numbers where company_id = ${id}
+    from (select series, year, serial from document_numbers where company_id = ${id}
+      union all select series, year, serial from held_numbers where company_id = ${id}) issued
     group by series, year having max(serial) - min(serial) + 1 <> count(*)`,
 
   (id) => sql`with used as (
