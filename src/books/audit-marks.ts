@@ -12,7 +12,7 @@ export interface Marks {
 
 type Copy = Record<string, string | null | undefined> | null | undefined
 
-const RIGHTS = ['member', 'invitation']
+const RIGHTS = ['membership', 'invitation']
 const GUARDED = [
   'bankDetails',
   'msmeNo',

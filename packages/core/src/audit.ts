@@ -21,7 +21,13 @@ const ENTITY_NAMES: Record<string, string> = {
   invoice: label('Invoice'),
   order: label('Order'),
   voucher: label('Voucher'),
-  member: label('User'),
+  membership: label('User'),
+  allocation: label('Settlement'),
+  gstReturn: label('GST return'),
+  gstr2b: label('GSTR-2B'),
+  openingBill: label('Opening bill'),
+  statutoryFigure: label('Statutory figure'),
+  stockEntry: label('Stock entry'),
   tdsDeduction: label('TDS deduction'),
   invitation: label('Invitation'),
   backup: label('Backup'),
@@ -64,8 +70,17 @@ export const auditFilters = z.object({
   number: field.optional(field.text(200)),
 })
 
-/** The values that occur in a company's trail. */
-export type AuditFacets = Record<'user' | 'entity' | 'action', string[]>
+/** The values that occur in the trail, and how many entries it has. */
+export type AuditFacets = Record<'user' | 'entity' | 'action', string[]> & { entries: number }
+
+/** An edit of the user's own that lost to someone else's. */
+export type LostEdit = Pick<AuditRow, 'companyId' | 'seq' | 'entity' | 'number'>
+
+/** A blank day unlocks everything. */
+export const lockInput = z.object({
+  lockedUntil: field.optional(field.day),
+  reason: field.optional(field.text(300)),
+})
 
 export interface AuditRow {
   companyId: string
@@ -81,6 +96,11 @@ export interface AuditRow {
   party: string | null
   documentDate: Day | null
   reason: string | null
+  /** The document's total. */
+  value: string | null
+  /** For a back-dated entry: how long before it was made the document is dated. */
+  daysBack: number | null
+  afterClose: boolean
   before: Record<string, unknown> | null
   after: Record<string, unknown> | null
   /** The first few fields that changed, and how many did. */

@@ -1,6 +1,7 @@
 import { addDays, addMonths, daysBetween, type Day } from './dates'
 import { exact, sum, toAmount, type Exact } from './money'
-import type { Party } from './party'
+import type { MsmeCategory, Party } from './party'
+import { label } from './phrase'
 
 /** Section 15 of the MSMED Act: days to pay without a written agreement, and the most that one can give. */
 export const UNWRITTEN_DAYS = 15
@@ -14,6 +15,23 @@ export interface MsmeTerms extends Pick<
   'isMsme' | 'udyamNo' | 'pan' | 'msmeCategory' | 'isTrader' | 'agreedDays'
 > {
   from: Day
+}
+
+export const CATEGORY_NAMES: Record<MsmeCategory, string> = {
+  micro: label('Micro'),
+  small: label('Small'),
+  medium: label('Medium'),
+}
+
+/** Null where the Act gives no protection. The server's `BILLS_WITH_TERMS` is this rule in SQL. */
+export function daysToPay({
+  isMsme,
+  isTrader,
+  msmeCategory,
+  agreedDays,
+}: MsmeTerms): number | null {
+  if (!isMsme || isTrader || msmeCategory === 'medium') return null
+  return Math.min(agreedDays ?? UNWRITTEN_DAYS, LONGEST_DAYS)
 }
 
 export interface BankRate {

@@ -27,6 +27,8 @@ function readable(
     JSON.parse(copy ?? 'null'),
   )
   const fields = fieldRows(before, after, { names, partial: action === 'conflict' })
+  const { total, amount } = after ?? before ?? {}
+  const { touches, closedUntil } = entry
   const changes = before && after ? changesIn(fields) : []
   return {
     ...{ companyId, seq, at, deviceAt, entity, entityId, action, documentDate, reason },
@@ -36,6 +38,9 @@ function readable(
     party: (entry.partyId && names[entry.partyId]) || null,
     before: before ?? null,
     after: after ?? null,
+    value: [total, amount].find((figure) => typeof figure === 'string') ?? null,
+    daysBack: entry.backDated && documentDate ? daysBetween(documentDate, dayOf(at)) : null,
+    afterClose: touches !== null && closedUntil !== null && touches <= closedUntil,
     fields,
     changes: changes.slice(0, SUMMARISED),
     changeCount: changes.length,
@@ -50,7 +55,6 @@ export async function reportRows(db: Db, page: AuditEntry[]): Promise<ReportRow[
   }
   return page.map((entry) => {
     const { fields, ...row } = readable(entry, names.get(entry.companyId) ?? {})
-    const copy = row.after ?? row.before
     const sentences = row.changeCount
       ? changesIn(fields).map((change) => changeSentence(change))
       : []
@@ -60,9 +64,6 @@ export async function reportRows(db: Db, page: AuditEntry[]): Promise<ReportRow[
       done: actionName(row.action),
       // A spreadsheet's cell holds 32,767 characters.
       what: sentences.join('; ').replace(/(?<=^.{30000}).+/su, '…') || null,
-      value: copy?.total ?? copy?.amount ?? null,
-      daysBack:
-        entry.backDated && row.documentDate ? daysBetween(row.documentDate, dayOf(row.at)) : null,
       href: entryHref(row),
     }
   })
@@ -95,16 +96,17 @@ export async function entryDetail(
 }
 
 /** Every entry exactly as it was hashed, one a line, read only as fast as the client takes it. */
-export function trailFile({ db, companyId }: Access): Response {
-  const pages = auditPages(db, companyId)
+export function trailFile(
+  { db, companyId }: Access,
+  { first, last }: { first: number; last: number },
+): Response {
+  const pages = auditPages(db, companyId, first - 1)
   const lines = new ReadableStream<Uint8Array>({
     async pull(stream) {
       const page = await pages.next()
-      if (page.done) stream.close()
-      else
-        stream.enqueue(
-          Buffer.from(page.value.map((entry) => `${JSON.stringify(entry)}\n`).join('')),
-        )
+      const wanted = page.done ? [] : page.value.filter(({ seq }) => seq <= last)
+      if (!wanted.length) return stream.close()
+      stream.enqueue(Buffer.from(wanted.map((entry) => `${JSON.stringify(entry)}\n`).join('')))
     },
   })
   return new Response(lines, {

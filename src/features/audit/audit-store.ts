@@ -1,10 +1,11 @@
-import type { AuditFacets, auditFilters, AuditView } from '@textile/core/audit'
+import type { AuditFacets, auditFilters, AuditView, LostEdit } from '@textile/core/audit'
 import { addDays, indianMoment, type Day } from '@textile/core/dates'
 import * as field from '@textile/core/fields'
 import { and, desc, eq, gte, lt, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { AuditEntry } from '../../books/audit-chain'
 import { auditEntries as entries, VIEW_CONDITIONS } from '../../books/audit-tables'
+import type { Access } from '../../books/books'
 import { cursorOf, pageOf } from '../../books/record-store'
 import { anyOf, onlyRow, rows, type Db } from '../../db/sql'
 
@@ -116,11 +117,30 @@ function distinct(name: string, companyId: string): SQL {
     ) select value from found where value is not null)`
 }
 
-export function facetsOf(db: Db, companyId: string): Promise<AuditFacets> {
-  return onlyRow(
+export async function facetsOf(db: Db, companyIds: string[]): Promise<AuditFacets> {
+  const each: AuditFacets[] = []
+  for (const id of companyIds) {
+    const query = sql`select ${distinct('user_email', id)} as "user", ${distinct('entity', id)} as entity,
+      ${distinct('action', id)} as action, audit_seq as entries from companies where id = ${id}`
+    each.push(await onlyRow(db, query))
+  }
+  const merged = (key: 'user' | 'entity' | 'action'): string[] => [
+    ...new Set(each.flatMap((facets) => facets[key])),
+  ]
+  const entries = each.reduce((total, facets) => total + facets.entries, 0)
+  return { user: merged('user'), entity: merged('entity'), action: merged('action'), entries }
+}
+
+/** The last week's, until the user has changed that record again. */
+export function lostEdits({ db, companyId, actor, now }: Access): Promise<LostEdit[]> {
+  return rows(
     db,
-    sql`select ${distinct('user_email', companyId)} as "user", ${distinct('entity', companyId)} as entity,
-      ${distinct('action', companyId)} as action`,
+    sql`select company_id as "companyId", seq, entity, label as number from audit_entries lost
+      where company_id = ${companyId} and action = 'conflict' and user_id = ${actor.id} and after is not null
+        and at > ${now.toISOString()}::timestamptz - interval '7 days'
+        and not exists (select from audit_entries later where later.company_id = lost.company_id
+          and later.entity_id = lost.entity_id and later.seq > lost.seq and later.user_id = lost.user_id)
+      order by at desc limit 3`,
   )
 }
 

@@ -173,7 +173,7 @@ async function faultsInRights(db: Db, companyId: string): Promise<Problem[]> {
     sql`with entered as (
         select distinct on (user_id) user_id, rights from (
           select entity_id as user_id, seq, after::jsonb as rights from audit_entries
-          where company_id = ${companyId} and entity = 'member'
+          where company_id = ${companyId} and entity = 'membership'
           union all select user_id, seq, '{"role": "owner"}' from audit_entries where company_id = ${companyId} and seq = 1
         ) changes order by user_id, seq desc
       ), held as (select user_id, (${MEMBERSHIP})::jsonb as rights from memberships m where company_id = ${companyId})

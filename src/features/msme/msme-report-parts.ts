@@ -1,5 +1,6 @@
 import { formatDay } from '@textile/core/dates'
 import { exact, formatRupees } from '@textile/core/money'
+import { CATEGORY_NAMES } from '@textile/core/msme'
 import { label, say, type Phrase } from '@textile/core/phrase'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { sql } from 'drizzle-orm'
@@ -32,15 +33,13 @@ export const BILL_COLUMNS: ReportColumn[] = [
   { key: 'pan', label: label('PAN'), type: 'text', optional: true },
 ]
 
-const CATEGORIES = { micro: label('Micro'), small: label('Small'), medium: label('Medium') }
-
 export function billRow(bill: Bill): ReportRow {
   const { companyId, id, partyId, party, number, date, acceptedOn, dueDate, amount, udyamNo, pan } =
     bill
   return {
     ...{ companyId, partyId, party, number, date, acceptedOn, dueDate, amount, udyamNo, pan },
     invoiceId: id,
-    category: bill.category && CATEGORIES[bill.category],
+    category: bill.category && CATEGORY_NAMES[bill.category],
     disputed: bill.disputed ? label('Yes') : null,
     href: `/open/${bill.source}/${id}`,
   }

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import { formatDay, type Day } from '@textile/core/dates'
-import type { MsmeTerms } from '@textile/core/msme'
+import { daysToPay, type MsmeTerms } from '@textile/core/msme'
 import type { Party } from '@textile/core/party'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
@@ -36,11 +36,10 @@ function termsOf({
   return { from: msmeFrom ?? ALWAYS, isMsme, udyamNo, pan, msmeCategory, isTrader, agreedDays }
 }
 
-/** The details that decide what the law asks of a bill. */
-function inLaw(terms: MsmeTerms | undefined): string {
-  return terms?.isMsme
-    ? [terms.msmeCategory === 'medium', terms.isTrader, terms.agreedDays].join()
-    : ''
+/** What the terms ask of a bill accepted on a day. */
+function inLaw(history: MsmeTerms[], day: Day): string {
+  const terms = history.filter(({ from }) => from <= day).pop()
+  return terms?.isMsme ? String(daysToPay(terms)) : ''
 }
 
 async function assertLockedBillsUnmoved(
@@ -56,9 +55,7 @@ async function assertLockedBillsUnmoved(
     sql`select distinct accepted_on as day from (${SUPPLIER_BILLS}) b
       where company_id = ${books.companyId} and party_id = ${partyId} and date <= ${lockedUntil}`,
   )
-  const on = (history: MsmeTerms[], day: Day): string =>
-    inLaw(history.filter(({ from }) => from <= day).pop())
-  if (days.some(({ day }) => on(was, day) !== on(now, day))) {
+  if (days.some(({ day }) => inLaw(was, day) !== inLaw(now, day))) {
     const phrase = say(
       'The books are locked up to {{day}}. Give a later day from which these MSME details apply.',
       { day: formatDay(lockedUntil) },

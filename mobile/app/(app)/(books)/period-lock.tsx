@@ -1,0 +1,1 @@
+export { PeriodLockScreen as default } from '@/features/audit/period-lock-screen'

@@ -1,0 +1,76 @@
+import { actionName, entityName, entryHref, type AuditRow } from '@textile/core/audit'
+import { changeSentence } from '@textile/core/audit-fields'
+import { formatDay, formatMoment } from '@textile/core/dates'
+import { formatRupees } from '@textile/core/money'
+import { router } from 'expo-router'
+import type { ReactElement } from 'react'
+import { Row } from '@/components/data/row'
+import type { BadgeProps } from '@/components/ui/badge'
+import { Text } from '@/components/ui/text'
+import type { Tone } from '@/components/ui/tone'
+import { dotted, spoken, t } from '@/lib/i18n'
+
+const TONES: Record<string, Tone> = {
+  create: 'success',
+  edit: 'info',
+  delete: 'danger',
+  cancel: 'danger',
+  conflict: 'warning',
+  unlock: 'warning',
+  restore: 'warning',
+}
+
+const SENTENCES_SHOWN = 3
+
+export const entryTitle = ({ entity, number }: Pick<AuditRow, 'entity' | 'number'>): string =>
+  dotted(t(entityName(entity)), number)
+
+export function entryBadges({
+  action,
+  deviceAt,
+  daysBack,
+  documentDate,
+  afterClose,
+}: AuditRow): BadgeProps[] {
+  const badges: BadgeProps[] = [{ label: t(actionName(action)), tone: TONES[action] }]
+  if (afterClose) badges.push({ label: t('After lock or filing'), tone: 'warning' })
+  if (daysBack && documentDate)
+    badges.push({ label: t('Back-dated to {{day}}', { day: formatDay(documentDate) }) })
+  if (deviceAt) badges.push({ label: t('Made offline') })
+  return badges
+}
+
+export function EntryRow({
+  entry,
+  withCompany,
+}: {
+  entry: AuditRow
+  withCompany?: boolean
+}): ReactElement {
+  const { changes, changeCount, reason, party, number, value } = entry
+  const shown = changes.slice(0, SENTENCES_SHOWN)
+  return (
+    <Row
+      title={entryTitle(entry)}
+      subtitle={dotted(withCompany && entry.company, party !== number && party) || undefined}
+      figure={value ? formatRupees(value) : undefined}
+      badges={entryBadges(entry)}
+      onPress={() => router.push(entryHref(entry))}
+    >
+      {shown.map((change, index) => (
+        <Text key={index} numberOfLines={2}>
+          {changeSentence(change, spoken)}
+        </Text>
+      ))}
+      {changeCount > shown.length && (
+        <Text size="label" color="muted">
+          {t('Other changes: {{more}}', { more: changeCount - shown.length })}
+        </Text>
+      )}
+      {reason ? <Text>{t('Reason: {{reason}}', { reason })}</Text> : null}
+      <Text size="label" color="muted">
+        {dotted(formatMoment(entry.at), entry.user)}
+      </Text>
+    </Row>
+  )
+}
