@@ -1,6 +1,10 @@
 import type { Phrase } from '@textile/core/phrase'
 import { createInstance } from 'i18next'
+import { createStore } from './store'
 
+export type Language = 'en' | 'hi' | 'gu'
+
+export const language = createStore<Language>('en')
 export const i18n = createInstance()
 
 // The English sentence is the key, so its dots and colons are not separators.

@@ -30,7 +30,12 @@ export const colors = {
 }
 export type Color = keyof typeof colors
 
-export const fonts = { regular: 'IBMPlexSans_400Regular', strong: 'IBMPlexSans_600SemiBold' }
+/** By language. Indian scripts rise and hang further than Latin, so their lines are taller. */
+export const typefaces = {
+  en: { family: 'IBMPlexSans', leading: 1.4 },
+  hi: { family: 'IBMPlexSansDevanagari', leading: 1.55 },
+  gu: { family: 'NotoSansGujarati', leading: 1.55 },
+}
 
 export const textSizes = {
   caption: 11,

@@ -12,12 +12,13 @@ export interface RowProps {
   figureNote?: string
   icon?: IconName
   badges?: BadgeProps[]
+  /** The one that Enter would choose. */
+  marked?: boolean
   onPress?(): void
   children?: ReactNode
 }
 
-const BOX =
-  'min-h-12 flex-row items-center gap-3 rounded-control border border-line bg-page px-4 py-3'
+const BOX = 'min-h-12 flex-row items-center gap-3 rounded-control border px-4 py-3'
 
 /** The outlined row of every list. */
 export function Row({
@@ -27,9 +28,11 @@ export function Row({
   figureNote,
   icon,
   badges = [],
+  marked,
   onPress,
   children,
 }: RowProps): ReactElement {
+  const box = `${BOX} ${marked ? 'border-primary bg-primary-tint' : 'border-line bg-page'}`
   const content = (
     <>
       {icon && <IconTile name={icon} />}
@@ -62,9 +65,9 @@ export function Row({
       {onPress && <Icon name="chevron-forward" size={16} color="chevron" />}
     </>
   )
-  if (!onPress) return <View className={BOX}>{content}</View>
+  if (!onPress) return <View className={box}>{content}</View>
   return (
-    <Pressable role="button" onPress={onPress} className={`${BOX} active:bg-quiet`}>
+    <Pressable role="button" onPress={onPress} className={`${box} active:bg-quiet`}>
       {content}
     </Pressable>
   )

@@ -2,6 +2,7 @@ import clsx from 'clsx'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { Icon, type IconName } from '../ui/icon'
 import { Text } from '../ui/text'
 import { TONES, type Tone } from '../ui/tone'
@@ -17,15 +18,17 @@ export interface Tile {
 
 /** Pastel figures, two across; an odd last one takes the row. */
 export function Tiles({ tiles }: { tiles: Tile[] }): ReactElement {
+  const flexBasis = useIsDesk() ? '22%' : '45%'
   return (
     <View className="flex-row flex-wrap gap-2">
       {tiles.map(({ title, figure, hint, icon, tone, href }) => (
         <Pressable
           key={title}
           role="button"
+          style={{ flexBasis }}
           onPress={() => router.push(href)}
           className={clsx(
-            'min-h-[104px] grow basis-[45%] justify-between gap-1 rounded-tile border p-3 active:opacity-70',
+            'min-h-[104px] grow justify-between gap-1 rounded-tile border p-3 active:opacity-70',
             TONES[tone].box,
           )}
         >

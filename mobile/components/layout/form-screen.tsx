@@ -1,8 +1,9 @@
-import { useNavigation } from 'expo-router'
+import { useIsFocused, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import type { FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
+import { useEnterMovesOn, useShortcut } from '@/lib/keys'
 import { useWarnOnClose } from '@/lib/warn-on-close'
 import { Button } from '../ui/button'
 import { confirm } from '../ui/confirm'
@@ -23,6 +24,13 @@ export function useLeaveGuard(form: FormStatus): void {
       danger: true,
     }).then((leave) => leave && navigation.dispatch(data.action))
   })
+}
+
+/** A form is filled and saved from the keyboard alone. */
+export function useFormKeys(onSave: () => unknown): void {
+  const inFront = useIsFocused()
+  useEnterMovesOn(inFront)
+  useShortcut('save', inFront ? onSave : null)
 }
 
 /** Says that a save failed. The reason is given here only if no field on screen gives it. */
@@ -59,11 +67,17 @@ export function FormScreen({
   ...screen
 }: FormScreenProps): ReactElement {
   useLeaveGuard(form)
+  useFormKeys(onSave)
   const footer = (
     <>
       <FormFault form={form} />
       {summary}
-      <Button label={saveLabel ?? t('Save')} busy={form.busy} onPress={() => onSave()} />
+      <Button
+        label={saveLabel ?? t('Save')}
+        keys="Ctrl+S"
+        busy={form.busy}
+        onPress={() => onSave()}
+      />
     </>
   )
   return <Screen {...screen} footer={footer} />

@@ -5,12 +5,14 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useCan } from '@/lib/company'
 import { useList, type Query } from '@/lib/data'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { useAction } from '@/lib/use-action'
 import { remove, type Removable } from '../data/removal'
 import type { RowProps } from '../data/row'
 import { EmptyBox, Waiting } from '../data/states'
 import { SwipeRow, type SwipeAction } from '../data/swipe-row'
+import { badgesCell, TableHead, TableRow, titleCell, type Column } from '../data/table'
 import { Button } from '../ui/button'
 import { Chips, type Option } from '../ui/chips'
 import { Input } from '../ui/input'
@@ -39,7 +41,16 @@ interface ListScreenProps<Item> extends Pick<
   searchHint: string
   above?: ReactNode
   row(item: Item): ListRow
+  /** The table on a desk; else its columns are the parts of the row. */
+  columns?: Column<Item>[]
 }
+
+const usualColumns = (): Column<unknown>[] => [
+  { title: t('Name'), share: 3, cell: titleCell },
+  { title: t('Details'), share: 4, cell: (_item, row) => row.subtitle },
+  { title: t('Status'), share: 3, cell: badgesCell },
+  { title: '', share: 2, figure: true, cell: (_item, row) => row.figure },
+]
 
 function useSettled(text: string): string {
   const [settled, setSettled] = useState(text)
@@ -59,6 +70,7 @@ export function ListScreen<Item extends { id: string; version?: number }>({
   searchHint,
   above,
   row,
+  columns = usualColumns(),
   add,
   ...screen
 }: ListScreenProps<Item>): ReactElement {
@@ -72,11 +84,22 @@ export function ListScreen<Item extends { id: string; version?: number }>({
   })
   const [canAdd, canEdit, canDelete] = [useCan('canAdd'), useCan('canEdit'), useCan('canDelete')]
   const [refreshing, run] = useAction()
+  const isDesk = useIsDesk()
   const narrowed = Boolean(q) || filter !== (filters?.[0]?.value ?? '')
 
   function renderRow(item: Item): ReactElement {
     const { editable, removal: how, name, actions = [], ...shown } = row(item)
     const href = `/${collection}/${item.id}`
+    if (isDesk)
+      return (
+        <View className={clsx(COLUMN, 'px-4')}>
+          <TableRow
+            columns={columns}
+            item={item}
+            row={{ onPress: () => router.push(href), ...shown }}
+          />
+        </View>
+      )
     const all = [...actions]
     if (editable && canEdit)
       all.push({
@@ -127,6 +150,11 @@ export function ListScreen<Item extends { id: string; version?: number }>({
               onChangeText={setSearch}
             />
             {filters && <Chips scroll options={filters} value={filter} onChange={setFilter} />}
+            {isDesk && Boolean(list.data?.length) && (
+              <View className="-mb-3">
+                <TableHead columns={columns} />
+              </View>
+            )}
           </View>
         }
         ListEmptyComponent={

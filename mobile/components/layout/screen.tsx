@@ -37,7 +37,7 @@ export interface ScreenProps {
 }
 
 /** Keeps a line readable on a tablet or a desk. */
-export const COLUMN = 'w-full max-w-[760px] self-center'
+export const COLUMN = 'w-full max-w-[1040px] self-center'
 
 function Header({
   title,

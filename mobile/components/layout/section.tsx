@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { Children, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { Icon, type IconName } from '../ui/icon'
 import { Text } from '../ui/text'
 
@@ -74,4 +75,17 @@ export function FieldRow({ children }: { children: ReactNode }): ReactElement {
 /** Fields or rows one under another. */
 export function Stacked({ children }: { children: ReactNode }): ReactElement {
   return <View className="gap-3">{children}</View>
+}
+
+/** One under another on a phone, and side by side on a desk. */
+export function Columns({ children }: { children: ReactNode }): ReactElement {
+  const isDesk = useIsDesk()
+  return (
+    <View className={isDesk ? 'flex-row items-start gap-3' : 'gap-3'}>
+      {Children.map(
+        children,
+        (child) => child && <View className={isDesk ? 'flex-1 gap-3' : 'gap-3'}>{child}</View>,
+      )}
+    </View>
+  )
 }

@@ -1,12 +1,14 @@
 import clsx from 'clsx'
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import type { FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { Button, ButtonRow } from '../ui/button'
 import { Text } from '../ui/text'
-import { FormFault, useLeaveGuard } from './form-screen'
+import { FormFault, FormScreen, useLeaveGuard } from './form-screen'
 import { Screen, type ScreenProps } from './screen'
+import { Section } from './section'
 
 export interface Step {
   title: string
@@ -22,6 +24,8 @@ interface SteppedScreenProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'a
   /** Live totals, on the steps between the first and the last. */
   summary?: ReactNode
   saveLabel: string
+  /** What the review offers besides saving. A desk has no review, so it shows this under the form. */
+  beside?: ReactNode
   onSave(): unknown
 }
 
@@ -71,14 +75,15 @@ function Progress({
   )
 }
 
-/** A document's form in steps. Going on checks the steps passed, and a fault opens the step that holds it. */
-export function SteppedScreen({
+/** Going on checks the steps passed, and a fault opens the step that holds it. */
+function StepByStep({
   form,
   steps,
   startAt = 0,
   summary,
   saveLabel,
   onSave,
+  beside: _inReview,
   ...screen
 }: SteppedScreenProps): ReactElement {
   useLeaveGuard(form)
@@ -124,5 +129,23 @@ export function SteppedScreen({
     >
       {steps[current]?.content}
     </Screen>
+  )
+}
+
+/** A document's form: in steps on a phone, and on one page on a desk, where a review would only repeat it. */
+export function SteppedScreen(props: SteppedScreenProps): ReactElement {
+  if (!useIsDesk()) return <StepByStep {...props} />
+  const { steps, beside, startAt: _first, ...screen } = props
+  return (
+    <FormScreen {...screen}>
+      {steps
+        .filter(({ fields }, index) => index === 0 || fields)
+        .map(({ title, content }) => (
+          <Section key={title} title={title}>
+            {content}
+          </Section>
+        ))}
+      {beside}
+    </FormScreen>
   )
 }

@@ -1,6 +1,7 @@
 import clsx from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator, Pressable, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { useAction } from '@/lib/use-action'
 import { colors, type Color } from '@/theme/tokens'
 import { Icon, type IconName } from './icon'
@@ -30,6 +31,8 @@ interface ButtonProps {
   disabled?: boolean
   /** Shares a row equally. */
   grow?: boolean
+  /** Its keyboard shortcut, shown on a desk. */
+  keys?: string
 }
 
 export function Button({
@@ -40,15 +43,18 @@ export function Button({
   busy,
   disabled,
   grow,
+  keys,
 }: ButtonProps): ReactElement {
   const [working, run] = useAction()
   const { box, color } = LOOKS[look]
+  const isDesk = useIsDesk()
   const spinning = busy || working
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={spinning}
+      aria-keyshortcuts={keys}
       disabled={disabled || spinning}
       onPress={() => run(onPress)}
       className={clsx(
@@ -67,6 +73,11 @@ export function Button({
       <Text strong color={color} align="center" className="shrink">
         {label}
       </Text>
+      {isDesk && keys ? (
+        <Text size="label" color={color}>
+          {keys}
+        </Text>
+      ) : null}
     </Pressable>
   )
 }

@@ -2,10 +2,10 @@ import { formatDay, isDay } from '@textile/core/dates'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { t } from '@/lib/i18n'
-import { colors, fonts, textSizes } from '@/theme/tokens'
+import { colors, textSizes } from '@/theme/tokens'
 import type { DateInputProps } from './date-input'
 import { boxClasses, Labelled } from './input'
-import { Text } from './text'
+import { Text, textStyle } from './text'
 
 const STYLE = {
   flex: 1,
@@ -16,7 +16,7 @@ const STYLE = {
   outline: 0,
   background: 'none',
   color: colors.ink,
-  fontFamily: fonts.regular,
+
   fontSize: textSizes.body,
 }
 
@@ -35,7 +35,11 @@ export function DateInput({
           max="2099-12-31"
           aria-label={labelling.label}
           aria-invalid={Boolean(labelling.error)}
-          style={{ ...STYLE, color: focused ? colors.ink : 'transparent' }}
+          style={{
+            ...STYLE,
+            fontFamily: textStyle({}).fontFamily,
+            color: focused ? colors.ink : 'transparent',
+          }}
           value={value}
           onChange={(event) => onChange(event.target.value)}
           onFocus={() => setFocused(true)}

@@ -147,6 +147,7 @@ export function Opener({
     <Labelled {...labelling}>
       <Pressable
         role="button"
+        aria-haspopup="dialog"
         aria-label={text ? `${labelling.label}: ${text}` : labelling.label}
         disabled={disabled}
         onPress={onPress}

@@ -1,6 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react'
+import { useMemo, useRef, useState, type ReactElement } from 'react'
 import { FlatList, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
+import { moveOn, useShortcut } from '@/lib/keys'
 import { EmptyBox } from '../data/states'
 import { Row } from '../data/row'
 import { Button } from './button'
@@ -39,20 +41,37 @@ function Choices<Value extends string>({
   )
   const shown: Option<Value | ''>[] =
     none && !search ? [{ value: '', label: none }, ...found] : found
+  const isDesk = useIsDesk()
+  const [marked, setMarked] = useState(0)
+  const list = useRef<FlatList<Option<Value | ''>>>(null)
+  const mark = (wanted: number): void => {
+    const index = Math.max(0, Math.min(shown.length - 1, wanted))
+    setMarked(index)
+    if (shown.length) list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false })
+  }
+  useShortcut('up', () => mark(marked - 1))
+  useShortcut('down', () => mark(marked + 1))
   return (
     <>
       <Input
+        autoFocus={isDesk}
         bare
         label={t('Search')}
         placeholder={t('Search')}
         icon="search-outline"
         autoCorrect={false}
         value={search}
-        onChangeText={setSearch}
-        onSubmitEditing={() => found[0] && onChange(found[0].value)}
+        onChangeText={(text) => {
+          setSearch(text)
+          setMarked(0)
+        }}
+        onSubmitEditing={() => shown[marked] && onChange(shown[marked].value)}
       />
       <FlatList
+        ref={list}
         data={shown}
+        extraData={marked}
+        onScrollToIndexFailed={() => list.current?.scrollToEnd()}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         windowSize={5}
@@ -63,9 +82,14 @@ function Choices<Value extends string>({
             }
           />
         }
-        renderItem={({ item }) => (
+        renderItem={({ item, index }) => (
           <View className="pb-2">
-            <Row title={item.label} subtitle={item.detail} onPress={() => onChange(item.value)} />
+            <Row
+              marked={isDesk && index === marked}
+              title={item.label}
+              subtitle={item.detail}
+              onPress={() => onChange(item.value)}
+            />
           </View>
         )}
       />
@@ -98,6 +122,11 @@ export function Picker<Value extends string>({
       setOpen(false)
       then(given)
     }
+  const isDesk = useIsDesk()
+  const choose = closing((chosen: Value | '') => {
+    onChange(chosen)
+    if (isDesk) moveOn()
+  })
   const text = chosenLabel ?? options.find((option) => option.value === value)?.label
   return (
     <>
@@ -112,7 +141,7 @@ export function Picker<Value extends string>({
         <Choices
           options={options}
           none={none}
-          onChange={closing(onChange)}
+          onChange={choose}
           add={add && { ...add, onPress: closing(add.onPress) }}
         />
       </Sheet>

@@ -2,6 +2,7 @@ import clsx from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { Button } from './button'
 import { Text } from './text'
@@ -27,6 +28,7 @@ export function Sheet({
   footer,
 }: SheetProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets()
+  const isDesk = useIsDesk()
   if (!open) return null
   return (
     <Modal
@@ -37,12 +39,19 @@ export function Sheet({
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View className="flex-1 items-center justify-end bg-scrim" style={{ paddingTop: top + 24 }}>
+        <View
+          className={clsx(
+            'flex-1 items-center bg-scrim',
+            isDesk ? 'justify-center pb-6' : 'justify-end',
+          )}
+          style={{ paddingTop: top + 24 }}
+        >
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <View
             className={clsx(
               'w-full max-w-[640px] shrink rounded-t-sheet bg-page pt-2',
               tall && 'h-[640px]',
+              isDesk && 'rounded-b-sheet',
             )}
             style={{ paddingBottom: bottom + 16 }}
           >

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native'
-import { colors, fonts, textSizes, type Color, type TextSize } from '@/theme/tokens'
+import { language } from '@/lib/i18n'
+import { colors, textSizes, typefaces, type Color, type TextSize } from '@/theme/tokens'
 
 export interface TextProps extends NativeTextProps {
   size?: TextSize
@@ -12,7 +13,7 @@ export interface TextProps extends NativeTextProps {
 /** Line height, figures and alignment go by `style`: their classes are wrong on a phone. */
 export function textStyle({ size = 'body', color = 'ink', strong, align }: TextProps): TextStyle {
   return {
-    fontFamily: strong ? fonts.strong : fonts.regular,
+    fontFamily: `${typefaces[language.get()].family}_${strong ? '600SemiBold' : '400Regular'}`,
     fontSize: textSizes[size],
     color: colors[color],
     textAlign: align,
@@ -28,7 +29,7 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const lineHeight = Math.round(textSizes[size] * 1.4)
+  const lineHeight = Math.round(textSizes[size] * typefaces[language.get()].leading)
   return (
     <NativeText
       maxFontSizeMultiplier={1.6}

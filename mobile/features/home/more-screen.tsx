@@ -11,6 +11,7 @@ import { dotted, t } from '@/lib/i18n'
 import { session, signOut } from '@/lib/session'
 import { useStore } from '@/lib/store'
 import { useLinks } from '../areas'
+import { LanguageChoice } from './language'
 
 export function MoreScreen(): ReactElement {
   const { name, membership } = useCompany()
@@ -29,6 +30,9 @@ export function MoreScreen(): ReactElement {
         {settings.map(({ href, ...link }) => (
           <Row key={href} {...link} onPress={() => router.push(href)} />
         ))}
+      </Section>
+      <Section icon="language-outline" title={t('Language')}>
+        <LanguageChoice />
       </Section>
       <Button look="danger" icon="log-out-outline" label={t('Sign out')} onPress={signOut} />
     </Screen>

@@ -1,53 +1,72 @@
+import { label } from '@textile/core/phrase'
 import { Tabs } from 'expo-router/js-tabs'
-import type { ComponentProps, ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Icon, type IconName } from '@/components/ui/icon'
+import type { Shortcut } from '@/components/data/shortcuts'
+import { Icon } from '@/components/ui/icon'
+import { textStyle } from '@/components/ui/text'
 import { useCompany } from '@/lib/company'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
-import { colors, fonts, textSizes } from '@/theme/tokens'
+import { colors } from '@/theme/tokens'
 
-function tab(
-  title: string,
-  filled: IconName,
-  outline: IconName,
-): ComponentProps<typeof Tabs.Screen>['options'] {
-  return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ focused }) => (
-      <Icon name={focused ? filled : outline} size={22} color={focused ? 'primary' : 'muted'} />
-    ),
-  }
+const TABS = [
+  { name: 'index', href: '/', title: label('Home'), icon: 'home', brokers: true },
+  { name: 'sales', href: '/sales', title: label('Sales'), icon: 'document-text', brokers: true },
+  {
+    name: 'purchases',
+    href: '/purchases',
+    title: label('Purchases'),
+    icon: 'cart',
+    brokers: false,
+  },
+  { name: 'stock', href: '/stock', title: label('Items'), icon: 'cube', brokers: false },
+  { name: 'more', href: '/more', title: label('More'), icon: 'grid', brokers: true },
+] as const
+
+export function useTabs(): Shortcut[] {
+  const isBroker = useCompany().membership.role === 'broker'
+  return TABS.filter(({ brokers }) => brokers || !isBroker).map(({ href, title, icon }) => ({
+    href,
+    title: t(title),
+    icon: `${icon}-outline`,
+  }))
 }
 
 export function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets()
-  const isBroker = useCompany().membership.role === 'broker'
+  const offered = useTabs().map(({ href }) => href)
+  const { fontFamily, fontSize } = textStyle({ size: 'caption' })
   return (
     <Tabs
+      tabBar={useIsDesk() ? () => null : undefined}
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.muted,
-        tabBarLabelStyle: {
-          fontFamily: fonts.regular,
-          fontSize: textSizes.caption,
-          lineHeight: 16,
-        },
+        tabBarLabelStyle: { fontFamily, fontSize, lineHeight: 17 },
         tabBarStyle: { height: 56 + bottom, borderTopColor: colors.line, elevation: 0 },
       }}
     >
-      <Tabs.Screen name="index" options={tab(t('Home'), 'home', 'home-outline')} />
-      <Tabs.Screen
-        name="sales"
-        options={tab(t('Sales'), 'document-text', 'document-text-outline')}
-      />
-      <Tabs.Protected guard={!isBroker}>
-        <Tabs.Screen name="purchases" options={tab(t('Purchases'), 'cart', 'cart-outline')} />
-        <Tabs.Screen name="stock" options={tab(t('Items'), 'cube', 'cube-outline')} />
-      </Tabs.Protected>
-      <Tabs.Screen name="more" options={tab(t('More'), 'grid', 'grid-outline')} />
+      {TABS.map(({ name, href, title, icon }) => (
+        <Tabs.Protected key={name} guard={offered.includes(href)}>
+          <Tabs.Screen
+            name={name}
+            options={{
+              title: t(title),
+              tabBarAccessibilityLabel: t(title),
+              tabBarIcon: ({ focused }) => (
+                <Icon
+                  name={focused ? icon : `${icon}-outline`}
+                  size={22}
+                  color={focused ? 'primary' : 'muted'}
+                />
+              ),
+            }}
+          />
+        </Tabs.Protected>
+      ))}
     </Tabs>
   )
 }

@@ -35,7 +35,21 @@ const ITEM_STEP_FIELDS = [
   ...Object.keys(BLANK_TRANSPORT),
 ]
 
-function ReviewStep({ form, context, before, bill }: InvoiceEntry): ReactElement {
+function KeepAsDraft({ form, before }: InvoiceEntry): ReactElement | null {
+  if (before?.status === 'posted') return null
+  return (
+    <Button
+      look="outlined"
+      icon="bookmark-outline"
+      label={t('Keep as a draft')}
+      onPress={() => form.save({ status: 'draft' })}
+    />
+  )
+}
+
+function ReviewStep(entry: InvoiceEntry): ReactElement {
+  const { form, context, bill } = entry
+
   const items = useItems()
   // The steps before this one have been checked, so the draft is a whole input.
   const input = invoiceInput.safeParse(toInvoiceInput(form.getValues(), bill)).data
@@ -45,14 +59,7 @@ function ReviewStep({ form, context, before, bill }: InvoiceEntry): ReactElement
     <>
       <BillHeading bill={drawn} badges={[]} />
       <BillBody bill={drawn} />
-      {before?.status !== 'posted' && (
-        <Button
-          look="outlined"
-          icon="bookmark-outline"
-          label={t('Keep as a draft')}
-          onPress={() => form.save({ status: 'draft' })}
-        />
-      )}
+      <KeepAsDraft {...entry} />
     </>
   )
 }
@@ -84,6 +91,7 @@ function InvoiceForm({ start, before, bill }: InvoiceFormProps): ReactElement {
         { title: t('Review'), content: <ReviewStep {...entry} /> },
       ]}
       summary={<LiveTotals {...entry} />}
+      beside={<KeepAsDraft {...entry} />}
       saveLabel={t('Save')}
       onSave={() => form.save()}
     />

@@ -9,7 +9,7 @@ import { LineCard } from '@/components/document/line-card'
 import { MeasureFields, measureOf } from '@/components/document/measure-fields'
 import { NumberField } from '@/components/form/fields'
 import { describeItem, ItemField } from '@/components/form/master-fields'
-import { FieldRow } from '@/components/layout/section'
+import { Columns, FieldRow } from '@/components/layout/section'
 import { Text } from '@/components/ui/text'
 import { useCompanyPath, useGet, useItems } from '@/lib/data'
 import { setField } from '@/lib/form'
@@ -85,41 +85,43 @@ export function InvoiceLineCard({
       figure={formatRupees(typedValue(line))}
       onRemove={onRemove}
     >
-      {billed ? (
-        <Text size="label" color="muted">
-          {t('Billed: {{line}}', { line: describeLine(billed) })}
-        </Text>
-      ) : (
-        <ItemField
-          form={form}
-          name={`${at}.itemId`}
-          label={t('Item')}
-          hint={item && describeItem(item)}
-          onChanged={pick}
-        />
-      )}
-      <FieldRow>
-        <NumberField
-          grow
-          form={form}
-          name={`${at}.qty`}
-          label={t('Quantity')}
-          suffix={unit}
-          readOnly={measuredQty(measureOf(line)) !== null}
-        />
-        <NumberField
-          grow
-          form={form}
-          name={`${at}.rate`}
-          label={isRateNote ? t('Rate difference') : t('Rate')}
-          suffix="₹"
-        />
-        {!isRateNote && (
-          <View className="w-[68px]">
-            <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
-          </View>
+      <Columns>
+        {billed ? (
+          <Text size="label" color="muted">
+            {t('Billed: {{line}}', { line: describeLine(billed) })}
+          </Text>
+        ) : (
+          <ItemField
+            form={form}
+            name={`${at}.itemId`}
+            label={t('Item')}
+            hint={item && describeItem(item)}
+            onChanged={pick}
+          />
         )}
-      </FieldRow>
+        <FieldRow>
+          <NumberField
+            grow
+            form={form}
+            name={`${at}.qty`}
+            label={t('Quantity')}
+            suffix={unit}
+            readOnly={measuredQty(measureOf(line)) !== null}
+          />
+          <NumberField
+            grow
+            form={form}
+            name={`${at}.rate`}
+            label={isRateNote ? t('Rate difference') : t('Rate')}
+            suffix="₹"
+          />
+          {!isRateNote && (
+            <View className="w-[68px]">
+              <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
+            </View>
+          )}
+        </FieldRow>
+      </Columns>
       {last ? (
         <Text size="label" color="muted">
           {last}

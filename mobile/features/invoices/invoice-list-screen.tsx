@@ -1,8 +1,10 @@
+import { formatDay } from '@textile/core/dates'
 import type { InvoiceKind, InvoiceSummary } from '@textile/core/invoice'
 import type { ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
+import { badgesCell, titleCell } from '@/components/data/table'
 import { ListScreen, type ListRow } from '@/components/layout/list-screen'
-import { t } from '@/lib/i18n'
+import { dotted, t } from '@/lib/i18n'
 import { useLinks } from '../areas'
 import { invoiceRow } from './invoice-row'
 
@@ -26,7 +28,7 @@ function InvoiceList({ kind }: { kind: InvoiceKind }): ReactElement {
     cancelled: t('Cancelled'),
   }
   return (
-    <ListScreen
+    <ListScreen<InvoiceSummary>
       kind="tab"
       title={isSale ? t('Sales') : t('Purchases')}
       collection="invoices"
@@ -43,6 +45,17 @@ function InvoiceList({ kind }: { kind: InvoiceKind }): ReactElement {
         ...Object.entries(shown).map(([show, label]) => ({ value: show, label, query: { show } })),
       ]}
       row={listRow}
+      columns={[
+        { title: t('Date'), share: 2, cell: ({ date }) => formatDay(date) },
+        {
+          title: t('Number'),
+          share: 2.5,
+          cell: ({ number, supplierNo }) => dotted(number, supplierNo),
+        },
+        { title: t('Party'), share: 4, cell: titleCell },
+        { title: t('Status'), share: 5, cell: badgesCell },
+        { title: t('Total'), share: 2.5, figure: true, cell: (_invoice, { figure }) => figure },
+      ]}
     />
   )
 }

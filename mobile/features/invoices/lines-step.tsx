@@ -3,10 +3,10 @@ import { formatRupees } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { FigureStrip } from '@/components/data/facts'
+import { AddLine } from '@/components/document/add-line'
 import { NumberField, TextField } from '@/components/form/fields'
 import { useHasError } from '@/components/form/use-field'
-import { FieldRow, Fold, Stacked } from '@/components/layout/section'
-import { Button } from '@/components/ui/button'
+import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { dotted, t } from '@/lib/i18n'
 import { BLANK_TRANSPORT, lineDraft, liveInvoice, type InvoiceDraft } from './invoice-draft'
 import type { InvoiceEntry } from './invoice-form'
@@ -100,15 +100,15 @@ export function LinesStep(entry: InvoiceEntry): ReactElement {
         />
       ))}
       {!bill && (
-        <Button
-          look="tinted"
-          icon="add"
-          label={t('Add line')}
+        <AddLine
+          next={t('Line {{number}}', { number: fields.length + 1 })}
           onPress={() => append(lineDraft(), { shouldFocus: false })}
         />
       )}
-      <ChargesFold {...entry} />
-      <TransportFold {...entry} />
+      <Columns>
+        <ChargesFold {...entry} />
+        <TransportFold {...entry} />
+      </Columns>
     </Stacked>
   )
 }

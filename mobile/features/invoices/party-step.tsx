@@ -17,7 +17,7 @@ import {
 } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
-import { FieldRow, Fold, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { Chips } from '@/components/ui/chips'
 import { useList, useParties } from '@/lib/data'
 import { setField } from '@/lib/form'
@@ -222,29 +222,44 @@ export function PartyStep(entry: InvoiceEntry): ReactElement {
       : undefined
   return (
     <Stacked>
-      <PartyField
-        form={form}
-        name="partyId"
-        type={isSale ? 'customer' : 'supplier'}
-        label={isSale ? t('Customer') : t('Supplier')}
-        hint={
-          party &&
-          dotted(
-            party.gstin,
-            party.registration !== 'regular' && t(REGISTRATION_NAMES[party.registration]),
-            stateName(party.stateCode),
-          )
-        }
-      />
-      {!entry.before && <RecentParties {...entry} />}
-      {!isSale && <SupplierFields {...entry} />}
-      <FieldRow>
-        <DateField grow form={form} name="date" label={isSale ? t('Date') : t('Booked on')} />
-        <NumberField grow whole form={form} name="creditDays" label={t('Credit days')} hint={due} />
-      </FieldRow>
-      <BrokerFold {...entry} />
-      <TaxFold {...entry} />
-      {isSale ? <ShipToFold {...entry} /> : <AcceptanceFold {...entry} />}
+      <Columns>
+        <>
+          <PartyField
+            form={form}
+            name="partyId"
+            type={isSale ? 'customer' : 'supplier'}
+            label={isSale ? t('Customer') : t('Supplier')}
+            hint={
+              party &&
+              dotted(
+                party.gstin,
+                party.registration !== 'regular' && t(REGISTRATION_NAMES[party.registration]),
+                stateName(party.stateCode),
+              )
+            }
+          />
+          {!entry.before && <RecentParties {...entry} />}
+        </>
+        <>
+          {!isSale && <SupplierFields {...entry} />}
+          <FieldRow>
+            <DateField grow form={form} name="date" label={isSale ? t('Date') : t('Booked on')} />
+            <NumberField
+              grow
+              whole
+              form={form}
+              name="creditDays"
+              label={t('Credit days')}
+              hint={due}
+            />
+          </FieldRow>
+        </>
+      </Columns>
+      <Columns>
+        <BrokerFold {...entry} />
+        <TaxFold {...entry} />
+        {isSale ? <ShipToFold {...entry} /> : <AcceptanceFold {...entry} />}
+      </Columns>
     </Stacked>
   )
 }

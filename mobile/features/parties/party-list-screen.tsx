@@ -1,5 +1,6 @@
 import { PARTY_TYPE_NAMES, type Party } from '@textile/core/party'
 import type { ReactElement } from 'react'
+import { titleCell } from '@/components/data/table'
 import { optionsOf } from '@/components/form/fields'
 import { ListScreen } from '@/components/layout/list-screen'
 import { dotted, t } from '@/lib/i18n'
@@ -21,6 +22,13 @@ export function PartyListScreen(): ReactElement {
           query: { type: option.value },
         })),
         { value: 'archived', label: t('Archived'), query: { archived: 'true' } },
+      ]}
+      columns={[
+        { title: t('Party'), share: 4, cell: titleCell },
+        { title: t('Type'), share: 2, cell: ({ type }) => t(PARTY_TYPE_NAMES[type]) },
+        { title: t('City'), share: 2, cell: ({ city }) => city },
+        { title: t('GSTIN'), share: 3, cell: ({ gstin }) => gstin },
+        { title: t('Phone'), share: 2, cell: ({ phone }) => phone },
       ]}
       row={(party) => ({
         title: party.name,

@@ -1,0 +1,78 @@
+import clsx from 'clsx'
+import type { ReactElement, ReactNode } from 'react'
+import { Pressable, View } from 'react-native'
+import { Badges } from '../ui/badge'
+import { Text } from '../ui/text'
+import type { RowProps } from './row'
+
+export interface Column<Item> {
+  title: string
+  /** Its share of the width. */
+  share: number
+  figure?: boolean
+  cell(item: Item, row: RowProps): ReactNode
+}
+
+export const titleCell = (_item: unknown, row: RowProps): ReactNode => (
+  <Text strong numberOfLines={1}>
+    {row.title}
+  </Text>
+)
+export const badgesCell = (_item: unknown, row: RowProps): ReactNode => (
+  <Badges badges={row.badges ?? []} />
+)
+
+const LINE = 'flex-row items-center gap-4 border-b border-line px-3'
+
+export function TableHead<Item>({ columns }: { columns: Column<Item>[] }): ReactElement {
+  return (
+    <View className={clsx(LINE, 'min-h-9 bg-quiet')}>
+      {columns.map(({ title, share, figure }) => (
+        <Text
+          key={title}
+          size="label"
+          strong
+          color="muted"
+          align={figure ? 'right' : 'left'}
+          style={{ flex: share }}
+        >
+          {title}
+        </Text>
+      ))}
+    </View>
+  )
+}
+
+/** A list's row as a desk shows it. */
+export function TableRow<Item>({
+  columns,
+  item,
+  row,
+}: {
+  columns: Column<Item>[]
+  item: Item
+  row: RowProps
+}): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      onPress={row.onPress}
+      className={clsx(LINE, 'min-h-11 py-1 hover:bg-panel active:bg-quiet')}
+    >
+      {columns.map(({ title, share, figure, cell }) => {
+        const content = cell(item, row)
+        return (
+          <View key={title} style={{ flex: share }}>
+            {typeof content === 'string' ? (
+              <Text strong={figure} align={figure ? 'right' : 'left'}>
+                {content}
+              </Text>
+            ) : (
+              content
+            )}
+          </View>
+        )
+      })}
+    </Pressable>
+  )
+}
