@@ -15,6 +15,19 @@ export const holdsMoney = ({ group }: Pick<Account, 'group'>): boolean =>
 export const takesEntries = ({ group }: Pick<Account, 'group'>): boolean =>
   OPEN_GROUPS.includes(group)
 
+/** Income and expenses start each year at nothing, and the difference is worked out. */
+export function takesOpening({
+  group,
+  key,
+}: Pick<Account, 'group'> & Partial<Pick<Account, 'key'>>): boolean {
+  const { nature } = ACCOUNT_GROUPS[group]
+  return (
+    takesEntries({ group }) &&
+    key !== 'openingDifference' &&
+    (nature === 'asset' || nature === 'liability')
+  )
+}
+
 export const accountInput = z.object({
   name: field.name,
   group: z.enum(GROUPS),

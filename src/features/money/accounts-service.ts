@@ -1,5 +1,10 @@
-import { accountInput, takesEntries, type AccountInput } from '@textile/core/account-input'
-import { ACCOUNT_GROUPS, type Account } from '@textile/core/accounts'
+import {
+  accountInput,
+  takesEntries,
+  takesOpening,
+  type AccountInput,
+} from '@textile/core/account-input'
+import type { Account } from '@textile/core/accounts'
 import type { Stored } from '@textile/core/fields'
 import { exact, negated } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
@@ -36,22 +41,6 @@ async function assertGroup(
     throw invalid('periodLocked', say('This account has entries in the locked period.'), 'group')
 }
 
-function assertMayOpen(account: Account): void {
-  if (exact(account.openingBalance).isZero()) return
-  const { nature } = ACCOUNT_GROUPS[account.group]
-  if (
-    !takesEntries(account) ||
-    account.key === 'openingDifference' ||
-    nature === 'income' ||
-    nature === 'expense'
-  )
-    throw invalid(
-      'noOpening',
-      say('This account cannot have an opening balance.'),
-      'openingBalance',
-    )
-}
-
 async function save(
   books: Books,
   input: AccountInput,
@@ -63,7 +52,12 @@ async function save(
   const { id, name, openingBalance } = account
   if (account.key && account.archived) throw standardStays('archived')
   await assertGroup(books, account, before)
-  assertMayOpen(account)
+  if (!takesOpening(account) && !exact(openingBalance).isZero())
+    throw invalid(
+      'noOpening',
+      say('This account cannot have an opening balance.'),
+      'openingBalance',
+    )
   if (
     await firstRow(
       db,

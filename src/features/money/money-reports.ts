@@ -2,6 +2,7 @@ import { label, say } from '@textile/core/phrase'
 import type { ReportChoice, ReportColumn } from '@textile/core/report'
 import { SIDE_NAMES, SIDES } from '@textile/core/settlement'
 import { sql, type SQL } from 'drizzle-orm'
+import { msmeDues } from '../msme/msme-service'
 import type { ReportDefinition, ReportScope } from '../reports/report-definition'
 import { interestOn, openDues } from './outstanding'
 
@@ -112,27 +113,30 @@ const paymentList: ReportDefinition = {
   type: 'payment-list',
   title: label('Payment list'),
   group: 'outstanding',
-  about: label('What we must pay, by due date'),
+  about: label('What we must pay: MSME bills first, then by due date'),
   filters: ['asOf', 'partyId'],
   columns: [
     PARTY,
-    { key: 'number', label: label('Bill'), type: 'text' },
-    { key: 'dueDate', label: label('Due date'), type: 'date', groupable: true },
     { key: 'unpaid', label: label('To pay'), type: 'amount' },
+    { key: 'dueDate', label: label('Due date'), type: 'date', groupable: true },
+    { key: 'number', label: label('Bill'), type: 'text' },
     { key: 'daysLate', label: label('Days late'), type: 'count' },
+    { key: 'dailyCost', label: label("A day's delay costs"), type: 'amount' },
     { key: 'advance', label: label('Party has on account'), type: 'amount', total: false },
     { key: 'date', label: label('Date'), type: 'date', optional: true },
   ],
-  order: ['dueDate', 'party', 'date', 'billId'],
-  rows: (
-    scope,
-  ) => sql`select company_id as "companyId", party_id as "partyId", id as "billId", party, number, date,
-      due_date as "dueDate", balance as unpaid, greatest(${scope.to}::date - due_date, 0) as "daysLate", advance,
-      '/open/' || source || '/' || source_id as href
-    from (
-      select *, coalesce(sum(balance) filter (where kind = 'credit') over (partition by company_id, party_id), 0) as advance
-      from (${openDues(scope, 'payable')}) open
-    ) o where kind = 'bill'`,
+  order: ['-isMsme', 'dueDate', 'party', 'date', 'billId'],
+  async rows(scope) {
+    // The Act's day binds whatever credit the supplier gave.
+    const dueDate = sql`least(o.due_date, m.due_date)`
+    return sql`select o.company_id as "companyId", o.party_id as "partyId", o.id as "billId", party, number, date,
+        ${dueDate} as "dueDate", balance as unpaid, greatest(${scope.to}::date - ${dueDate}, 0) as "daysLate", advance,
+        m.bill_id is not null as "isMsme", m.daily_cost as "dailyCost", '/open/' || source || '/' || source_id as href
+      from (
+        select *, coalesce(sum(balance) filter (where kind = 'credit') over (partition by company_id, party_id), 0) as advance
+        from (${openDues(scope, 'payable')}) open
+      ) o left join (${await msmeDues(scope)}) m on m.bill_id = o.id where kind = 'bill'`
+  },
 }
 
 export const moneyReports = [outstanding, outstandingBills, paymentList]

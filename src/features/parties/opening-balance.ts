@@ -3,7 +3,7 @@ import { usualSide, type Party } from '@textile/core/party'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
-import { assertUnlocked, openingDay, type Books } from '../../books/books'
+import { assertUnlocked, openingDay, type Access, type Books } from '../../books/books'
 import { post, type Postings } from '../../books/post'
 import { onlyRow } from '../../db/sql'
 
@@ -20,9 +20,10 @@ function openingPostings({ id, type, openingBalance }: Party, unsplit: Exact): P
   }
 }
 
-function splitOf(
-  { db, companyId }: Books,
-  party: Party,
+/** What a party's opening bills come to, and how many of them are not advances. */
+export function splitOf(
+  { db, companyId }: Access,
+  party: Pick<Party, 'id'>,
 ): Promise<{ total: string; bills: number }> {
   return onlyRow(
     db,

@@ -1,0 +1,157 @@
+import { today } from '@textile/core/dates'
+import { expect, test } from 'vitest'
+import { openBooks } from '../src/testing/test-books'
+import { moneyIn } from '../src/testing/test-money'
+import { useServer } from '../src/testing/test-server'
+import { usePhones } from './phone'
+
+const server = useServer()
+const newPhone = usePhones(server)
+
+/** A buyer with an unpaid bill of 21,000. */
+async function withBill(buyerFields = {}) {
+  const books = await openBooks(server)
+  const buyer = await books.party('customer', '24', { name: 'Ambika Cloth', ...buyerFields })
+  const cloth = await books.item()
+  return {
+    ...books,
+    ...moneyIn(books),
+    buyer,
+    cloth,
+    invoice: await books.sell(buyer, [[cloth, '100', '200']]),
+  }
+}
+
+test('a cheque settles the oldest bills with a discount, prints, is edited and bounces', async () => {
+  const books = await withBill()
+  const second = await books.sell(books.buyer, [[books.cloth, '50', '200']], { date: '2026-06-01' })
+  const phone = await newPhone(books)
+  await phone.tap('Receipt')
+  await phone.pick('Received from', 'Ambika')
+  await phone.fill({ Amount: '25000' })
+  await phone.tap('Cheque')
+  await phone.fill({ 'Cheque number': '004512' })
+  await phone.tap('Oldest first')
+  await phone.shot('receipt-form')
+  await phone.card(books.invoice.number).tap('Deductions')
+  await phone.fill({ Discount: '400' })
+  await phone.card(second.number).see('₹6,100.00 will remain')
+  await phone.shot('receipt-deductions')
+  await phone.tap('Save')
+
+  await phone.see('Discount ₹400.00')
+  await phone.shot('receipt')
+  await phone.tap('PDF')
+  expect(await phone.printed()).toMatch(/004512[^]*20,600\.00[^]*Twenty Five Thousand/)
+  await phone.tap('Edit')
+  await phone.card(second.number).fill({ 'For this bill': '4000' })
+  await phone.tap('Save')
+  await phone.see('₹400.00 on account')
+  expect((await books.reread(second)).balanceDue).toBe('6500.00')
+
+  await phone.tap('Cheque bounced')
+  await phone.shot('bounce')
+  await phone.tap('Record the bounce')
+  await phone.see('Bounced on')
+  await phone.shot('receipt-bounced')
+  expect((await books.owed(today())).net).toBe('31500.00')
+  await books.expectWhole()
+})
+
+test("a party's screen splits its opening balance, allocates an advance and prints the statement", async () => {
+  const books = await withBill({ openingBalance: '5000' })
+  await books.receive(books.buyer, '6000')
+  const phone = await newPhone(books, { path: `/parties/${books.buyer.id}` })
+  await phone.see('₹20,000.00')
+  await phone.shot('party-outstanding')
+  await phone.tap('Opening bills')
+  await phone.tap('Add opening bill')
+  await phone.fill({ 'Bill number': '811', 'Bill date': '2026-01-15', 'Unpaid amount': '6000' })
+  await phone.tap('Save')
+  await phone.see('more than the opening balance of ₹5,000.00')
+  await phone.shot('opening-bill-form')
+  await phone.fill({ 'Unpaid amount': '5000' })
+  await phone.tap('Save')
+  await phone.see('15 Jan 2026')
+  await phone.shot('opening-bills')
+  await phone.tap('Go back')
+
+  await phone.tapRow('RCT/26-27/1')
+  await phone.card('811').see('Settled in full')
+  await phone.shot('allocate')
+  await phone.tap('Save')
+  await phone.see('of ₹21,000.00')
+  await phone.tap('PDF')
+  expect(await phone.printed()).toMatch(
+    /Statement of account[^]*5,000\.00 Dr[^]*26,000\.00 Dr[^]*20,000\.00 Dr[^]*Our bills unpaid/,
+  )
+  await phone.text('Balance ₹20,000.00 Dr').scrollIntoViewIfNeeded()
+  await phone.shot('party-ledger')
+  await books.expectWhole()
+})
+
+test('ticks on the payment list start the payment', async () => {
+  const books = await withBill()
+  const weaver = await books.party('supplier', '24', { name: 'Tana Bana Weavers', isMsme: true })
+  for (const [supplierNo, qty] of [
+    ['TB/1', '100'],
+    ['TB/2', '200'],
+    ['TB/3', '400'],
+  ])
+    await books.buy(weaver, [[books.cloth, qty, '20']], { supplierNo })
+  const phone = await newPhone(books, { path: '/purchases' })
+  await phone.tap('Payment list')
+  for (const bill of ['TB/1', 'TB/3']) await phone.card(bill).tap('Tana Bana Weavers')
+  await phone.shot('payment-list')
+  await phone.tap('Pay ₹10,500.00 to Tana Bana Weavers')
+  await phone.card('TB/3').see('Settled in full')
+  await phone.tap('Save')
+  await phone.see('PAY/26-27/1')
+  expect(await books.openItems(weaver)).toMatchObject([{ reference: 'TB/2' }])
+})
+
+test('a new bank, a contra, an expense and a journal', async () => {
+  const books = await withBill()
+  const phone = await newPhone(books, { path: '/vouchers' })
+  await phone.tap('Contra')
+  await phone.tap(/^Out of/)
+  await phone.tap('Add a new account')
+  await phone.fill({ 'Account name': 'Co-op Bank', 'Opening balance': '50000' })
+  await phone.shot('account-form')
+  await phone.tap('Save')
+  await phone.pick('Into', 'Cash')
+  await phone.fill({ Amount: '8000' })
+  await phone.shot('contra-form')
+  await phone.tap('Save')
+  await phone.tapRow('Co-op Bank')
+  await phone.see('Balance ₹42,000.00 Dr')
+  await phone.shot('account')
+
+  await phone.open('/vouchers/new?kind=payment')
+  await phone.tap('An expense, loan or tax instead')
+  await phone.pick('Paid to', 'General expenses')
+  await phone.fill({ Amount: '350' })
+  await phone.tap('Cash')
+  await phone.tap('Save')
+  await phone.see('PAY/26-27/1')
+
+  await phone.open('/vouchers/new?kind=journal')
+  await phone.pick('Account', 'Claims allowed')
+  await phone.fill({ Debit: '700' })
+  await phone.tap('Party line')
+  await phone.pick('Party', 'Ambika')
+  await phone.card('Line 2').fill({ Credit: '600' })
+  await phone.tap('Save')
+  await phone.see('The debits and credits differ by ₹100.00.')
+  await phone.shot('journal-form')
+  await phone.card('Line 2').fill({ Credit: '700' })
+  await phone.tap('Save')
+  await phone.see('₹700.00 on account')
+  await phone.open('/vouchers')
+  await phone.see('CON/26-27/1')
+  await phone.shot('vouchers')
+  expect(await books.balance({ accountId: (await books.account('cash')).id }, today())).toBe(
+    '7650.00',
+  )
+  await books.expectWhole()
+})

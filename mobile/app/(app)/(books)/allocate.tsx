@@ -1,0 +1,1 @@
+export { AllocateScreen as default } from '@/features/money/allocate-screen'

@@ -1,0 +1,1 @@
+export { EditOpeningBillScreen as default } from '@/features/money/opening-bill-screens'

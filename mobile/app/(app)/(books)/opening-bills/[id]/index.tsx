@@ -1,0 +1,1 @@
+export { OpeningBillScreen as default } from '@/features/money/opening-bill-screens'

@@ -1,0 +1,1 @@
+export { OpeningBillListScreen as default } from '@/features/money/opening-bill-screens'

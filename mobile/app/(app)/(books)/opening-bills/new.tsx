@@ -1,0 +1,1 @@
+export { NewOpeningBillScreen as default } from '@/features/money/opening-bill-screens'

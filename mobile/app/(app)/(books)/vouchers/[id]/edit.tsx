@@ -1,0 +1,1 @@
+export { EditVoucherScreen as default } from '@/features/money/voucher-form-screen'

@@ -1,0 +1,1 @@
+export { NewVoucherScreen as default } from '@/features/money/voucher-form-screen'
