@@ -111,7 +111,7 @@ export function trailFile(
   })
   return new Response(lines, {
     headers: {
-      'content-type': 'application/jsonl; charset=utf-8',
+      'content-type': 'application/x-ndjson; charset=utf-8',
       'content-disposition': 'attachment; filename="audit-trail.jsonl"',
     },
   })
