@@ -253,6 +253,67 @@ CREATE TABLE "stock_moves" (
 	CONSTRAINT "stock_moves_company_id_source_id_position_pk" PRIMARY KEY("company_id","source_id","position")
 );
 --> statement-breakpoint
+CREATE TABLE "agency_allocations" (
+	"company_id" uuid NOT NULL,
+	"payment_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"goods_return" numeric(14, 2) NOT NULL,
+	"rate_difference" numeric(14, 2) NOT NULL,
+	"discount" numeric(14, 2) NOT NULL,
+	CONSTRAINT "agency_allocations_company_id_payment_id_position_pk" PRIMARY KEY("company_id","payment_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "agency_bills" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"number" text NOT NULL,
+	"taxable" numeric(14, 2) NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"commission_pct" numeric(15, 3) NOT NULL,
+	"transporter" text,
+	"lr_no" text,
+	"lr_date" date,
+	CONSTRAINT "agency_bills_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "agency_bills_total" CHECK ("agency_bills"."total" > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "agency_invoice_lines" (
+	"company_id" uuid NOT NULL,
+	"agency_invoice_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"commission" numeric(14, 2) NOT NULL,
+	CONSTRAINT "agency_invoice_lines_key" PRIMARY KEY("company_id","agency_invoice_id","bill_id")
+);
+--> statement-breakpoint
+CREATE TABLE "agency_invoices" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	CONSTRAINT "agency_invoices_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "agency_payments" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"supplier_id" uuid NOT NULL,
+	"buyer_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"reference" text,
+	"on_account" numeric(14, 2) NOT NULL,
+	CONSTRAINT "agency_payments_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "auth_accounts" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"created_at" timestamp with time zone NOT NULL,
@@ -322,6 +383,59 @@ CREATE TABLE "backups" (
 	"before_restore" boolean NOT NULL,
 	"for_day" date,
 	CONSTRAINT "backups_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "brokerage_bills" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"broker_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"from" date,
+	"to" date NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"cancelled" boolean NOT NULL,
+	CONSTRAINT "brokerage_bills_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "brokerage_lines" (
+	"company_id" uuid NOT NULL,
+	"brokerage_bill_id" uuid NOT NULL,
+	"broker_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"document_id" uuid NOT NULL,
+	"earner_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"party_id" uuid NOT NULL,
+	"bill_number" text NOT NULL,
+	"reference" text NOT NULL,
+	"event" text NOT NULL,
+	"basis" text NOT NULL,
+	"base" numeric(15, 3) NOT NULL,
+	"method" text NOT NULL,
+	"rate" numeric(15, 3),
+	"origin" text NOT NULL,
+	"rate_from" date,
+	"settled_before" numeric(14, 2) NOT NULL,
+	"adjustment" boolean NOT NULL,
+	"commission" numeric(14, 2) NOT NULL,
+	CONSTRAINT "brokerage_lines_key" PRIMARY KEY("company_id","brokerage_bill_id","document_id","earner_id","date")
+);
+--> statement-breakpoint
+CREATE TABLE "commission_terms" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"broker_id" uuid,
+	"party_id" uuid,
+	"kind" text NOT NULL,
+	"from" date NOT NULL,
+	"method" text NOT NULL,
+	"rate" numeric(15, 3),
+	"basis" text,
+	CONSTRAINT "commission_terms_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "commission_terms_once" UNIQUE NULLS NOT DISTINCT("company_id","broker_id","party_id","kind","from"),
+	CONSTRAINT "commission_terms_for" CHECK (coalesce("commission_terms"."broker_id", "commission_terms"."party_id") is not null)
 );
 --> statement-breakpoint
 CREATE TABLE "invoice_lines" (
@@ -676,8 +790,30 @@ ALTER TABLE "settlements" ADD CONSTRAINT "settlements_credit" FOREIGN KEY ("comp
 ALTER TABLE "stock_days" ADD CONSTRAINT "stock_days_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_levels" ADD CONSTRAINT "stock_levels_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stock_moves" ADD CONSTRAINT "stock_moves_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_allocations" ADD CONSTRAINT "agency_allocations_payment" FOREIGN KEY ("company_id","payment_id") REFERENCES "public"."agency_payments"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_allocations" ADD CONSTRAINT "agency_allocations_bill" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."agency_bills"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_bills" ADD CONSTRAINT "agency_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_bills" ADD CONSTRAINT "agency_bills_supplier" FOREIGN KEY ("company_id","supplier_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_bills" ADD CONSTRAINT "agency_bills_buyer" FOREIGN KEY ("company_id","buyer_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_invoice_lines" ADD CONSTRAINT "agency_invoice_lines_invoice" FOREIGN KEY ("company_id","agency_invoice_id") REFERENCES "public"."agency_invoices"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_invoice_lines" ADD CONSTRAINT "agency_invoice_lines_bill" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."agency_bills"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_invoices" ADD CONSTRAINT "agency_invoices_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_invoices" ADD CONSTRAINT "agency_invoices_supplier" FOREIGN KEY ("company_id","supplier_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_invoices" ADD CONSTRAINT "agency_invoices_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_payments" ADD CONSTRAINT "agency_payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_payments" ADD CONSTRAINT "agency_payments_supplier" FOREIGN KEY ("company_id","supplier_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agency_payments" ADD CONSTRAINT "agency_payments_buyer" FOREIGN KEY ("company_id","buyer_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_accounts" ADD CONSTRAINT "auth_accounts_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "auth_sessions" ADD CONSTRAINT "auth_sessions_user_id_auth_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."auth_users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_bills" ADD CONSTRAINT "brokerage_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_bills" ADD CONSTRAINT "brokerage_bills_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_bills" ADD CONSTRAINT "brokerage_bills_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_lines" ADD CONSTRAINT "brokerage_lines_brokerage_bill" FOREIGN KEY ("company_id","brokerage_bill_id") REFERENCES "public"."brokerage_bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_lines" ADD CONSTRAINT "brokerage_lines_bill" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "brokerage_lines" ADD CONSTRAINT "brokerage_lines_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commission_terms" ADD CONSTRAINT "commission_terms_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commission_terms" ADD CONSTRAINT "commission_terms_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "commission_terms" ADD CONSTRAINT "commission_terms_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_lines" ADD CONSTRAINT "invoice_lines_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -733,9 +869,23 @@ CREATE INDEX "settlements_company_id_bill_id_index" ON "settlements" USING btree
 CREATE INDEX "settlements_company_id_credit_id_index" ON "settlements" USING btree ("company_id","credit_id");--> statement-breakpoint
 CREATE INDEX "settlements_company_id_date_index" ON "settlements" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "stock_moves_company_id_item_id_date_index" ON "stock_moves" USING btree ("company_id","item_id","date");--> statement-breakpoint
+CREATE INDEX "agency_allocations_company_id_bill_id_index" ON "agency_allocations" USING btree ("company_id","bill_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "agency_bills_id_index" ON "agency_bills" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "agency_bills_company_id_date_id_index" ON "agency_bills" USING btree ("company_id","date","id");--> statement-breakpoint
+CREATE INDEX "agency_bills_company_id_supplier_id_buyer_id_index" ON "agency_bills" USING btree ("company_id","supplier_id","buyer_id");--> statement-breakpoint
+CREATE INDEX "agency_invoice_lines_company_id_bill_id_index" ON "agency_invoice_lines" USING btree ("company_id","bill_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "agency_invoices_id_index" ON "agency_invoices" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "agency_invoices_company_id_invoice_id_index" ON "agency_invoices" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "agency_payments_id_index" ON "agency_payments" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "agency_payments_company_id_date_id_index" ON "agency_payments" USING btree ("company_id","date","id");--> statement-breakpoint
 CREATE INDEX "auth_accounts_user_id_index" ON "auth_accounts" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "auth_sessions_user_id_index" ON "auth_sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "backups_company_id_for_day_index" ON "backups" USING btree ("company_id","for_day");--> statement-breakpoint
+CREATE UNIQUE INDEX "brokerage_bills_id_index" ON "brokerage_bills" USING btree ("id");--> statement-breakpoint
+CREATE UNIQUE INDEX "brokerage_bills_company_id_invoice_id_index" ON "brokerage_bills" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "brokerage_bills_company_id_broker_id_index" ON "brokerage_bills" USING btree ("company_id","broker_id");--> statement-breakpoint
+CREATE INDEX "brokerage_lines_company_id_broker_id_bill_id_index" ON "brokerage_lines" USING btree ("company_id","broker_id","bill_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "commission_terms_id_index" ON "commission_terms" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_id_index" ON "invoices" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","date","entered_at","id");--> statement-breakpoint
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint

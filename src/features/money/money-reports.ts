@@ -6,7 +6,7 @@ import { msmeDues } from '../msme/msme-service'
 import type { ReportDefinition, ReportScope } from '../reports/report-definition'
 import { interestOn, openDues } from './outstanding'
 
-const BUCKETS = [
+export const BUCKETS = [
   { key: 'age0to30', label: label('0–30 days'), ages: 'age <= 30' },
   { key: 'age31to45', label: label('31–45 days'), ages: 'age between 31 and 45' },
   { key: 'age46to90', label: label('46–90 days'), ages: 'age between 46 and 90' },

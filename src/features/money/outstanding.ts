@@ -9,7 +9,7 @@ import { BILL_BROKER, BILL_NUMBER, WITH_BILL } from './open-items'
 export function openDues(scope: ReportScope, side: string): SQL {
   const later = sql`from settlements s where ${inScope('s', scope)} and s.date > ${scope.to}`
   return sql`select d.company_id, d.id, d.party_id, d.kind, d.source, d.source_id, d.date, d.due_date, d.amount, open.balance,
-      ${BILL_NUMBER} as number, p.name as party, p.city, p.gstin, p.phone, b.name as broker, ${scope.to}::date - d.date as age
+      ${BILL_NUMBER} as number, p.name as party, p.city, p.gstin, p.phone, b.id as broker_id, b.name as broker, ${scope.to}::date - d.date as age
     from (
       select company_id, id, sum(balance) as balance from (
         select d.company_id, d.id, d.balance from dues d

@@ -1,0 +1,161 @@
+import type { Basis } from '@textile/core/commission'
+import type { Day } from '@textile/core/dates'
+import { sql, type SQL } from 'drizzle-orm'
+
+/** Which commission is meant. It is worked out from the books each time; only settled lines are stored. */
+export interface Earners {
+  /** A condition on `<alias>.company_id`. */
+  company(alias: string): SQL
+  /** More conditions, each led by `and`, on `<alias>.broker_id` and `<alias>.party_id`. */
+  who(alias: string): SQL
+  /** Works every bill out on this basis, whatever its terms say. */
+  basis?: Basis
+}
+
+export function oneBroker(companyId: string, brokerId: string): Earners {
+  return {
+    company: (alias) => sql`${sql.raw(alias)}.company_id = ${companyId}`,
+    who: (alias) => sql`and ${sql.raw(alias)}.broker_id = ${brokerId}`,
+  }
+}
+
+/**
+ * Each posted bill that has a broker, with the rate and basis of its day. Once any of a bill's
+ * commission is settled, it keeps the basis that it was settled on, so no change pays it twice.
+ */
+export function ratedBills(earners: Earners): SQL {
+  const termsAs = (alias: string, match: string): SQL => {
+    const t = sql.raw(alias)
+    return sql`left join (
+        select *, lead("from", 1, 'infinity'::date) over (partition by company_id, broker_id, party_id, kind order by "from") as until
+        from commission_terms t where ${earners.company('t')}
+      ) ${t} on ${t}.company_id = b.company_id and ${t}.kind = b.kind and ${sql.raw(match)}
+        and b.date >= ${t}."from" and b.date < ${t}.until`
+  }
+  const byOrigin = (bill: string, pair: string, party: string, broker: string, none: string): SQL =>
+    sql.raw(`case when b.commission_pct is not null then ${bill} when pair.rate is not null then ${pair}
+      when own.rate is not null then ${party} when usual.rate is not null then ${broker} else ${none} end`)
+
+  return sql`select b.company_id, b.id as bill_id, b.number as bill_number, b.kind, b.party_id, b.broker_id,
+      coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) as rate,
+      ${byOrigin(`'percent'`, 'pair.method', 'own.method', 'usual.method', `'percent'`)} as method,
+      ${byOrigin(`'bill'`, `'pair'`, `'party'`, `'broker'`, `'none'`)} as origin,
+      ${byOrigin('null', 'pair."from"', 'own."from"', 'usual."from"', 'null')} as rate_from,
+      coalesce(${earners.basis ?? null}::text, settled.basis, pair.basis, own.basis, usual.basis, c.commission_basis) as basis
+    from invoices b
+    join companies c on c.id = b.company_id
+    ${termsAs('pair', 'pair.broker_id = b.broker_id and pair.party_id = b.party_id')}
+    ${termsAs('own', 'own.broker_id is null and own.party_id = b.party_id')}
+    ${termsAs('usual', 'usual.broker_id = b.broker_id and usual.party_id is null')}
+    left join (
+      select company_id, broker_id, bill_id, min(basis) as basis from brokerage_lines l
+      where ${earners.company('l')} group by 1, 2, 3
+    ) settled on settled.company_id = b.company_id and settled.broker_id = b.broker_id and settled.bill_id = b.id
+    where ${earners.company('b')} and b.type = 'invoice' and b.status = 'posted' and b.broker_id is not null
+      and (b.kind = 'sale' or coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) is not null)
+      ${earners.who('b')}`
+}
+
+/** What the rate of bill `r` applies to in its document `d`. A note that moves no goods has no quantity. */
+const MEASURE = sql`case when r.method = 'percent' then d.taxable
+  when d.type <> 'invoice' and not d.goods_returned then 0
+  else (
+    select coalesce(sum(case when l.unit = r.method or (r.method = 'pcs' and l.unit = 'tk') then l.qty
+      when r.method = 'pcs' then l.pieces end), 0)
+    from invoice_lines l where l.company_id = d.company_id and l.invoice_id = d.id and not l.is_service
+  ) end`
+
+/** The part of `d`'s measure that an amount paid on it stands for. */
+export const baseOfPaid = (paid: SQL): SQL =>
+  sql`round(${MEASURE} * ${paid} / d.total, case r.method when 'percent' then 2 else 3 end)`
+
+/** Of a row with `base`, `rate` and `method`. */
+export const COMMISSION = sql`round(base * coalesce(rate, 0) / case method when 'percent' then 100 else 1 end, 2)`
+
+export const DOCUMENT_OF_BILL = sql`r.company_id = d.company_id and r.bill_id = coalesce(d.against_id, d.id)`
+
+const noteEvent = (alias: string): SQL =>
+  sql`case when ${sql.raw(alias)}.goods_returned then 'return' else 'rateDifference' end`
+
+/**
+ * What was paid on each document, by source and day. Money and TDS count; other deductions and a
+ * journal that writes the debt off do not. A credit note counts against its own bill and for any
+ * bill that it settles, so only the part that gives back money already paid is left.
+ */
+function payments(earners: Earners, inPeriod: (column: string) => SQL): SQL {
+  return sql`select company_id, document_id, earner_id, date, min(reference) as reference,
+      min(note) as note, bool_or(by_note) as by_note, sum(paid) as paid
+    from (
+      select s.company_id, s.bill_id as document_id, c.source_id as earner_id, s.date, c.reference,
+        null as note, c.source = 'invoice' as by_note, s.amount + s.tds as paid
+      from settlements s join dues c on c.company_id = s.company_id and c.id = s.credit_id
+      where ${earners.company('s')} ${inPeriod('s.date')} and c.source_id not in (
+        select v.id from vouchers v
+        join ledger_lines l on l.company_id = v.company_id and l.posting_id = v.id
+        join accounts a on a.company_id = l.company_id and a.id = l.account_id
+        where ${earners.company('v')} and v.kind = 'journal' and a."group" in ('expenses', 'otherIncome')
+      )
+      union all
+      select n.company_id, n.against_id, n.id, n.date, n.number, ${noteEvent('n')}, true, -n.total
+      from invoices n
+      where ${earners.company('n')} ${inPeriod('n.date')} and n.against_id is not null
+        and n.type = 'creditNote' and n.status = 'posted'
+    ) moves group by 1, 2, 3, 4 having sum(paid) <> 0`
+}
+
+/** One row for each thing that earned or reversed commission, told apart by document, source and day. */
+export function earnedLines(earners: Earners, period: { from?: Day; to?: Day } = {}): SQL {
+  const inPeriod = (column: string): SQL =>
+    sql`and ${sql.raw(column)} between ${period.from ?? '-infinity'} and ${period.to ?? 'infinity'}`
+  return sql`with rated as (${ratedBills(earners)})
+    select *, ${COMMISSION} as commission from (
+      select r.*, d.id as document_id, d.id as earner_id, d.date, d.number as reference,
+        case d.type when 'invoice' then d.kind when 'debitNote' then 'debitNote' else ${noteEvent('d')} end as event,
+        ${MEASURE} * case d.type when 'creditNote' then -1 else 1 end as base
+      from invoices d join rated r on ${DOCUMENT_OF_BILL}
+      where ${earners.company('d')} ${inPeriod('d.date')} and d.status = 'posted' and r.basis = 'sales'
+      union all
+      select r.*, d.id, p.earner_id, p.date, p.reference,
+        case when p.paid < 0 then coalesce(p.note, 'bounce') when p.by_note then 'noteUsed'
+          when d.kind = 'sale' then 'receipt' else 'payment' end,
+        ${baseOfPaid(sql`p.paid`)}
+      from (${payments(earners, inPeriod)}) p
+      join invoices d on d.company_id = p.company_id and d.id = p.document_id
+      join rated r on ${DOCUMENT_OF_BILL}
+      where r.basis = 'receipts' and d.total > 0 and d.status = 'posted'
+    ) events`
+}
+
+/**
+ * Earned less settled, line by line. A settled line that has changed gives the difference, and one
+ * that is gone gives all of it back.
+ */
+export function unsettledLines(earners: Earners): SQL {
+  const key = sql`company_id, broker_id, document_id, earner_id, date`
+  const either = sql.raw(
+    'bill_id party_id bill_number reference event basis method'
+      .split(' ')
+      .map((column) => `coalesce(e.${column}, s.${column}) as ${column}`)
+      .join(', '),
+  )
+  return sql`select *, changed or (commission < 0 and bill_settled) as adjustment from (
+      select ${key}, ${either}, coalesce(e.base, 0) as base, coalesce(e.origin, s.origin) as origin,
+        case when e.origin is null then s.rate else e.rate end as rate,
+        case when e.origin is null then s.rate_from else e.rate_from end as rate_from,
+        coalesce(s.settled, 0) as settled_before, s.settled is not null as changed,
+        bool_or(s.settled is not null) over (partition by company_id, broker_id, coalesce(e.bill_id, s.bill_id)) as bill_settled,
+        coalesce(e.commission, 0) - coalesce(s.settled, 0) as commission
+      from (${earnedLines(earners)}) e
+      full join (
+        select distinct on (${key}) l.*, sum(commission) over (partition by ${key}) as settled
+        from brokerage_lines l where ${earners.company('l')} ${earners.who('l')}
+        order by ${key}, adjustment desc, brokerage_bill_id
+      ) s using (${key})
+    ) compared where commission <> 0`
+}
+
+/** What a settlement of a period takes. Corrections and older reversals come with it, whatever their day. */
+export function offeredLines(earners: Earners, from: Day | null, to: Day): SQL {
+  return sql`select * from (${unsettledLines(earners)}) unsettled
+    where changed or (date <= ${to} and (date >= ${from ?? '-infinity'} or (commission < 0 and bill_settled)))`
+}
