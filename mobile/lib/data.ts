@@ -2,29 +2,60 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query'
-import type { ApiRequest } from '@textile/client/api'
+import { Unreachable, type ApiRequest } from '@textile/client/api'
+import type { Copy } from '@textile/client/cache'
+import type { Entry as Queued, Fields } from '@textile/client/entry'
+import { canFilter, listWithPending, matches, withPending } from '@textile/client/pending'
 import type { MyCompany } from '@textile/core/company'
 import type { Page } from '@textile/core/fields'
 import type { Item } from '@textile/core/item'
 import type { Party } from '@textile/core/party'
-import { Refusal } from '@textile/core/refusal'
+import { say } from '@textile/core/phrase'
+import { useCallback, useMemo } from 'react'
 import { useCompany } from './company'
-import { newId } from './new-id'
-import { queryClient } from './query-client'
-import { api } from './session'
+import { readCopy, readThrough } from './kept'
+import { ask, checkLine, online } from './line'
+import { myQueue, outbox, refreshReads } from './outbox'
+import { isLongList, queryClient } from './query-client'
+import { openCompanyId } from './session'
+import { useStore } from './store'
 
 export type Query = ApiRequest['query']
 
-/** Any read. A null path waits. */
+const get = <Reply>(path: string, query?: Query): Promise<Reply> =>
+  ask({ method: 'GET', path, query })
+
+/** A party or an item that was never opened is still in its whole list. */
+async function fromWholeList<Reply>(path: string): Promise<Copy<Reply> | undefined> {
+  const [, collection, id, more] = path.split('/')
+  const list = await readCopy<Fields[]>([`/companies/${openCompanyId.get()}/${collection}`, 'all'])
+  const record = more ? undefined : list?.data.find((row) => row.id === id)
+  return list && record && { at: list.at, data: record as Reply }
+}
+
+/** Any read. A null path waits. A record shows its queued entries. */
 export function useGet<Reply>(path: string | null, query?: Query): UseQueryResult<Reply> {
-  return useQuery({
+  const result = useQuery({
     queryKey: [path, query],
     enabled: path !== null,
-    queryFn: () => api<Reply>({ method: 'GET', path: path ?? '', query }),
+    queryFn: () =>
+      readThrough<Reply>({
+        key: [path ?? '', query],
+        fetch: () => get(path ?? '', query),
+        derive: () => fromWholeList(path ?? ''),
+        passing: Boolean(query?.q),
+      }),
   })
+  const entries = useStore(outbox)
+  const data = useMemo(() => {
+    const id = entries.find((each) => path === `/${each.collection}/${each.recordId}`)?.recordId
+    return id ? withPending(result.data as Fields | undefined, id, entries) : result.data
+  }, [entries, path, result.data])
+  return data === result.data ? result : ({ ...result, data, error: null } as UseQueryResult<Reply>)
 }
 
 export const useCompanies = (): UseQueryResult<Page<MyCompany>> => useGet('/companies')
@@ -35,49 +66,97 @@ export function useCompanyPath(): (rest: string) => string {
   return (rest) => `/companies/${id}/${rest}`
 }
 
-/** A collection of the open company, a page at a time. */
+function useQueued(collection: string): Queued[] {
+  const [entries, { id }] = [useStore(outbox), useCompany()]
+  return useMemo(
+    () => entries.filter((entry) => entry.collection === collection && entry.companyId === id),
+    [entries, collection, id],
+  )
+}
+
+/** With no connection, a search or filter runs over the whole list, or else over the first page. */
+async function searchCopies<Row>(path: string, query: Query): Promise<Copy<Page<Row>> | undefined> {
+  const { q: _words, show: _shown, ...wider } = query ?? {}
+  const page = await readCopy<Page<Fields>>([path, wider, null])
+  const list =
+    (await readCopy<Fields[]>([path, 'all'])) ?? (page && { ...page, data: page.data.rows })
+  if (!list || !canFilter(query)) return undefined
+  const rows = list.data.filter((row) => matches(row, query)) as Row[]
+  return { at: list.at, data: { rows, next: null } }
+}
+
+/** A collection of the open company, a page at a time, with its queued entries. */
 export function useList<Row>(collection: string, query?: Query): UseInfiniteQueryResult<Row[]> {
   const path = useCompanyPath()(collection)
+  const queued = useQueued(collection)
+  const filters = JSON.stringify(query ?? {})
+  const select = useCallback(
+    ({ pages }: InfiniteData<Page<Row>>) =>
+      listWithPending(
+        pages.flatMap((page) => page.rows) as Fields[],
+        queued,
+        JSON.parse(filters),
+      ) as Row[],
+    [queued, filters],
+  )
   return useInfiniteQuery({
     queryKey: [path, query, 'pages'],
     initialPageParam: null as string | null,
-    queryFn: ({ pageParam }) =>
-      api<Page<Row>>({ method: 'GET', path, query: { ...query, cursor: pageParam } }),
+    async queryFn({ pageParam: cursor }) {
+      // The whole list, where there is one, serves better than its first page.
+      const whole = !online.get() && !cursor && queryClient.getQueryData([path, 'all'])
+      return readThrough<Page<Row>>({
+        key: [path, query ?? {}, whole ? 'whole' : cursor],
+        fetch: () => get(path, { ...query, cursor }),
+        derive: cursor ? undefined : () => searchCopies(path, query),
+        passing: Boolean(query?.q || whole),
+      })
+    },
     getNextPageParam: (page) => page.next,
-    select: ({ pages }) => pages.flatMap((page) => page.rows),
+    select,
     placeholderData: keepPreviousData,
   })
 }
 
-/** A whole collection of masters, archived ones too, for pickers and for names. */
+async function fetchAll<Row>(path: string): Promise<Row[]> {
+  const rows: Row[] = []
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const page: Page<Row> = await get(path, { cursor, limit: 1000, archived: 'all' })
+    rows.push(...page.rows)
+    cursor = page.next
+  }
+  return rows
+}
+
+/** A whole collection of masters, archived and queued ones too, for pickers and for names. */
 export function useAll<Row>(collection: string): UseQueryResult<Row[]> {
   const path = useCompanyPath()(collection)
+  const queued = useQueued(collection)
   return useQuery({
     queryKey: [path, 'all'],
-    staleTime: 60_000,
-    async queryFn() {
-      const rows: Row[] = []
-      for (let cursor: string | null = ''; cursor !== null;) {
-        const page: Page<Row> = await api({
-          method: 'GET',
-          path,
-          query: { cursor, limit: 1000, archived: 'all' },
-        })
-        rows.push(...page.rows)
-        cursor = page.next
-      }
-      return rows
-    },
+    staleTime: ({ state }) => (isLongList(state.data) ? 300_000 : 10_000),
+    queryFn: () => readThrough({ key: [path, 'all'], fetch: () => fetchAll<Row>(path) }),
+    select: useCallback(
+      (rows: Row[]) => listWithPending(rows as Fields[], queued, { archived: 'all' }) as Row[],
+      [queued],
+    ),
   })
 }
 
 export const useParties = (): UseQueryResult<Party[]> => useAll('parties')
 export const useItems = (): UseQueryResult<Item[]> => useAll('items')
 
+/** Refuses, in so many words, what cannot be done without the server. */
+export async function requireConnection(): Promise<void> {
+  if (!online.get() && !(await checkLine()))
+    throw new Unreachable(say('This needs a connection. Try again when the phone is back online.'))
+}
+
 /** A change that the server must answer now, such as a call to the portal. It is never queued. */
 export async function send<Reply>(request: ApiRequest): Promise<Reply> {
+  await requireConnection()
   try {
-    return await api<Reply>(request)
+    return await ask<Reply>(request)
   } finally {
     // After a refusal or a silence too: the books may have moved on.
     void queryClient.invalidateQueries()
@@ -95,28 +174,17 @@ export interface Entry extends Pick<ApiRequest, 'method' | 'path' | 'body'> {
   preview?: object
 }
 
-const unanswered = new Map<string, string>()
-
 /** Every entry in the books goes through here. It gives the server's reply, or null if the entry was queued. */
-export async function write<Reply>({
-  id,
-  collection,
-  title: _title,
-  preview: _preview,
-  ...request
-}: Entry): Promise<Reply | null> {
-  // Saving again after a silence repeats the key, so the entry is posted once.
-  const same = JSON.stringify(request)
-  const key = unanswered.get(same) ?? newId()
-  unanswered.set(same, key)
+export async function write<Reply>({ id, body, preview, ...entry }: Entry): Promise<Reply | null> {
   try {
-    const reply = await send<Reply>({ ...request, key })
-    unanswered.delete(same)
-    if (request.method !== 'DELETE' && (reply as { id?: string } | null)?.id === id)
-      queryClient.setQueryData([`/${collection}/${id}`, undefined], reply)
-    return reply
-  } catch (error) {
-    if (error instanceof Refusal) unanswered.delete(same)
-    throw error
+    return (await myQueue().submit({
+      ...entry,
+      recordId: id,
+      companyId: openCompanyId.get() ?? '',
+      body: (body ?? {}) as Fields,
+      preview: preview as Fields | undefined,
+    })) as Reply | null
+  } finally {
+    if (online.get()) refreshReads()
   }
 }

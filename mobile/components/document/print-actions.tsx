@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react'
+import { requireConnection } from '@/lib/data'
 import { printHtml, sharePdf } from '@/lib/files'
 import { t } from '@/lib/i18n'
-import { Button, ButtonRow } from '../ui/button'
+import { Button, ButtonRow, IconButton } from '../ui/button'
 
 interface PrintActionsProps {
   html(): string | Promise<string>
+  /** The original with its duplicate and triplicate, for a document that travels with goods. */
+  copies?: (() => string) | false
   /** Without its ending. */
   fileName: string
 }
 
-export function PrintActions({ html, fileName }: PrintActionsProps): ReactElement {
+export function PrintActions({ html, copies, fileName }: PrintActionsProps): ReactElement {
+  async function share(): Promise<void> {
+    await requireConnection()
+    await sharePdf(await html(), fileName)
+  }
   return (
     <ButtonRow>
       <Button
@@ -18,12 +25,14 @@ export function PrintActions({ html, fileName }: PrintActionsProps): ReactElemen
         label={t('PDF')}
         onPress={async () => printHtml(await html())}
       />
-      <Button
-        grow
-        icon="logo-whatsapp"
-        label={t('Share on WhatsApp')}
-        onPress={async () => sharePdf(await html(), fileName)}
-      />
+      {copies && (
+        <IconButton
+          icon="print-outline"
+          label={t('Print all copies')}
+          onPress={() => printHtml(copies())}
+        />
+      )}
+      <Button grow icon="logo-whatsapp" label={t('Share on WhatsApp')} onPress={share} />
     </ButtonRow>
   )
 }

@@ -5,6 +5,8 @@ import { useCompanies } from '@/lib/data'
 import { openCompanyId } from '@/lib/session'
 import { useStore } from '@/lib/store'
 import { CompanyPicker } from '../companies/company-picker-screen'
+import { KeepForOffline } from '../offline/keep-for-offline'
+import { DeskFrame } from './desk-frame'
 import { STACK_OPTIONS } from './stack-options'
 
 /** Every screen below works in one company's books, so until one is open the picker stands in their place. */
@@ -14,9 +16,12 @@ export function BooksLayout(): ReactElement {
   if (!company) return <CompanyPicker />
   return (
     <CompanyContext value={company}>
-      <Stack screenOptions={STACK_OPTIONS}>
-        <Stack.Screen name="(tabs)" />
-      </Stack>
+      <KeepForOffline />
+      <DeskFrame>
+        <Stack screenOptions={STACK_OPTIONS}>
+          <Stack.Screen name="(tabs)" />
+        </Stack>
+      </DeskFrame>
     </CompanyContext>
   )
 }

@@ -6,12 +6,15 @@ import { useFonts } from 'expo-font'
 import { Stack } from 'expo-router'
 import { useEffect, useState, type ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { BannerSlot } from '@/components/layout/banner-slot'
 import { ConfirmHost } from '@/components/ui/confirm'
 import { Toasts } from '@/components/ui/toasts'
 import { notifyError } from '@/lib/notify'
+import { startOutbox } from '@/lib/outbox'
 import { queryClient } from '@/lib/query-client'
 import { resumeSession, session } from '@/lib/session'
 import { useStore } from '@/lib/store'
+import { PendingBanner } from '../offline/pending-banner'
 import { STACK_OPTIONS } from './stack-options'
 
 export function RootLayout(): ReactElement | null {
@@ -22,6 +25,7 @@ export function RootLayout(): ReactElement | null {
   })
   const [resumed, setResumed] = useState(false)
   const signedIn = useStore(session) !== null
+  useEffect(startOutbox, [])
   useEffect(() => {
     void resumeSession()
       .catch(notifyError)
@@ -31,14 +35,16 @@ export function RootLayout(): ReactElement | null {
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <QueryClientProvider client={queryClient}>
-        <Stack screenOptions={STACK_OPTIONS}>
-          <Stack.Protected guard={signedIn}>
-            <Stack.Screen name="(app)" />
-          </Stack.Protected>
-          <Stack.Protected guard={!signedIn}>
-            <Stack.Screen name="(auth)" />
-          </Stack.Protected>
-        </Stack>
+        <BannerSlot value={signedIn && <PendingBanner />}>
+          <Stack screenOptions={STACK_OPTIONS}>
+            <Stack.Protected guard={signedIn}>
+              <Stack.Screen name="(app)" />
+            </Stack.Protected>
+            <Stack.Protected guard={!signedIn}>
+              <Stack.Screen name="(auth)" />
+            </Stack.Protected>
+          </Stack>
+        </BannerSlot>
         <ConfirmHost />
         <Toasts />
       </QueryClientProvider>

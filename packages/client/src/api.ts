@@ -7,7 +7,11 @@ const TIMEOUT_MS = 15_000
 
 /** No answer came. A write may or may not have been saved, so it is only repeated under the same key. */
 export class Unreachable extends Error {
-  readonly phrase = say('The server cannot be reached. Check the connection and try again.')
+  constructor(
+    readonly phrase = say('The server cannot be reached. Check the connection and try again.'),
+  ) {
+    super(phrase.text)
+  }
 }
 
 export interface ApiRequest {
@@ -21,6 +25,8 @@ export interface ApiRequest {
   enteredAt?: string
   /** For work that is known to be long, such as a restore. */
   timeoutMs?: number
+  /** Not tried again after a timeout. */
+  once?: boolean
   responseType?: 'arraybuffer'
 }
 
@@ -97,7 +103,7 @@ export function createApi(connection: Connection): Api {
   }
 
   return async <Reply>(request: ApiRequest) => {
-    const retries = request.method === 'GET' || request.key ? 1 : 0
+    const retries = (request.method === 'GET' || request.key) && !request.once ? 1 : 0
     const tokens = connection.tokens()
     let reply = await exchange(request, tokens?.token, retries)
     if (reply.status === 401 && tokens && (reply.data as RefusalBody).code !== 'wrongPassword') {

@@ -1,0 +1,134 @@
+import { expect, test } from 'vitest'
+import { openBooks, PASSWORD, signUp } from '../src/testing/test-books'
+import { useServer } from '../src/testing/test-server'
+import { usePhones } from './phone'
+
+const server = useServer()
+const newPhone = usePhones(server)
+
+const isApi = (url) => !url.pathname.startsWith('/app')
+
+/** Only the API is cut, since on a phone the app itself is installed. */
+async function goOffline(phone) {
+  await phone.page.waitForLoadState('networkidle')
+  await phone.page.route(isApi, (route) => route.abort('internetdisconnected'))
+}
+const goOnline = (phone) => phone.page.unroute(isApi)
+
+async function enterBill(phone, party, item, qty) {
+  await phone.open('/invoices/new?kind=sale')
+  await phone.pick('Customer', party)
+  await finishBill(phone, item, qty)
+}
+
+async function finishBill(phone, item, qty) {
+  await phone.tap('Next')
+  await phone.pick('Item', item)
+  await phone.fill({ Quantity: qty, Rate: '200' })
+  await phone.tap('Next')
+  await phone.tap('Save')
+  await phone.see('Number pending')
+}
+
+const invoicesOf = async (books) => (await books.user.get(books.at('invoices'))).rows
+
+test('acceptance 10: a bill saved with no connection is pending, then syncs and is audited', async () => {
+  const books = await openBooks(server)
+  const cloth = await books.item()
+  const phone = await newPhone(books)
+  await phone.see('Pending e-way bills: 0')
+  await goOffline(phone)
+
+  await phone.open('/')
+  await phone.see('No connection')
+  await phone.see(/Figures as of \d+ \w+ \d{4}/)
+  await phone.shot('offline-home')
+  await phone.tap('New Invoice')
+  await phone.tap('Customer')
+  await phone.tap('Add a new party')
+  await phone.fill({ 'Party name': 'Ambika Cloth', GSTIN: '24AAQCA8719H1ZC' })
+  await phone.tap('Save')
+  await phone.see('24AAQCA8719H1ZC · Gujarat (24)')
+  await finishBill(phone, cloth.name, '100')
+  await phone.see('2 pending')
+  await phone.tap('Share on WhatsApp')
+  await phone.see('This needs a connection.')
+  await phone.shot('offline-invoice')
+
+  await phone.open('/sales')
+  await phone.see('Number pending')
+  await phone.shot('offline-sales')
+  await phone.tap(/2 pending/)
+  await phone.see('Sale invoice · Ambika Cloth')
+  await phone.shot('offline-queue')
+  expect(await invoicesOf(books)).toEqual([])
+
+  const reconnected = new Date()
+  await goOnline(phone)
+  await phone.see('Everything has reached the books.')
+  await phone.tap('Go back')
+  await phone.see(/INV\/\d\d-\d\d\/1/)
+  await phone.seeNo('pending')
+
+  const [bill, ...others] = await invoicesOf(books)
+  expect([bill, others]).toMatchObject([{ partyName: 'Ambika Cloth', total: '21000.00' }, []])
+  const { rows } = await books.report('audit-trail', { entityId: bill.id })
+  expect(rows).toMatchObject([{ action: 'create', user: books.user.email }])
+  expect(new Date(rows[0].at) >= reconnected).toBe(true)
+  await books.expectWhole()
+})
+
+test('a refused bill waits with its reason until it is corrected, and the next one goes', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party(), await books.item({ openingQty: '50' })]
+  const phone = await newPhone(books)
+  await phone.see('Pending e-way bills: 0')
+  await goOffline(phone)
+  await enterBill(phone, buyer.name, cloth.name, '80')
+  await enterBill(phone, buyer.name, cloth.name, '10')
+
+  await goOnline(phone)
+  await phone.see(/INV\/\d\d-\d\d\/1/)
+  await phone.tap(/1 to correct/)
+  await phone.see('Refused')
+  await phone.shot('offline-refused')
+  await phone.tap('Correct')
+  await phone.tap('Next')
+  await phone.fill({ Quantity: '40' })
+  await phone.tap('Next')
+  await phone.tap('Save')
+  await phone.see('Everything has reached the books.')
+  expect((await invoicesOf(books)).map(({ total }) => total)).toEqual(['8400.00', '2100.00'])
+})
+
+test("the next user of the phone neither sees nor sends the last one's entries", async () => {
+  const owner = await signUp(server)
+  const books = await openBooks(server, {}, owner)
+  const [buyer, cloth, clerk] = [await books.party(), await books.item(), await signUp(server)]
+  const phone = await newPhone(books)
+  const signIn = async ({ email }) => {
+    await phone.fill({ 'E-mail': email, Password: PASSWORD })
+    await phone.tap('Sign in')
+  }
+  const storedKeys = () => phone.page.evaluate(() => Object.keys(globalThis.localStorage).join())
+  await phone.see('Pending e-way bills: 0')
+  await goOffline(phone)
+  await enterBill(phone, buyer.name, cloth.name, '10')
+  await phone.open('/more')
+  await phone.tap('Sign out')
+  await phone.see('Create an account')
+  await expect.poll(storedKeys).not.toContain('cache/' + owner.user.id)
+
+  await goOnline(phone)
+  await openBooks(server, { name: 'Another Firm' }, clerk)
+  await signIn(clerk)
+  await phone.see('Another Firm')
+  await phone.seeNo('1 pending')
+  await phone.page.waitForLoadState('networkidle')
+  expect(await invoicesOf(books)).toEqual([])
+
+  await phone.page.evaluate(() => globalThis.localStorage.removeItem('session'))
+  await phone.open('/')
+  await signIn(owner)
+  await expect.poll(() => invoicesOf(books)).toHaveLength(1)
+})
