@@ -1,3 +1,14 @@
+import { label } from '@textile/core/phrase'
 import type { Area } from '../area'
 
-export const importsArea: Area = {}
+export const importsArea: Area = {
+  links: [
+    {
+      on: ['more'],
+      title: label('Import from Excel or CSV'),
+      icon: 'cloud-upload-outline',
+      href: '/import',
+      right: 'canAdd',
+    },
+  ],
+}

@@ -1,3 +1,147 @@
+import {
+  IMPORT_KIND_NAMES,
+  IMPORT_KINDS,
+  importRequest,
+  type ImportKind,
+  type ImportPreview,
+  type ImportRequest,
+  type RowRemark,
+} from '@textile/core/import'
+import { say } from '@textile/core/phrase'
+import { notFound, Refusal } from '@textile/core/refusal'
+import * as XLSX from 'xlsx'
+import { z } from 'zod'
+import type { Books } from '../../books/books'
+import type { Api } from '../../http/api'
+import { myCompanies } from '../companies/companies-service'
 import type { Feature } from '../feature'
+import { itemImporter } from './import-items'
+import { openingBillImporter } from './import-opening-bills'
+import { partyImporter } from './import-parties'
+import type { Addition, Importer, Setting } from './importer'
+import { readTable, type Table } from './table'
 
-export const importsFeature: Feature = {}
+const IMPORTERS: Record<ImportKind, Importer> = {
+  parties: partyImporter,
+  items: itemImporter,
+  openingBills: openingBillImporter,
+}
+
+const REMARKS_SHOWN = 100
+const SAMPLES_SHOWN = 10
+/** Base64 makes the largest file a third larger. */
+const upload = { right: 'canAdd', body: importRequest, megabytes: 14 } as const
+
+async function examine(
+  setting: Setting,
+  request: ImportRequest,
+  { rows, ...table }: Table,
+): Promise<{ preview: ImportPreview; additions: Addition[] }> {
+  const plan = await IMPORTERS[request.kind].plan(setting, rows, request)
+  const additions = plan.additions.filter(({ row }) => !row.faults.length)
+  const faults = [...table.faults, ...rows.flatMap((row) => row.faults)]
+  const first = (remarks: RowRemark[]): RowRemark[] =>
+    remarks
+      .slice(0, REMARKS_SHOWN)
+      .map((remark) => ({ ...remark, value: remark.value?.slice(0, 200) }))
+  const preview = {
+    ...table,
+    totals: plan.totals,
+    toAdd: additions.length,
+    repeated: rows.filter((row) => !row.faults.length).length - additions.length,
+    faultCount: faults.length,
+    faults: first(faults),
+    notes: first(rows.flatMap((row) => row.notes)),
+    samples: additions
+      .slice(0, SAMPLES_SHOWN)
+      .map(({ row, shown }) => ({ row: row.number, ...shown })),
+  }
+  return { preview, additions }
+}
+
+function refusedAt(faults: RowRemark[]): Refusal {
+  const phrase = say('Row {{row}} has a fault, so nothing was imported.', {
+    row: faults[0]?.row ?? 0,
+  })
+  return new Refusal(422, 'importFaults', phrase, { field: 'file', details: faults })
+}
+
+/** Each record takes the path of one that was typed, so the same rules, postings and audit entries apply. */
+async function enterAll(
+  books: Books,
+  request: ImportRequest,
+  table: Table,
+): Promise<ImportPreview> {
+  const { preview, additions } = await examine(books, request, table)
+  if (preview.faultCount) throw refusedAt(preview.faults)
+  for (const { row, enter } of additions) {
+    await enter(books).catch((error: unknown) => {
+      throw error instanceof Refusal
+        ? refusedAt([{ row: row.number, phrase: error.phrase }])
+        : error
+    })
+  }
+  return preview
+}
+
+function template(kind: ImportKind): Response {
+  const headings = Object.values(IMPORTERS[kind].fields).flatMap(({ title, rare }) =>
+    rare ? [] : [title],
+  )
+  const sheet = {
+    ...XLSX.utils.aoa_to_sheet([headings]),
+    '!cols': headings.map(() => ({ wch: 20 })),
+  }
+  const bytes = XLSX.write(XLSX.utils.book_new(sheet, IMPORT_KIND_NAMES[kind]), {
+    type: 'array',
+  }) as ArrayBuffer
+  return new Response(bytes, {
+    headers: {
+      'content-type': 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    },
+  })
+}
+
+const tableOf = (request: ImportRequest): Table =>
+  readTable(request, IMPORTERS[request.kind].fields)
+
+function routes(api: Api): void {
+  api.member(
+    'get',
+    '/companies/:id/imports/template',
+    {
+      summary: 'An empty workbook with the usual headings',
+      right: 'canAdd',
+      query: z.object({ kind: z.enum(IMPORT_KINDS) }),
+    },
+    ({ query }) => template(query.kind),
+  )
+
+  api.member(
+    'post',
+    '/companies/:id/imports/preview',
+    { ...upload, summary: 'What importing a file would do' },
+    async ({ access, body }) => {
+      const [company] = await myCompanies(access.db, access.actor.id, access.companyId)
+      if (!company) throw notFound()
+      return (await examine({ ...access, company }, body, tableOf(body))).preview
+    },
+  )
+
+  api.member(
+    'post',
+    '/companies/:id/imports',
+    { ...upload, summary: 'Import every row of a file, or none' },
+    ({ c, access, body }) => {
+      // Read before the books are locked.
+      const table = tableOf(body)
+      return api.commit(
+        c,
+        { companyId: access.companyId, actor: access.actor, right: upload.right },
+        (books) => enterAll(books, body, table),
+      )
+    },
+  )
+}
+
+export const importsFeature: Feature = { routes }

@@ -125,7 +125,7 @@ const paymentList: ReportDefinition = {
     { key: 'advance', label: label('Party has on account'), type: 'amount', total: false },
     { key: 'date', label: label('Date'), type: 'date', optional: true },
   ],
-  order: ['-isMsme', 'dueDate', 'party', 'date', 'billId'],
+  order: ['-isMsme', 'dueDate', 'party', 'date', 'number', 'billId'],
   async rows(scope) {
     // The Act's day binds whatever credit the supplier gave.
     const dueDate = sql`least(o.due_date, m.due_date)`

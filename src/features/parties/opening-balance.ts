@@ -1,6 +1,6 @@
-import { exact, formatRupees, type Exact } from '@textile/core/money'
+import { exact, formatRupees, type Exact, type Figure } from '@textile/core/money'
 import { usualSide, type Party } from '@textile/core/party'
-import { say } from '@textile/core/phrase'
+import { label, say, type Phrase } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
 import { assertUnlocked, openingDay, type Access, type Books } from '../../books/books'
@@ -32,24 +32,31 @@ export function splitOf(
   )
 }
 
+export function aboveOpening(bills: Figure, { openingBalance }: Party): Phrase {
+  return say(
+    'The opening bills come to {{bills}}, which is more than the opening balance of {{balance}}.',
+    {
+      bills: formatRupees(bills),
+      balance: formatRupees(openingBalance),
+    },
+  )
+}
+
 /** Posts a party's opening balance, after it or its opening bills changed. `field` is blamed for a refusal. */
-export async function postOpening(books: Books, party: Party, field: string): Promise<void> {
+export async function postOpening(
+  books: Books,
+  party: Party,
+  field: string,
+  { isNew = false } = {},
+): Promise<void> {
   const date = openingDay(books.company)
   assertUnlocked(books, date, field)
-  const split = await splitOf(books, party)
+  const split = isNew ? { total: '0', bills: 0 } : await splitOf(books, party)
   const unsplit = exact(party.openingBalance).minus(split.total)
-  if (split.bills && unsplit.lt(0)) {
-    const phrase = say(
-      'The opening bills come to {{bills}}, which is more than the opening balance of {{balance}}.',
-      {
-        bills: formatRupees(split.total),
-        balance: formatRupees(party.openingBalance),
-      },
-    )
-    throw invalid('aboveOpening', phrase, field)
-  }
-  const source = { id: party.id, entity: 'party', reference: 'Opening balance', date }
-  await post(books, source, openingPostings(party, unsplit), { replacing: true })
+  if (split.bills && unsplit.lt(0))
+    throw invalid('aboveOpening', aboveOpening(split.total, party), field)
+  const source = { id: party.id, entity: 'party', reference: label('Opening balance'), date }
+  await post(books, source, openingPostings(party, unsplit), { replacing: !isNew })
 }
 
 export async function changeOpening(
@@ -67,5 +74,5 @@ export async function changeOpening(
       )
     if (exact(party.openingBalance).isZero() && exact(before.openingBalance).isZero()) return
   }
-  await postOpening(books, party, 'openingBalance')
+  await postOpening(books, party, 'openingBalance', { isNew: !before })
 }

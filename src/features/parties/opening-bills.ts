@@ -1,7 +1,7 @@
 import { addDays, formatDay, yearEnd, yearStart } from '@textile/core/dates'
 import * as field from '@textile/core/fields'
 import { usualSide } from '@textile/core/party'
-import { say } from '@textile/core/phrase'
+import { say, type Phrase } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { openingBillInput, type OpeningBill, type OpeningBillInput } from '@textile/core/settlement'
 import { and, eq, ilike, sql } from 'drizzle-orm'
@@ -47,6 +47,9 @@ async function carryOver(
     )
 }
 
+export const notOpening = ({ fyStart }: Books['company']): Phrase =>
+  say('An opening bill is dated before the books begin on {{day}}.', { day: formatDay(fyStart) })
+
 async function assertFits(
   { db, company }: Books,
   bill: OpeningBill,
@@ -54,14 +57,7 @@ async function assertFits(
 ): Promise<void> {
   if (before && before.partyId !== bill.partyId)
     throw invalid('otherParty', say('An opening bill cannot move to another party.'), 'partyId')
-  if (bill.date >= company.fyStart) {
-    const day = formatDay(company.fyStart)
-    throw invalid(
-      'notOpening',
-      say('An opening bill is dated before the books begin on {{day}}.', { day }),
-      'date',
-    )
-  }
+  if (bill.date >= company.fyStart) throw invalid('notOpening', notOpening(company), 'date')
   const twin = sql`select from opening_bills where company_id = ${company.id} and party_id = ${bill.partyId} and id <> ${bill.id}
     and date between ${yearStart(bill.date)} and ${yearEnd(bill.date)} and upper(number) = upper(${bill.number})`
   if (await firstRow(db, twin))
