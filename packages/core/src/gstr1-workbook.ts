@@ -1,7 +1,8 @@
-import { utils, write } from 'xlsx'
+import { utils } from 'xlsx'
 import { formatDay } from './dates'
 import type { Gstr1, NilSupply, PortalHsn, RatedValue } from './gst-return'
 import { sum } from './money'
+import { workbookBytes } from './report-workbook'
 import { STATES } from './states'
 
 type Cell = string | number | null
@@ -206,5 +207,5 @@ export function gstr1Workbook(file: Gstr1, buyers: Record<string, string>): Uint
     sheet['!cols'] = rows[0]?.map((header) => ({ wch: Math.max(String(header).length + 2, 18) }))
     utils.book_append_sheet(book, sheet, name)
   }
-  return new Uint8Array(write(book, { type: 'array', bookType: 'xlsx', compression: true }))
+  return workbookBytes(book)
 }

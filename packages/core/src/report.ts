@@ -74,6 +74,8 @@ export interface ReportListing {
   opensOn?: 'today' | 'thisMonth' | 'lastMonth' | 'allTime'
   /** A broker may run it. Its query must then filter with `forBroker`. */
   brokers?: boolean
+  /** Offered only to firms that keep an agency book. */
+  agencyBook?: boolean
 }
 
 /** Besides its columns, a row may hold `href` (the screen for what lies behind it) and `strong`. */

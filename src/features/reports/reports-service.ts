@@ -88,7 +88,7 @@ async function runQuery(
   if (query.sort) columnNamed(columns, query.sort, 'sort')
 
   const keys = [
-    group?.key,
+    query.sort === `-${group?.key}` ? query.sort : group?.key,
     query.sort,
     columns.includes(COMPANY) && 'company',
     ...definition.order,

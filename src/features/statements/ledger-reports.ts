@@ -11,6 +11,7 @@ import {
   type ReportDefinition,
   type ReportScope,
 } from '../reports/report-definition'
+import { bounceId } from '../money/voucher-postings'
 import { balanceBefore, NOMINAL_GROUPS } from './balances'
 
 const DOCUMENT_NAMES: Partial<Record<Series, string>> = {
@@ -82,7 +83,11 @@ async function describeEntries(scope: ReportScope, page: ReportRow[]): Promise<R
     ...row,
     particulars: row.particulars ?? names.get(row),
     document:
-      row.postingId === row.sourceId ? documents.get(String(row.sourceId)) : label('Deduction'),
+      row.postingId === row.sourceId
+        ? documents.get(String(row.sourceId))
+        : row.postingId === bounceId(String(row.sourceId))
+          ? label('Bounced')
+          : label('Deduction'),
   }))
 }
 

@@ -1,0 +1,1 @@
+export { ReportsHubScreen as default } from '@/features/reports/reports-hub-screen'

@@ -1,0 +1,287 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReportColumn, ReportRow } from '@textile/core/report'
+import { isFigure, lineTexts, textLengths, type TableLine } from '@textile/core/report-table'
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
+import {
+  Animated,
+  Platform,
+  Pressable,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native'
+import { Icon } from '@/components/ui/icon'
+import { Text } from '@/components/ui/text'
+import { t } from '@/lib/i18n'
+import { colors, type Color } from '@/theme/tokens'
+
+/** In points: a digit of the table's type, a cell's padding, and the widest that text grows before it wraps. */
+const [DIGIT, PADDING, WIDEST] = [7.3, 18, 190]
+const PINNED_SHARE = 0.38
+
+const FILLS: Record<TableLine['kind'], Color> = {
+  row: 'page',
+  group: 'primary-tint',
+  subtotal: 'panel',
+  total: 'quiet',
+}
+
+/** Columns as wide as their text, stretched to fill a wide screen. A figure is never cut. */
+function widthsOf(
+  columns: ReportColumn[],
+  lines: TableLine[],
+  room: number,
+  scale: number,
+): number[] {
+  const wanted = textLengths(lines, columns, t).map((length, index) => {
+    const column = columns[index] as ReportColumn
+    const longestWord = Math.max(
+      ...t(column.label)
+        .split(' ')
+        .map((word) => word.length),
+      t(column.label).length / 2,
+    )
+    const width =
+      Math.max(length, longestWord + 2) * DIGIT * scale + PADDING + (index === 0 ? 8 : 0)
+    if (isFigure(column)) return width
+    return Math.min(width, index === 0 ? room * PINNED_SHARE : Math.max(WIDEST * scale, room / 3))
+  })
+  const stretch = Math.max(1, room / wanted.reduce((sum, width) => sum + width, 0))
+  return wanted.map((width) => width * stretch)
+}
+
+interface Grid {
+  columns: ReportColumn[]
+  widths: number[]
+  room: number
+  /** How far the table is scrolled sideways. The first column moves by as much, and so stays in view. */
+  offset: Animated.Value
+}
+
+function Pinned({
+  grid,
+  style,
+  children,
+}: {
+  grid: Grid
+  style: ViewStyle
+  children: ReactNode
+}): ReactElement {
+  return (
+    <Animated.View style={[style, { zIndex: 1, transform: [{ translateX: grid.offset }] }]}>
+      {children}
+    </Animated.View>
+  )
+}
+
+function Cells({
+  grid,
+  fill,
+  cells,
+}: {
+  grid: Grid
+  fill: Color
+  cells: ReactNode[]
+}): ReactElement {
+  const [first, ...rest] = cells
+  const cell = { justifyContent: 'center', paddingHorizontal: 8 } as const
+  const edge = {
+    paddingLeft: 16,
+    borderRightWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors[fill],
+  }
+  return (
+    <View
+      className="min-h-11 flex-row border-b border-line"
+      style={{ backgroundColor: colors[fill] }}
+    >
+      <Pinned grid={grid} style={{ ...cell, ...edge, width: grid.widths[0] }}>
+        {first}
+      </Pinned>
+      {rest.map((content, index) => (
+        <View key={index} style={{ ...cell, width: grid.widths[index + 1] }}>
+          {content}
+        </View>
+      ))}
+    </View>
+  )
+}
+
+function Line({
+  grid,
+  line,
+  onOpen,
+}: {
+  grid: Grid
+  line: TableLine
+  onOpen?(row: ReportRow): void
+}): ReactElement {
+  if (line.kind === 'group') {
+    return (
+      <Pinned
+        grid={grid}
+        style={{
+          width: grid.room,
+          paddingHorizontal: 16,
+          paddingVertical: 8,
+          backgroundColor: colors[FILLS.group],
+        }}
+      >
+        <Text role="heading" size="label" strong color="primary-deep">
+          {line.caption}
+        </Text>
+      </Pinned>
+    )
+  }
+  const opens = Boolean(line.cells.href)
+  const strong = line.kind !== 'row' || line.cells.strong === true
+  const cells = lineTexts(line, grid.columns, t).map((text, index) => {
+    const isLink = opens && index === 0
+    const align = isFigure(grid.columns[index] as ReportColumn) ? 'right' : 'left'
+    return (
+      <Text
+        key={index}
+        size="label"
+        strong={strong}
+        color={isLink ? 'primary-deep' : 'ink'}
+        align={align}
+        className="py-1"
+      >
+        {text}
+      </Text>
+    )
+  })
+  const row = (
+    <Cells
+      grid={grid}
+      fill={strong && line.kind === 'row' ? 'panel' : FILLS[line.kind]}
+      cells={cells}
+    />
+  )
+  if (!opens) return <View role="row">{row}</View>
+  return (
+    <Pressable role="button" onPress={() => onOpen?.(line.cells)} className="active:opacity-50">
+      {row}
+    </Pressable>
+  )
+}
+
+interface ReportTableProps {
+  columns: ReportColumn[]
+  lines: TableLine[]
+  total: TableLine | null
+  sort?: string
+  /** Left out, the rows keep their order. */
+  onSort?(column: ReportColumn): void
+  onOpen(row: ReportRow): void
+  onEnd(): void
+  refreshing: boolean
+  onRefresh(): void
+  /** Under the last row. */
+  footer: ReactNode
+}
+
+function Heading({
+  column,
+  sort,
+  onSort,
+}: { column: ReportColumn } & Pick<ReportTableProps, 'sort' | 'onSort'>): ReactElement {
+  const arrow = sort === column.key ? 'arrow-up' : sort === `-${column.key}` && 'arrow-down'
+  return (
+    <Pressable
+      role={onSort ? 'button' : 'columnheader'}
+      aria-label={onSort && t('Sort by {{column}}', { column: t(column.label) })}
+      disabled={!onSort}
+      onPress={() => onSort?.(column)}
+      className="min-h-11 flex-row items-center gap-0.5 active:opacity-50"
+      style={{ justifyContent: isFigure(column) ? 'flex-end' : 'flex-start' }}
+    >
+      <Text
+        size="caption"
+        strong
+        color={arrow ? 'primary-deep' : 'muted'}
+        align={isFigure(column) ? 'right' : 'left'}
+        className="shrink"
+      >
+        {t(column.label)}
+      </Text>
+      {arrow && <Icon name={arrow} size={12} color="primary-deep" />}
+    </Pressable>
+  )
+}
+
+/** Scrolls both ways, and draws only the rows in view. Its headings, totals and first column stay. */
+export function ReportTable({
+  columns,
+  lines,
+  total,
+  sort,
+  onSort,
+  onOpen,
+  onEnd,
+  footer,
+  ...refresh
+}: ReportTableProps): ReactElement {
+  const { width: windowWidth, fontScale } = useWindowDimensions()
+  const [laidOut, setLaidOut] = useState<number | null>(null)
+  const [offset] = useState(() => new Animated.Value(0))
+  const room = laidOut || windowWidth
+  const grid = useMemo(
+    () => ({
+      columns,
+      room,
+      offset,
+      widths: widthsOf(columns, total ? [...lines, total] : lines, room, Math.min(fontScale, 1.6)),
+    }),
+    [columns, lines, total, room, offset, fontScale],
+  )
+  const onScroll = useMemo(
+    () =>
+      Animated.event([{ nativeEvent: { contentOffset: { x: offset } } }], {
+        useNativeDriver: Platform.OS !== 'web',
+      }),
+    [offset],
+  )
+  return (
+    <Animated.ScrollView
+      horizontal
+      bounces={false}
+      scrollEventThrottle={1}
+      onScroll={onScroll}
+      onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.width)}
+      style={{ flex: 1 }}
+    >
+      <View
+        className="border-t border-line"
+        style={{ width: grid.widths.reduce((sum, width) => sum + width, 0) }}
+      >
+        <Cells
+          grid={grid}
+          fill="quiet"
+          cells={columns.map((column) => (
+            <Heading key={column.key} {...{ column, sort, onSort }} />
+          ))}
+        />
+        <View className="flex-1">
+          <FlashList
+            {...refresh}
+            data={lines}
+            extraData={grid}
+            getItemType={({ kind }) => kind}
+            renderItem={({ item }) => <Line grid={grid} line={item} onOpen={onOpen} />}
+            maintainVisibleContentPosition={{ disabled: true }}
+            onEndReached={onEnd}
+            onEndReachedThreshold={2}
+            ListFooterComponent={
+              <Pinned grid={grid} style={{ width: room, padding: 16, gap: 12 }}>
+                {footer}
+              </Pinned>
+            }
+          />
+        </View>
+        {total && <Line grid={grid} line={total} />}
+      </View>
+    </Animated.ScrollView>
+  )
+}
