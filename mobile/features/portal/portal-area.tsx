@@ -1,3 +1,22 @@
+import { label } from '@textile/core/phrase'
 import type { Area } from '../area'
+import { InvoicePortalPanel } from './invoice-portal-panel'
 
-export const portalArea: Area = {}
+export const portalArea: Area = {
+  links: [
+    {
+      on: ['sales', 'more'],
+      title: label('E-invoice and e-way bill'),
+      icon: 'qr-code-outline',
+      href: '/portal',
+    },
+    {
+      on: ['settings'],
+      title: label('Portal login'),
+      icon: 'key-outline',
+      href: '/portal/login',
+      right: 'canAdd',
+    },
+  ],
+  invoicePanels: [InvoicePortalPanel],
+}

@@ -1,6 +1,11 @@
 import { hasLiveEwayBill, type Invoice } from '@textile/core/invoice'
 import { say } from '@textile/core/phrase'
-import { mayCancel, type Cancellation, type Credentials } from '@textile/core/portal'
+import {
+  CANCEL_REASONS,
+  mayCancel,
+  type Cancellation,
+  type Credentials,
+} from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
 import type { Books } from '../../books/books'
 import { amendRecord } from '../../books/records'
@@ -23,7 +28,8 @@ function liveEway({ document, state }: Papers<Invoice>, now: Date): string | nul
 const isHeld = (papers: Papers<Invoice>, now: Date): boolean =>
   !!(liveIrn(papers) || liveEway(papers, now) || papers.state.doubts.length)
 
-function cancelHere(books: Books, id: string, reason: string): Promise<Invoice | null> {
+function cancelHere(books: Books, id: string, given: string): Promise<Invoice | null> {
+  const reason = new Map(Object.entries(CANCEL_REASONS)).get(given) ?? given
   return amendRecord(books, invoiceKind, id, {
     action: 'delete',
     reason,

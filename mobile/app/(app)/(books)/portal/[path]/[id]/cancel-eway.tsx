@@ -1,0 +1,1 @@
+export { CancelEwayScreen as default } from '@/features/portal/cancel-screens'

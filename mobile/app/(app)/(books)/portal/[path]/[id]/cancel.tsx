@@ -1,0 +1,1 @@
+export { CancelBillScreen as default } from '@/features/portal/cancel-screens'

@@ -1,0 +1,1 @@
+export { ExtensionScreen as default } from '@/features/portal/eway-screens'

@@ -1,0 +1,1 @@
+export { TypedEwayScreen as default } from '@/features/portal/eway-screens'
