@@ -31,7 +31,7 @@ export const squashed = (text: string): string =>
     .replace(/[^\p{L}\p{M}\p{N}]/gu, '')
 
 /** Devanagari and Gujarati digits both end in the same four bits. */
-export const withLatinDigits = (text: string): string =>
+const withLatinDigits = (text: string): string =>
   text.replace(/[०-९૦-૯]/g, (digit) => String((digit.charCodeAt(0) & 0xf) - 6))
 
 export function readName(text: string): string {
@@ -56,6 +56,10 @@ export function readNumber(text: string): string {
     (inBrackets ?? beforeMinus) ? `-${inBrackets ?? beforeMinus}` : bare.replace(/^\+/, '')
   if (/^-?(\d+|[1-9]\d?(,\d\d)*,\d{3}|[1-9]\d{0,2}(,\d{3})+|(?=\.\d))(\.\d*)?$/.test(signed))
     return signed.replaceAll(',', '')
+  if (/^-?[\d.]+e[+-]?\d+$/i.test(signed))
+    throw new BadCell(
+      say('A spreadsheet shortened this number, and may have lost digits. Write it in full.'),
+    )
   throw new BadCell(
     /^-?[\d.,]*,\d+$/.test(signed)
       ? say('The comma here may be a decimal mark. Write it with a point, like 1250.50.')

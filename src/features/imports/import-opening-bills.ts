@@ -50,6 +50,7 @@ function partyFinder(known: Party[]): (row: FileRow) => Party | null {
   ]
   return (row) => {
     const gstin = row.read('gstin', readGstin)
+    if (!gstin && !row.text('party')) return row.fault('party', say('This is needed.'))
     const named = byName.get(nameKey(row.text('party'))) ?? byGstin.get(gstin ?? '') ?? []
     const [party, namesake] = named.filter((each) => !gstin || !each.gstin || each.gstin === gstin)
     if (namesake)

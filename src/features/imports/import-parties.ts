@@ -19,7 +19,6 @@ import {
   readRegistration,
   readState,
   readYesNo,
-  withLatinDigits,
 } from './cells'
 import {
   addTo,
@@ -103,7 +102,7 @@ function readParty(row: FileRow, request: ImportRequest): PartyInput | null {
     address: row.read('address', readName),
     city: row.read('city', readName),
     pin: row.read('pin', readCode),
-    phone: row.read('phone', withLatinDigits),
+    phone: row.read('phone', readCode),
     creditDays: row.read('creditDays', readCount),
     openingBalance: type && owedIn(row, 'openingBalance', usualSide(type)),
     commissionPct: row.read('commissionPct', readPercent),
