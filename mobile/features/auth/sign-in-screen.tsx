@@ -9,6 +9,7 @@ import { useGet } from '@/lib/data'
 import { useEntryForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { startSession } from '@/lib/session'
+import { LanguageChoice } from '../home/language'
 import { AuthFrame } from './auth-frame'
 
 export function SignInScreen(): ReactElement {
@@ -38,6 +39,11 @@ export function SignInScreen(): ReactElement {
           autoComplete="current-password"
           onSubmitEditing={signIn}
         />
+        <Button
+          look="link"
+          label={t('Forgot your password?')}
+          onPress={() => router.push('/forgot')}
+        />
         <FormFault form={form} />
         <Button label={t('Sign in')} busy={form.busy} onPress={signIn} />
         <Button
@@ -58,6 +64,7 @@ export function SignInScreen(): ReactElement {
           ))}
         </Section>
       )}
+      <LanguageChoice />
     </AuthFrame>
   )
 }

@@ -73,6 +73,12 @@ export function CompanyPicker({ switching }: { switching?: boolean }): ReactElem
   return (
     <Screen kind={switching ? 'stack' : 'tab'} clearsHomeBar title={t('Companies')}>
       <Loaded query={companies}>{({ rows }) => <Choices companies={rows} />}</Loaded>
+      <Button
+        look="outlined"
+        icon="key-outline"
+        label={t('Join with a code')}
+        onPress={() => router.push('/join')}
+      />
       {!switching && (
         <Button look="danger" icon="log-out-outline" label={t('Sign out')} onPress={signOut} />
       )}

@@ -11,7 +11,7 @@ import { PartyField } from '@/components/form/master-fields'
 import { FieldRow, Stacked } from '@/components/layout/section'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
-import { Button } from '@/components/ui/button'
+import { AddLine } from '@/components/document/add-line'
 import { Chips } from '@/components/ui/chips'
 import { useItems, useParties } from '@/lib/data'
 import { setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
@@ -85,10 +85,8 @@ function LinesStep({ form }: StepProps): ReactElement {
           onRemove={fields.length > 1 ? () => remove(index) : undefined}
         />
       ))}
-      <Button
-        look="tinted"
-        icon="add"
-        label={t('Add line')}
+      <AddLine
+        next={t('Line {{number}}', { number: fields.length + 1 })}
         onPress={() => append(lineDraft(), { shouldFocus: false })}
       />
     </Stacked>

@@ -1,6 +1,6 @@
 import { formatDay } from '@textile/core/dates'
 import { formatRupees } from '@textile/core/money'
-import { isPending, ORDER_TITLES, type Order } from '@textile/core/order'
+import { isPending, type Order } from '@textile/core/order'
 import { orderHtml } from '@textile/core/print/order-html'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
@@ -60,7 +60,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
     <DetailScreen
       collection="orders"
       record={order}
-      title={number || t(ORDER_TITLES[order.kind])}
+      title={number || t('Number pending')}
       editable={status !== 'cancelled'}
       removal={status !== 'cancelled' && !bills.length && 'cancel'}
       footer={toBill ? <BillOrder order={order} /> : print}

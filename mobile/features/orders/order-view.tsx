@@ -48,10 +48,10 @@ function orderBadges(
   ]
 }
 
-export function orderRow(order: OrderSummary & Partial<Pick<ShownOrder, 'party'>>): RowProps {
+export function orderRow(order: OrderSummary): RowProps {
   return {
-    title: order.partyName ?? order.party?.name,
-    subtitle: dotted(order.number, formatDay(order.date)),
+    title: order.partyName,
+    subtitle: dotted(order.number || t('Number pending'), formatDay(order.date)),
     figure: formatRupees(order.total),
     figureNote:
       isPending(order) && !daysOverdue(order, today())

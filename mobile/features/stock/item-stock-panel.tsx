@@ -93,7 +93,15 @@ function Ledger({ item }: { item: Item }): ReactElement {
                   key={place}
                   title={dotted(t(movement), party)}
                   subtitle={dotted(formatDay(date), reference)}
-                  figure={inQty ? `+${formatQty(inQty)}` : outQty ? `−${formatQty(outQty)}` : '–'}
+                  figure={
+                    inQty
+                      ? `+${formatQty(inQty)}`
+                      : outQty
+                        ? `−${formatQty(outQty)}`
+                        : href
+                          ? '–'
+                          : formatQty(balance)
+                  }
                   figureNote={t('Balance {{qty}}', { qty: `${formatQty(balance)} ${item.unit}` })}
                   onPress={href ? () => router.push(href) : undefined}
                 />

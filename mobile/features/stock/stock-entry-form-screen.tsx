@@ -13,7 +13,7 @@ import { describeItem, ItemField } from '@/components/form/master-fields'
 import { FormScreen } from '@/components/layout/form-screen'
 import { FieldRow, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
-import { Button } from '@/components/ui/button'
+import { AddLine } from '@/components/document/add-line'
 import { useItems } from '@/lib/data'
 import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
@@ -136,10 +136,8 @@ function StockEntryForm({ entry }: { entry: StockEntry | null }): ReactElement {
             onRemove={fields.length > 1 ? () => remove(index) : undefined}
           />
         ))}
-        <Button
-          look="tinted"
-          icon="add"
-          label={t('Add line')}
+        <AddLine
+          next={t('Line {{number}}', { number: fields.length + 1 })}
           onPress={() => append(BLANK_LINE, { shouldFocus: false })}
         />
       </Stacked>

@@ -19,7 +19,7 @@ function entryRow({ kind, number, date, reason, status, lines }: StockEntry): Li
   const isPosted = status === 'posted'
   return {
     title: lines.map((line) => line.itemName).join(', '),
-    subtitle: dotted(number, formatDay(date), reason),
+    subtitle: dotted(number ?? t('Number pending'), formatDay(date), reason),
     figure: lines.length === 1 ? lines.map(change).join() : undefined,
     badges: [
       {
@@ -52,7 +52,7 @@ function StockEntryDetail({ entry }: { entry: StockEntry }): ReactElement {
     <DetailScreen
       collection="stock-entries"
       record={entry}
-      title={entry.number ?? t('Stock entry')}
+      title={entry.number ?? t('Number pending')}
       subtitle={formatDay(entry.date)}
       editable={isPosted}
       removal={isPosted && 'cancel'}

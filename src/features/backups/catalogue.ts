@@ -23,7 +23,14 @@ const OF_THIS_SERVER = [
 export const REBUILT = ['account_months', 'stock_levels', 'stock_days']
 
 /** A backup holds these for a new server. A restore leaves them alone. */
-export const NEVER_ROLLED_BACK = ['companies', 'audit_entries', 'document_numbers', 'held_numbers']
+export const NEVER_ROLLED_BACK = [
+  'companies',
+  'audit_entries',
+  'document_numbers',
+  'held_numbers',
+  'portal_states',
+  'eway_bills',
+]
 
 const namesOf = (numbers: string): SQL => sql`(select json_agg(attname order by place)
   from unnest(${sql.raw(numbers)}) with ordinality as listed(number, place)

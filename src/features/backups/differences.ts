@@ -38,11 +38,15 @@ export async function readAll(
 }
 
 /** Whether the government holds a row, by what the portal wrote on it or by a filed return. */
-function withGovernment(table: TableShape, alias: string): SQL {
+function withGovernment(table: TableShape, alias: string, companyId: string): SQL {
   const column = (name: string): SQL => listOf([name], alias)
   const signs = [
     table.name === 'gst_returns' && sql`true`,
     has(table, 'irn') && sql`${column('irn')} is not null`,
+    has(table, 'irn') &&
+      sql`${column('id')} in (select document_id from portal_states where company_id = ${companyId} and irn_cancelled)`,
+    has(table, 'ewb_no') &&
+      sql`${column('id')} in (select document_id from eway_bills where company_id = ${companyId})`,
     has(table, 'ewb_no') && sql`${column('ewb_no')} is not null`,
     has(table, 'outcome_unknown') && column('outcome_unknown'),
     // GSTR-1 holds sales; GSTR-3B, purchases too.
@@ -73,7 +77,7 @@ export async function findDifferences(
           case when n.document_id is null then null when d.was_numbered then 'before' else 'since' end as numbered
         from (select coalesce(t.id, b.id) as id, b.id is not null as "inBackup",
             ${has(table, 'number') ? sql`b.number is not null` : sql`b.id is not null`} as was_numbered,
-            coalesce(${withGovernment(table, 't')} or ${withGovernment(table, 'b')}, false) as held
+            coalesce(${withGovernment(table, 't', companyId)} or ${withGovernment(table, 'b', companyId)}, false) as held
           from (select * from ${kind.table} where company_id = ${companyId}) t full join ${staged(table.name)} b on b.id = t.id
           where t.version is distinct from b.version) d
         left join document_numbers n on n.company_id = ${companyId} and n.document_id = d.id,

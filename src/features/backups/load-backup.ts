@@ -3,16 +3,45 @@ import { formatMoment } from '@textile/core/dates'
 import { email as address } from '@textile/core/fields'
 import { USUAL_FLAGS } from '@textile/core/members'
 import { eq, sql } from 'drizzle-orm'
+import type { Books } from '../../books/books'
 import { companies, memberships } from '../../books/company-tables'
 import { unconfirmedBooks } from '../../books/number-tables'
 import { write } from '../../books/write'
-import { together, type Db } from '../../db/sql'
+import { rows, together, type Db } from '../../db/sql'
 import type { Services } from '../../http/services'
 import { userOrNew, type Print } from '../auth/auth-commands'
 import { stageBackup, verifiedHeader } from './backup-file'
 import { booksTables } from './catalogue'
 import { assertWhole } from './restore'
 import { copying, rebuildTotals } from './swap'
+
+/** Accounts are not in a backup, so the trail must show its members leaving and the new owner joining. */
+async function recordNewOwner(books: Books): Promise<void> {
+  const { db, companyId, actor, membership } = books
+  const former = await rows<{ id: string; label: string; rights: object | null }>(
+    db,
+    sql`select distinct on (id) id, label, rights from (
+        select entity_id as id, seq, label, after::json as rights from audit_entries where company_id = ${companyId} and entity = 'membership'
+        union all select user_id, seq, user_email, '{"role": "owner"}' from audit_entries where company_id = ${companyId} and seq = 1
+      ) changes order by id, seq desc`,
+  )
+  for (const { id, label, rights } of former)
+    if (rights)
+      await books.audit({
+        entity: 'membership',
+        entityId: id,
+        action: 'delete',
+        label,
+        before: rights,
+      })
+  await books.audit({
+    entity: 'membership',
+    entityId: actor.id,
+    action: 'create',
+    label: actor.email,
+    after: membership,
+  })
+}
 
 /** `load-backup <file> <e-mail>`: brings a company, with its audit trail, onto a server that does not have it. */
 export async function loadBackupCommand(
@@ -65,6 +94,7 @@ export async function loadBackupCommand(
         after: { ...before, ...change },
         reason,
       })
+      await recordNewOwner(books)
       return before.name
     },
   )
