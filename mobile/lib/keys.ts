@@ -11,3 +11,5 @@ export function useEnterMovesOn(_on: boolean): void {}
 
 /** Focuses the field after the one in focus or, given a card's title, that card's first. */
 export function moveOn(_card?: string): void {}
+
+export function startAtFirstField(): void {}

@@ -33,16 +33,24 @@ export function useShortcut(shortcut: Shortcut, act: (() => unknown) | null): vo
 const STOPS =
   'input:not([readonly]), textarea, [aria-haspopup="dialog"]:not([aria-disabled="true"]), [aria-keyshortcuts]'
 
-function focusNext(card?: string): void {
-  const stops = [...document.querySelectorAll<HTMLElement>(STOPS)].filter(
+function stopsInFront(): HTMLElement[] {
+  return [...document.querySelectorAll<HTMLElement>(STOPS)].filter(
     (stop) => stop.offsetParent && !stop.closest('[aria-hidden="true"]'),
   )
-  const from = document.activeElement ?? document.body
+}
+
+// A sheet takes the focus away, so the form's own place is remembered.
+let from: Element = document.body
+document.addEventListener('focusin', ({ target }) => {
+  if (target instanceof Element && target.closest('#root') && !sheetIsOpen()) from = target
+})
+
+function focusNext(card?: string): void {
   const isNext = (stop: HTMLElement): unknown =>
     card
       ? stop.closest('[role="group"]')?.ariaLabel === card
       : from.compareDocumentPosition(stop) & Node.DOCUMENT_POSITION_FOLLOWING
-  stops.find(isNext)?.focus()
+  stopsInFront().find(isNext)?.focus()
 }
 
 export function useEnterMovesOn(on: boolean): void {
@@ -58,4 +66,8 @@ export function useEnterMovesOn(on: boolean): void {
 export function moveOn(card?: string): void {
   // After the render that closes a sheet or adds the card.
   setTimeout(() => focusNext(card))
+}
+
+export function startAtFirstField(): void {
+  setTimeout(() => stopsInFront()[0]?.focus())
 }

@@ -1,9 +1,10 @@
 import { useIsFocused, useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useIsDesk } from '@/lib/desk'
 import type { FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
-import { useEnterMovesOn, useShortcut } from '@/lib/keys'
+import { startAtFirstField, useEnterMovesOn, useShortcut } from '@/lib/keys'
 import { useWarnOnClose } from '@/lib/warn-on-close'
 import { Button } from '../ui/button'
 import { confirm } from '../ui/confirm'
@@ -27,8 +28,12 @@ export function useLeaveGuard(form: FormStatus): void {
 }
 
 /** A form is filled and saved from the keyboard alone. */
-export function useFormKeys(onSave: () => unknown): void {
+function useFormKeys(onSave: () => unknown): void {
   const inFront = useIsFocused()
+  const isDesk = useIsDesk()
+  useEffect(() => {
+    if (isDesk) startAtFirstField()
+  }, [isDesk])
   useEnterMovesOn(inFront)
   useShortcut('save', inFront ? onSave : null)
 }

@@ -4,12 +4,13 @@ import type { DrawnInvoice } from '@textile/core/invoice-draw-up'
 import { assessable, carriesTax, lineValue } from '@textile/core/invoice-tax'
 import { exact, formatQty, formatRate, formatRupees, plain, sum } from '@textile/core/money'
 import { stateName, stateTaxName } from '@textile/core/states'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Fact, TotalsPanel } from '@/components/data/facts'
 import { describeMeasure } from '@/components/document/measure-fields'
 import { Section } from '@/components/layout/section'
 import { Badge, Badges, type BadgeProps } from '@/components/ui/badge'
+import { Button } from '@/components/ui/button'
 import { IconTile } from '@/components/ui/icon'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
@@ -51,15 +52,18 @@ export function BillHeading({
 const unlessZero = (amount: string): string | null =>
   exact(amount).isZero() ? null : formatRupees(amount)
 
-/** The lines and totals of a bill: the same on its review and on its own screen. */
-export function BillBody({ bill }: { bill: DrawnInvoice }): ReactElement {
+const FEW_LINES = 4
+
+/** The lines and totals of a bill. With `brief`, a long one leaves room for the actions under it. */
+export function BillBody({ bill, brief }: { bill: DrawnInvoice; brief?: boolean }): ReactElement {
+  const [isCut, setCut] = useState(Boolean(brief) && bill.lines.length > FEW_LINES)
   const taxed = carriesTax(bill)
   const hasCharges = Boolean(unlessZero(bill.discount) ?? unlessZero(bill.freight))
   const seller = bill.kind === 'sale' ? bill.company : bill.party
   const place = t('Place of supply: {{state}}', { state: stateName(bill.placeOfSupply) })
   return (
     <Section icon="cube-outline" title={t('Items')}>
-      {bill.lines.map((line) => (
+      {bill.lines.slice(0, isCut ? FEW_LINES - 1 : undefined).map((line) => (
         <View key={line.id} className="flex-row gap-3">
           <IconTile name={line.isService ? 'construct-outline' : 'cube-outline'} color="primary" />
           <View className="flex-1 gap-0.5">
@@ -78,6 +82,13 @@ export function BillBody({ bill }: { bill: DrawnInvoice }): ReactElement {
           </View>
         </View>
       ))}
+      {isCut && (
+        <Button
+          look="link"
+          label={t('Show all {{count}} lines', { count: bill.lines.length })}
+          onPress={() => setCut(false)}
+        />
+      )}
       <Notice
         icon="location-outline"
         message={dotted(

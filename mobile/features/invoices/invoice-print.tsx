@@ -13,6 +13,12 @@ export function InvoicePrint({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <PrintActions
       fileName={`${invoice.number ?? 'Draft'} ${invoice.party.name}`}
+      copies={
+        invoice.kind === 'sale' &&
+        invoice.type === 'invoice' &&
+        invoice.number !== null &&
+        (() => invoiceHtml(invoice, company, { brokerName, orderNumber, allCopies: true }))
+      }
       html={() => invoiceHtml(invoice, company, { brokerName, orderNumber })}
     />
   )

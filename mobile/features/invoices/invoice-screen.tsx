@@ -138,7 +138,7 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
           message={t('Cancelled: {{reason}}', { reason: invoice.cancelReason })}
         />
       )}
-      <BillBody bill={invoice} />
+      <BillBody brief bill={invoice} />
       {invoice.number &&
         AREAS.flatMap((area) => area.invoicePanels ?? []).map((Panel, index) => (
           <Panel key={index} invoice={invoice} />

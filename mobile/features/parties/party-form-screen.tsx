@@ -1,3 +1,4 @@
+import { today } from '@textile/core/dates'
 import { PARTY_TYPE_NAMES, partyInput, type Party, type PartyInput } from '@textile/core/party'
 import type { ReactElement } from 'react'
 import {
@@ -87,6 +88,11 @@ function Terms({ form, isNew }: PartProps): ReactElement {
         <NumberField
           form={form}
           name="commissionPct"
+          onChanged={() =>
+            isNew ||
+            hasChanged(form, ['commissionFrom']) ||
+            setField(form, 'commissionFrom', today())
+          }
           label={t('Commission %')}
           hint={isBroker ? undefined : t("Leave it blank to use the broker's own rate.")}
         />
@@ -100,6 +106,11 @@ function Terms({ form, isNew }: PartProps): ReactElement {
 
 function Msme({ form, isNew }: PartProps): ReactElement {
   const isMsme = form.watch('isMsme')
+  // A change to a known status starts today, unless the user says otherwise; it never restates old bills unasked.
+  const dateIt = (): void => {
+    if (form.formState.defaultValues?.isMsme && !isNew && !hasChanged(form, ['msmeFrom']))
+      setField(form, 'msmeFrom', today())
+  }
   const categories = [
     { value: 'micro', label: t('Micro') },
     { value: 'small', label: t('Small') },
@@ -121,16 +132,24 @@ function Msme({ form, isNew }: PartProps): ReactElement {
       <SwitchField
         form={form}
         name="isMsme"
+        onChanged={dateIt}
         label={t('Registered as an MSME')}
         hint={t('Their bills must be paid within 45 days at most.')}
       />
       {isMsme && (
         <>
           <CodeField form={form} name="udyamNo" label={t('Udyam number')} />
-          <ChoiceField form={form} name="msmeCategory" label={t('Category')} options={categories} />
+          <ChoiceField
+            form={form}
+            name="msmeCategory"
+            onChanged={dateIt}
+            label={t('Category')}
+            options={categories}
+          />
           <SwitchField
             form={form}
             name="isTrader"
+            onChanged={dateIt}
             label={t('Registered as a trader')}
             hint={t('Traders earn no interest on late payment.')}
           />
@@ -138,6 +157,7 @@ function Msme({ form, isNew }: PartProps): ReactElement {
             whole
             form={form}
             name="agreedDays"
+            onChanged={dateIt}
             label={t('Days to pay, agreed in writing')}
             hint={t('With no written agreement it is 15.')}
           />
