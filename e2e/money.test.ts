@@ -1,6 +1,8 @@
+import { readFileSync } from 'node:fs'
 import { today } from '@textile/core/dates'
 import { expect, test } from 'vitest'
-import { openBooks } from '../src/testing/test-books'
+import { read, utils } from 'xlsx'
+import { openBooks, signUp } from '../src/testing/test-books'
 import { moneyIn } from '../src/testing/test-money'
 import { useServer } from '../src/testing/test-server'
 import { usePhones } from './phone'
@@ -21,6 +23,67 @@ async function withBill(buyerFields = {}) {
     invoice: await books.sell(buyer, [[cloth, '100', '200']]),
   }
 }
+
+test('acceptance 4: after a receipt of 10,000 on a bill of 21,000, Outstanding shows 11,000', async () => {
+  const books = await withBill()
+  const phone = await newPhone(books, { path: `/invoices/${books.invoice.id}` })
+  await phone.tap('Record receipt')
+  await phone.see('Settled in full')
+  await phone.fill({ Amount: '10000' })
+  await phone.tap('Save')
+  await phone.see('RCT/26-27/1')
+  await phone.tap('Go back')
+  await phone.see('₹11,000.00 overdue')
+  await phone.control('Record receipt').scrollIntoViewIfNeeded()
+  await phone.shot('invoice-receipts')
+
+  await phone.open('/reports')
+  await phone.tapRow('Outstanding by party')
+  await phone.see('Ambika Cloth')
+  expect(await phone.control(/^Ambika Cloth/).innerText()).toMatch(/^Ambika Cloth\s+11,000\.00/)
+  await phone.shot('outstanding')
+})
+
+test('acceptance 9: the workbook of Outstanding for all companies names both', async () => {
+  const owner = await signUp(server)
+  const both = []
+  for (const [name, qty] of [
+    ['Resham Fabrics', '100'],
+    ['Tapi Silk Mills', '50'],
+  ]) {
+    const books = await openBooks(server, { name }, owner)
+    await books.sell(await books.party('customer', '24', { name: 'Ambika Cloth' }), [
+      [await books.item(), qty, '200'],
+    ])
+    both.push(books)
+  }
+  const phone = await newPhone(both[0], { path: '/companies' })
+  await phone.tapRow('All companies')
+  await phone.tapRow('Outstanding by party')
+  await phone.see('31,500.00')
+  await phone.shot('outstanding-all')
+  await phone.tap('Export or share')
+  const file = await phone.download(() => phone.tap('Excel'))
+  const rows = utils.sheet_to_json(read(readFileSync(file.path)).Sheets.Report, { range: 4 })
+  expect(rows.slice(0, 3)).toMatchObject([
+    { Company: 'Resham Fabrics', Party: 'Ambika Cloth', Outstanding: 21000 },
+    { Company: 'Tapi Silk Mills', Party: 'Ambika Cloth', Outstanding: 10500 },
+    { Outstanding: 31500 },
+  ])
+})
+
+test('a receipt saved with no connection settles its bill on reconnection', async () => {
+  const books = await withBill()
+  const phone = await newPhone(books, { path: `/invoices/${books.invoice.id}` })
+  await phone.tap('Record receipt')
+  await phone.see('Settled in full')
+  await phone.page.context().setOffline(true)
+  await phone.tap('Save')
+  await phone.see('1 pending')
+  await phone.page.context().setOffline(false)
+  await phone.seeNo('1 pending')
+  await expect.poll(async () => (await books.reread(books.invoice)).balanceDue).toBe('0.00')
+})
 
 test('a cheque settles the oldest bills with a discount, prints, is edited and bounces', async () => {
   const books = await withBill()
