@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto'
+import { today } from '@textile/core/dates'
 import { expect, test } from 'vitest'
 import { verifiedHeader } from '../src/features/backups/backup-file'
 import { unconfirmedBooks } from '../src/books/number-tables'
@@ -63,7 +64,7 @@ test('a broker joins with a code, and Home shows only their business', async () 
     await books.party('broker', '24', { commissionPct: '2' }),
     await books.item(),
   ]
-  const date = new Date().toISOString().slice(0, 10)
+  const date = today()
   await books.sell(
     await books.party('customer', '24', { name: 'Rangoli Sarees', brokerId: broker.id }),
     [[cloth, '250', '200']],
