@@ -51,6 +51,13 @@ export interface AgencyBill extends AgencyBillInput, PairNames, field.Stored {
 export const AGENCY_PARTS = ['amount', 'goodsReturn', 'rateDifference', 'discount'] as const
 export type AgencyPart = (typeof AGENCY_PARTS)[number]
 
+export const AGENCY_PART_NAMES: Record<AgencyPart, string> = {
+  amount: label('Paid'),
+  goodsReturn: label('Goods returned'),
+  rateDifference: label('Rate difference'),
+  discount: label('Discount'),
+}
+
 export const settledBy = (allocation: Record<AgencyPart, Figure>): Exact =>
   sum(AGENCY_PARTS.map((part) => allocation[part]))
 

@@ -45,6 +45,7 @@ const ledger: ReportDefinition = {
   type: 'agency-ledger',
   title: label('Supplier–buyer ledger'),
   group: 'agency',
+  agencyBook: true,
   about: label('Bills, payments and returns between each supplier and buyer'),
   filters: ['period', 'partyId'],
   fixedOrder: true,
@@ -86,6 +87,7 @@ const outstanding: ReportDefinition = {
   type: 'agency-outstanding',
   title: label('Agency outstanding'),
   group: 'agency',
+  agencyBook: true,
   about: label('What buyers owe suppliers, bill by bill'),
   filters: ['asOf', 'partyId'],
   choices: [
@@ -136,6 +138,7 @@ const commission: ReportDefinition = {
   type: 'agency-commission',
   title: label('Agency commission'),
   group: 'agency',
+  agencyBook: true,
   about: label('Earned and billed, by supplier'),
   filters: ['period', 'partyId'],
   choices: [

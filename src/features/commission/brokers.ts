@@ -7,8 +7,6 @@ import type { Earners } from './earnings'
  * GSTIN holds too, else the phone's last ten digits. One with only a phone takes the PAN known for it.
  */
 function identities(scope: ReportScope): SQL {
-  if (scope.companyIds.length === 1)
-    return sql`select company_id, id, name, id::text as identity from parties p where ${inScope('p', scope)}`
   return sql`select company_id, id, name,
       coalesce(pan, case when phone is not null then min(pan) over (partition by phone) end, phone, id::text) as identity
     from (
@@ -22,13 +20,15 @@ function identities(scope: ReportScope): SQL {
 /** Joins `broker` to the rows of `alias`. Its `name` is one for one broker, and differs between two. */
 export function withBroker(alias: string, scope: ReportScope): SQL {
   const row = sql.raw(alias)
+  const same = sql`broker.company_id = ${row}.company_id and broker.id = ${row}.broker_id`
+  if (scope.companyIds.length === 1) return sql`join parties broker on ${same}`
   return sql`join (
       select company_id, id, case when min(identity) over namesakes = max(identity) over namesakes then name
         else name || ' (' || left(identity, 10) || ')' end as name
       from (
         select company_id, id, identity, min(name) over (partition by identity) as name from (${identities(scope)}) each
       ) matched window namesakes as (partition by name)
-    ) broker on broker.company_id = ${row}.company_id and broker.id = ${row}.broker_id`
+    ) broker on ${same}`
 }
 
 /** The broker filter, which finds the same broker in the other companies, and a broker's limit to his own. */

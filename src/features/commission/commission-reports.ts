@@ -23,9 +23,9 @@ import { earnersIn, ofBroker, withBroker, withParty } from './brokers'
 import {
   baseOfPaid,
   COMMISSION,
-  DOCUMENT_OF_BILL,
   earnedLines,
-  ratedBills,
+  isInUse,
+  ratedDocuments,
   unsettledLines,
 } from './earnings'
 
@@ -220,13 +220,12 @@ const toBeEarned: ReportDefinition = {
   rows: (scope) => sql`select ${WHO}, ${WORKED}, l.date, l.unpaid, l.commission from (
       select *, ${COMMISSION} as commission from (
         select r.*, d.id as document_id, d.date, left_over.unpaid, ${baseOfPaid(sql`left_over.unpaid`)} as base
-        from invoices d join (${ratedBills(earnersIn(scope))}) r on ${DOCUMENT_OF_BILL},
+        from ${ratedDocuments(earnersIn(scope), sql`${isInUse(earnersIn(scope), 'receipts')} and d.type <> 'creditNote' and d.date <= ${scope.to}`)},
         lateral (
           select d.total - coalesce(sum(settled), 0) as unpaid from settlements s
           where s.company_id = d.company_id and s.bill_id = d.id and s.date <= ${scope.to}
         ) left_over
-        where ${inScope('d', scope)} and d.status = 'posted' and d.type <> 'creditNote' and d.date <= ${scope.to}
-          and r.basis = 'receipts' and left_over.unpaid > 0
+        where r.basis = 'receipts' and left_over.unpaid > 0
       ) unpaid
     ) l ${withBroker('l', scope)} ${withParty('l')}`,
 }

@@ -19,41 +19,57 @@ export function oneBroker(companyId: string, brokerId: string): Earners {
   }
 }
 
-/**
- * Each posted bill that has a broker, with the rate and basis of its day. Once any of a bill's
- * commission is settled, it keeps the basis that it was settled on, so no change pays it twice.
- */
-export function ratedBills(earners: Earners): SQL {
-  const termsAs = (alias: string, match: string): SQL => {
-    const t = sql.raw(alias)
-    return sql`left join (
-        select *, lead("from", 1, 'infinity'::date) over (partition by company_id, broker_id, party_id, kind order by "from") as until
-        from commission_terms t where ${earners.company('t')}
-      ) ${t} on ${t}.company_id = b.company_id and ${t}.kind = b.kind and ${sql.raw(match)}
-        and b.date >= ${t}."from" and b.date < ${t}.until`
-  }
-  const byOrigin = (bill: string, pair: string, party: string, broker: string, none: string): SQL =>
-    sql.raw(`case when b.commission_pct is not null then ${bill} when pair.rate is not null then ${pair}
-      when own.rate is not null then ${party} when usual.rate is not null then ${broker} else ${none} end`)
+const termsAs = (alias: string, match: string): SQL =>
+  sql.raw(`left join lateral (
+    select * from commission_terms t where t.company_id = b.company_id and ${match} and t.kind = b.kind and t."from" <= b.date
+    order by t."from" desc limit 1
+  ) ${alias} on true`)
 
-  return sql`select b.company_id, b.id as bill_id, b.number as bill_number, b.kind, b.party_id, b.broker_id,
-      coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) as rate,
-      ${byOrigin(`'percent'`, 'pair.method', 'own.method', 'usual.method', `'percent'`)} as method,
-      ${byOrigin(`'bill'`, `'pair'`, `'party'`, `'broker'`, `'none'`)} as origin,
-      ${byOrigin('null', 'pair."from"', 'own."from"', 'usual."from"', 'null')} as rate_from,
-      coalesce(${earners.basis ?? null}::text, settled.basis, pair.basis, own.basis, usual.basis, c.commission_basis) as basis
-    from invoices b
-    join companies c on c.id = b.company_id
-    ${termsAs('pair', 'pair.broker_id = b.broker_id and pair.party_id = b.party_id')}
-    ${termsAs('own', 'own.broker_id is null and own.party_id = b.party_id')}
-    ${termsAs('usual', 'usual.broker_id = b.broker_id and usual.party_id is null')}
-    left join (
-      select company_id, broker_id, bill_id, min(basis) as basis from brokerage_lines l
-      where ${earners.company('l')} group by 1, 2, 3
-    ) settled on settled.company_id = b.company_id and settled.broker_id = b.broker_id and settled.bill_id = b.id
-    where ${earners.company('b')} and b.type = 'invoice' and b.status = 'posted' and b.broker_id is not null
-      and (b.kind = 'sale' or coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) is not null)
-      ${earners.who('b')}`
+const byOrigin = (
+  ...values: [bill: string, pair: string, party: string, broker: string, none: string]
+): SQL =>
+  sql.raw(`case when b.commission_pct is not null then ${values[0]} when pair.rate is not null then ${values[1]}
+    when own.rate is not null then ${values[2]} when usual.rate is not null then ${values[3]} else ${values[4]} end`)
+
+/**
+ * Posted bills and notes `d` that meet `where`, each with `r`: the rate and basis of its bill's day.
+ * Once any of a bill's commission is settled it keeps that basis, so no change pays it twice.
+ *
+ * Every step is a lateral look-up by index. The planner cannot guess how many bills are on a basis,
+ * and given ordinary joins it picks loops that take minutes on a year's bills.
+ */
+export function ratedDocuments(earners: Earners, where: SQL): SQL {
+  return sql`(
+      select * from invoices d
+      where ${earners.company('d')} and d.status = 'posted' and d.broker_id is not null ${earners.who('d')} and ${where}
+    ) d cross join lateral (
+      select b.company_id, b.id as bill_id, b.number as bill_number, b.party_id, b.broker_id,
+        coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) as rate,
+        ${byOrigin(`'percent'`, 'pair.method', 'own.method', 'usual.method', `'percent'`)} as method,
+        ${byOrigin(`'bill'`, `'pair'`, `'party'`, `'broker'`, `'none'`)} as origin,
+        ${byOrigin('null', 'pair."from"', 'own."from"', 'usual."from"', 'null')} as rate_from,
+        coalesce(
+          ${earners.basis ?? null}::text,
+          (select basis from brokerage_lines l where l.company_id = b.company_id and l.broker_id = b.broker_id and l.bill_id = b.id limit 1),
+          pair.basis, own.basis, usual.basis, (select commission_basis from companies where id = b.company_id)
+        ) as basis
+      from invoices b
+      ${termsAs('pair', 't.broker_id = b.broker_id and t.party_id = b.party_id')}
+      ${termsAs('own', 't.broker_id is null and t.party_id = b.party_id')}
+      ${termsAs('usual', 't.broker_id = b.broker_id and t.party_id is null')}
+      where b.id = coalesce(d.against_id, d.id)
+        and (b.kind = 'sale' or coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) is not null)
+      limit 1
+    ) r`
+}
+
+/** Most firms use one basis only, and are spared the pass over their bills for the other. */
+export function isInUse(earners: Earners, basis: Basis): SQL {
+  if (earners.basis) return earners.basis === basis ? sql`true` : sql`false`
+  return sql`exists (
+    select from (select id as company_id, commission_basis from companies) c where ${earners.company('c')} and commission_basis = ${basis}
+    union all select from commission_terms t where ${earners.company('t')} and basis = ${basis}
+    union all select from brokerage_lines l where ${earners.company('l')} and basis = ${basis})`
 }
 
 /** What the rate of bill `r` applies to in its document `d`. A note that moves no goods has no quantity. */
@@ -72,57 +88,47 @@ export const baseOfPaid = (paid: SQL): SQL =>
 /** Of a row with `base`, `rate` and `method`. */
 export const COMMISSION = sql`round(base * coalesce(rate, 0) / case method when 'percent' then 100 else 1 end, 2)`
 
-export const DOCUMENT_OF_BILL = sql`r.company_id = d.company_id and r.bill_id = coalesce(d.against_id, d.id)`
-
 const noteEvent = (alias: string): SQL =>
   sql`case when ${sql.raw(alias)}.goods_returned then 'return' else 'rateDifference' end`
 
 /**
- * What was paid on each document, by source and day. Money and TDS count; other deductions and a
+ * What was paid on the document `d`, by source and day. Money and TDS count; other deductions and a
  * journal that writes the debt off do not. A credit note counts against its own bill and for any
  * bill that it settles, so only the part that gives back money already paid is left.
  */
-function payments(earners: Earners, inPeriod: (column: string) => SQL): SQL {
-  return sql`select company_id, document_id, earner_id, date, min(reference) as reference,
-      min(note) as note, bool_or(by_note) as by_note, sum(paid) as paid
-    from (
-      select s.company_id, s.bill_id as document_id, c.source_id as earner_id, s.date, c.reference,
-        null as note, c.source = 'invoice' as by_note, s.amount + s.tds as paid
-      from settlements s join dues c on c.company_id = s.company_id and c.id = s.credit_id
-      where ${earners.company('s')} ${inPeriod('s.date')} and c.source_id not in (
-        select v.id from vouchers v
-        join ledger_lines l on l.company_id = v.company_id and l.posting_id = v.id
-        join accounts a on a.company_id = l.company_id and a.id = l.account_id
-        where ${earners.company('v')} and v.kind = 'journal' and a."group" in ('expenses', 'otherIncome')
-      )
-      union all
-      select n.company_id, n.against_id, n.id, n.date, n.number, ${noteEvent('n')}, true, -n.total
-      from invoices n
-      where ${earners.company('n')} ${inPeriod('n.date')} and n.against_id is not null
-        and n.type = 'creditNote' and n.status = 'posted'
-    ) moves group by 1, 2, 3, 4 having sum(paid) <> 0`
-}
+const PAYMENTS = sql`select earner_id, date, min(reference) as reference, min(note) as note, bool_or(by_note) as by_note, sum(paid) as paid
+  from (
+    select c.source_id as earner_id, s.date, c.reference, null as note, c.source = 'invoice' as by_note, s.amount + s.tds as paid
+    from settlements s
+    cross join lateral (select * from dues where company_id = s.company_id and id = s.credit_id limit 1) c
+    where s.company_id = d.company_id and s.bill_id = d.id and coalesce((
+      select case when v.kind = 'journal' then not exists (
+        select from ledger_lines l join accounts a on a.company_id = l.company_id and a.id = l.account_id
+        where l.company_id = v.company_id and l.posting_id = v.id and a."group" in ('expenses', 'otherIncome')
+      ) end from vouchers v where v.id = c.source_id
+    ), true)
+    union all
+    select n.id, n.date, n.number, ${noteEvent('n')}, true, -n.total from invoices n
+    where n.company_id = d.company_id and n.against_id = d.id and n.type = 'creditNote' and n.status = 'posted'
+  ) moves group by 1, 2 having sum(paid) <> 0`
 
-/** One row for each thing that earned or reversed commission, told apart by document, source and day. */
+/** One row for each thing that earned or reversed commission, told apart by document, earner and day. */
 export function earnedLines(earners: Earners, period: { from?: Day; to?: Day } = {}): SQL {
-  const inPeriod = (column: string): SQL =>
-    sql`and ${sql.raw(column)} between ${period.from ?? '-infinity'} and ${period.to ?? 'infinity'}`
-  return sql`with rated as (${ratedBills(earners)})
-    select *, ${COMMISSION} as commission from (
+  const { from = '-infinity', to = 'infinity' } = period
+  const billed = sql`${isInUse(earners, 'sales')} and d.date between ${from} and ${to}`
+  const payable = sql`${isInUse(earners, 'receipts')} and d.date <= ${to} and d.type <> 'creditNote' and d.total > 0`
+  return sql`select *, ${COMMISSION} as commission from (
       select r.*, d.id as document_id, d.id as earner_id, d.date, d.number as reference,
         case d.type when 'invoice' then d.kind when 'debitNote' then 'debitNote' else ${noteEvent('d')} end as event,
         ${MEASURE} * case d.type when 'creditNote' then -1 else 1 end as base
-      from invoices d join rated r on ${DOCUMENT_OF_BILL}
-      where ${earners.company('d')} ${inPeriod('d.date')} and d.status = 'posted' and r.basis = 'sales'
+      from ${ratedDocuments(earners, billed)} where r.basis = 'sales'
       union all
       select r.*, d.id, p.earner_id, p.date, p.reference,
         case when p.paid < 0 then coalesce(p.note, 'bounce') when p.by_note then 'noteUsed'
           when d.kind = 'sale' then 'receipt' else 'payment' end,
         ${baseOfPaid(sql`p.paid`)}
-      from (${payments(earners, inPeriod)}) p
-      join invoices d on d.company_id = p.company_id and d.id = p.document_id
-      join rated r on ${DOCUMENT_OF_BILL}
-      where r.basis = 'receipts' and d.total > 0 and d.status = 'posted'
+      from ${ratedDocuments(earners, payable)} cross join lateral (${PAYMENTS}) p
+      where r.basis = 'receipts' and p.date between ${from} and ${to}
     ) events`
 }
 

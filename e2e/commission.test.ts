@@ -1,0 +1,128 @@
+import { writeFileSync } from 'node:fs'
+import { today, yearStart } from '@textile/core/dates'
+import { expect, test } from 'vitest'
+import { withBroker } from '../src/testing/brokered-books'
+import { openBooks } from '../src/testing/test-books'
+import { useServer } from '../src/testing/test-server'
+import { usePhones } from './phone'
+
+const server = useServer()
+const newPhone = usePhones(server)
+const date = today()
+const openToday = (fields = {}) => openBooks(server, { fyStart: yearStart(date), ...fields })
+
+test('acceptance 11: 2% of 50,000 is 1,000 in the Commission report', async () => {
+  const books = await openToday()
+  const { sale } = await withBroker(books, { name: 'Setu Agency' })
+  await sale('250', '200', { date })
+  const phone = await newPhone(books, { path: '/reports' })
+  await phone.tap(/^Commission\W*What each broker earned/)
+  await phone.see('Setu Agency')
+  await phone.see(/^₹?1,000\.00$/)
+  await phone.shot('commission-report')
+})
+
+test('a broker is settled, goods come back, and the adjustment is offered', async () => {
+  const books = await openToday()
+  const { sale, note } = await withBroker(books, { name: 'Setu Agency' })
+  const bill = await sale('15000', '100', { date })
+  const waiting = await sale('250', '200', { date })
+  const phone = await newPhone(books)
+  await phone.tap('Commission')
+  await phone.see('Setu Agency')
+  await phone.shot('brokers')
+  await phone.tapRow('Setu Agency')
+  await phone.tap('Settle')
+  await phone.see('₹15,00,000.00 × 2%')
+  await phone.tap(`${waiting.number} · Sale`)
+  await phone.see('₹34,800.00')
+  await phone.tap('Post brokerage bill')
+  await phone.see("Enter the number on the supplier's bill.")
+  await phone.fill({ "Broker's bill number": 'SA/12' })
+  await phone.shot('settle')
+  await phone.tap('Post brokerage bill')
+  await phone.see('₹34,800.00 to pay')
+  await phone.shot('brokerage-bill')
+
+  await note(bill, '100', '100', { date })
+  await phone.page.reload()
+  await phone.tap(/Setu Agency/)
+  await phone.see('₹800.00')
+  await phone.see('Rangoli Sarees')
+  await phone.shot('broker')
+  await phone.tap('Statement')
+  await phone.see('₹35,600.00')
+  await phone.shot('broker-statement')
+  await phone.tap('PDF')
+  expect(await phone.printed()).toMatch(/Goods return.*-200\.00.*35,600\.00/s)
+  writeFileSync('e2e/screenshots/broker-statement.html', await phone.printed())
+  await phone.page.goBack()
+  await phone.tap('Settle')
+  await phone.see(`${bill.number} · Goods return · Adjustment`)
+  await phone.see('-₹200.00')
+  await phone.shot('settle-adjustment')
+  await books.expectWhole()
+})
+
+test('terms per metre for one party', async () => {
+  const books = await openToday()
+  const { broker, sale } = await withBroker(books)
+  await sale('1800', '50', { date })
+  const phone = await newPhone(books, { path: `/brokers/${broker.id}` })
+  await phone.tap('Add terms')
+  await phone.pick('Party', 'Rangoli Sarees')
+  await phone.tap('Per metre')
+  await phone.fill({ Rate: '0.25' })
+  await phone.shot('terms-form')
+  await phone.tap('Save')
+  await phone.see('₹0.25 a metre')
+  await phone.see('₹450.00')
+})
+
+test('an agency enters a bill and a payment, and bills its commission', async () => {
+  const books = await openToday({ agencyBook: true, commissionBasis: 'receipts' })
+  await books.party('supplier', '24', { name: 'Tapi Silk Mills' })
+  await books.party('customer', '29', { name: 'Kaveri Garments' })
+  const phone = await newPhone(books)
+  await phone.tap('Agency book')
+  await phone.tap('Add bill')
+  await phone.pick('Supplier', 'Tapi')
+  await phone.pick('Buyer', 'Kaveri')
+  await phone.fill({
+    'Bill number': 'A/77',
+    'Taxable value': '200000',
+    Total: '210000',
+    'Commission %': '2',
+  })
+  await phone.shot('agency-bill-form')
+  await phone.tap('Save')
+  await phone.tap('Add payment')
+  await phone.tap('A/77')
+  await phone.fill({ Paid: '105000', 'Goods returned': '21000' })
+  await phone.shot('agency-payment-form')
+  await phone.tap('Save')
+  await phone.see('₹21,000.00')
+  await phone.shot('agency-payment')
+  await phone.page.goBack()
+  await phone.see('₹84,000.00')
+  await phone.shot('agency-bill')
+  await phone.open('/agency-bills')
+  await phone.see('₹84,000.00 due')
+  await phone.shot('agency-book')
+  await phone.tap('Bill commission')
+  await phone.tapRow('Tapi')
+  await phone.see('₹1,00,000.00 × 2%')
+  await phone.shot('agency-invoice-form')
+  await phone.tap('Post invoice')
+  await phone.see('₹2,360.00')
+})
+
+test('an owner adds a newer bank rate', async () => {
+  const phone = await newPhone(await openToday(), { path: '/statutory-figures' })
+  await phone.tap('Add a newer figure')
+  await phone.fill({ Rate: '6.1' })
+  await phone.tap('Save')
+  await phone.see('Added by the owner')
+  await phone.see('6.1%')
+  await phone.shot('statutory-figures')
+})

@@ -1,0 +1,1 @@
+export { EditAgencyBillScreen as default } from '@/features/agency/agency-bill-form'

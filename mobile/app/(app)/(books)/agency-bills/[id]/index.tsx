@@ -1,0 +1,1 @@
+export { AgencyBillScreen as default } from '@/features/agency/agency-details'

@@ -1,0 +1,1 @@
+export { AgencyBookScreen as default } from '@/features/agency/agency-lists'

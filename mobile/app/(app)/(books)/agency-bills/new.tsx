@@ -1,0 +1,1 @@
+export { NewAgencyBillScreen as default } from '@/features/agency/agency-bill-form'

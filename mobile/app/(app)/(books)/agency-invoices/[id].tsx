@@ -1,0 +1,1 @@
+export { AgencyInvoiceScreen as default } from '@/features/agency/agency-details'

@@ -1,0 +1,1 @@
+export { AgencyInvoiceFormScreen as default } from '@/features/agency/agency-invoice-form'

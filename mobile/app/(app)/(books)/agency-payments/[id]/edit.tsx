@@ -1,0 +1,1 @@
+export { EditAgencyPaymentScreen as default } from '@/features/agency/agency-payment-form'

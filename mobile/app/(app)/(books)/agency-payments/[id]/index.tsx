@@ -1,0 +1,1 @@
+export { AgencyPaymentScreen as default } from '@/features/agency/agency-details'

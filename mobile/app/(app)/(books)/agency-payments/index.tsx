@@ -1,0 +1,1 @@
+export { AgencyPaymentsScreen as default } from '@/features/agency/agency-lists'

@@ -1,0 +1,1 @@
+export { NewAgencyPaymentScreen as default } from '@/features/agency/agency-payment-form'

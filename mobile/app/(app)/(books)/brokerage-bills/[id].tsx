@@ -1,0 +1,1 @@
+export { BrokerageBillScreen as default } from '@/features/commission/brokerage-bill-screen'

@@ -1,0 +1,1 @@
+export { BrokerScreen as default } from '@/features/commission/broker-screen'

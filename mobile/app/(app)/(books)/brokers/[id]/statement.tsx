@@ -1,0 +1,1 @@
+export { BrokerStatementScreen as default } from '@/features/commission/statement-screen'

@@ -1,0 +1,1 @@
+export { BrokerListScreen as default } from '@/features/commission/broker-list-screen'

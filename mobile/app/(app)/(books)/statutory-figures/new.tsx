@@ -1,0 +1,1 @@
+export { NewFigureScreen as default } from '@/features/statutory/figure-form-screen'

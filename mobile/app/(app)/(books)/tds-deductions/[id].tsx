@@ -1,0 +1,1 @@
+export { TdsScreen as default } from '@/features/statutory/tds-screen'
