@@ -224,6 +224,8 @@ CREATE TABLE "stock_days" (
 	"qty" numeric(15, 3) NOT NULL,
 	"pieces" integer NOT NULL,
 	"average" numeric NOT NULL,
+	"qty_at_job_work" numeric(15, 3) NOT NULL,
+	"value_at_job_work" numeric NOT NULL,
 	"value" numeric NOT NULL,
 	CONSTRAINT "stock_days_company_id_item_id_date_pk" PRIMARY KEY("company_id","item_id","date")
 );
@@ -250,6 +252,11 @@ CREATE TABLE "stock_moves" (
 	"qty" numeric(15, 3) NOT NULL,
 	"pieces" integer NOT NULL,
 	"cost" numeric(14, 2),
+	"lot_id" uuid,
+	"lot_qty" numeric(15, 3),
+	"lot_rate" numeric,
+	"draws_on" uuid,
+	"drawn_qty" numeric,
 	CONSTRAINT "stock_moves_company_id_source_id_position_pk" PRIMARY KEY("company_id","source_id","position")
 );
 --> statement-breakpoint
@@ -538,6 +545,182 @@ CREATE TABLE "invoices" (
 	CONSTRAINT "invoices_total" CHECK ("invoices"."total" = "invoices"."taxable" + "invoices"."freight" + "invoices"."round_off" + case when "invoices"."reverse_charge" then 0 else "invoices"."cgst" + "invoices"."sgst" + "invoices"."igst" end)
 );
 --> statement-breakpoint
+CREATE TABLE "job_bill_lines" (
+	"company_id" uuid NOT NULL,
+	"receipt_line_id" uuid NOT NULL,
+	"bill_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" numeric(15, 3) NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"difference" numeric(14, 2) NOT NULL,
+	CONSTRAINT "job_bill_lines_company_id_receipt_line_id_pk" PRIMARY KEY("company_id","receipt_line_id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_bills" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"own_goods" boolean NOT NULL,
+	"party_id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"supplier_no" text,
+	"supplier_date" date,
+	"gst_rate" text,
+	"deduct_tds" boolean NOT NULL,
+	"taxable" numeric(14, 2) NOT NULL,
+	"claim_id" uuid,
+	CONSTRAINT "job_bills_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_issues" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"own_goods" boolean NOT NULL,
+	"party_id" uuid NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"party" json NOT NULL,
+	"company" json NOT NULL,
+	"challan_no" text,
+	"remarks" text,
+	"cancel_reason" text,
+	"vehicle_no" text,
+	"distance_km" integer,
+	"transporter" text,
+	"transporter_id" text,
+	"lr_no" text,
+	"lr_date" date,
+	"bales" integer,
+	"station" text,
+	"ewb_no" text,
+	"ewb_date" timestamptz,
+	"ewb_valid_until" timestamptz,
+	"outcome_unknown" boolean NOT NULL,
+	"portal_test" boolean NOT NULL,
+	"process" text NOT NULL,
+	"is_opening" boolean NOT NULL,
+	"purchase_id" uuid,
+	"weaver" text,
+	CONSTRAINT "job_issues_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_lots" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"issue_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"gst_rate" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" numeric(15, 3),
+	"pieces" integer,
+	"takas" json NOT NULL,
+	"cut" numeric(15, 3),
+	"fold" numeric(15, 3),
+	"design" text,
+	"shade" text,
+	"job_rate" numeric(15, 3) NOT NULL,
+	"charge_on" text NOT NULL,
+	"allowed_shrinkage_pct" numeric(15, 3),
+	"consumption_per100" numeric(15, 3),
+	"waste_pct" numeric(15, 3),
+	"mill_lot_no" text,
+	"declared_qty" numeric(15, 3),
+	"from_lot_id" uuid,
+	"from_receipt_line_id" uuid,
+	"reprocess_of_lot_id" uuid,
+	"value" numeric(14, 2) NOT NULL,
+	"first_lot_id" uuid NOT NULL,
+	"first_date" date NOT NULL,
+	"stage" text NOT NULL,
+	"pending_qty" numeric(15, 3) NOT NULL,
+	CONSTRAINT "job_lots_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "job_lots_balance" CHECK ("job_lots"."pending_qty" between 0 and "job_lots"."qty")
+);
+--> statement-breakpoint
+CREATE TABLE "job_outputs" (
+	"company_id" uuid NOT NULL,
+	"receipt_line_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"grade" text NOT NULL,
+	"item_id" uuid NOT NULL,
+	"item_name" text NOT NULL,
+	"hsn" text NOT NULL,
+	"unit" text NOT NULL,
+	"gst_rate" text NOT NULL,
+	"qty" numeric(15, 3) NOT NULL,
+	"rate" numeric(15, 3),
+	"pieces" integer,
+	"takas" json NOT NULL,
+	CONSTRAINT "job_outputs_company_id_receipt_line_id_position_pk" PRIMARY KEY("company_id","receipt_line_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "job_receipt_lines" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"receipt_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"issue_line_id" uuid NOT NULL,
+	"cleared_qty" numeric(15, 3) NOT NULL,
+	"unprocessed_qty" numeric(15, 3) NOT NULL,
+	"written_off_qty" numeric(15, 3) NOT NULL,
+	"taka_nos" json NOT NULL,
+	"unprocessed_pieces" integer,
+	"weight_kg" numeric(15, 3),
+	"output_qty" numeric(15, 3) NOT NULL,
+	"shrinkage_qty" numeric(15, 3),
+	"shrinkage_pct" numeric(14, 2),
+	"excess_qty" numeric(15, 3) NOT NULL,
+	"charged_qty" numeric(15, 3) NOT NULL,
+	"charged_unit" text NOT NULL,
+	"job_rate" numeric(15, 3) NOT NULL,
+	"charges" numeric(14, 2) NOT NULL,
+	CONSTRAINT "job_receipt_lines_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "job_receipts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"status" text NOT NULL,
+	"number" text NOT NULL,
+	"date" date NOT NULL,
+	"own_goods" boolean NOT NULL,
+	"party_id" uuid NOT NULL,
+	"entered_at" timestamptz NOT NULL,
+	"party" json NOT NULL,
+	"company" json NOT NULL,
+	"challan_no" text,
+	"remarks" text,
+	"cancel_reason" text,
+	"vehicle_no" text,
+	"distance_km" integer,
+	"transporter" text,
+	"transporter_id" text,
+	"lr_no" text,
+	"lr_date" date,
+	"bales" integer,
+	"station" text,
+	"ewb_no" text,
+	"ewb_date" timestamptz,
+	"ewb_valid_until" timestamptz,
+	"outcome_unknown" boolean NOT NULL,
+	"portal_test" boolean NOT NULL,
+	"challan_date" date,
+	"sale_id" uuid,
+	CONSTRAINT "job_receipts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -821,6 +1004,22 @@ ALTER TABLE "invoices" ADD CONSTRAINT "invoices_company_id_companies_id_fk" FORE
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_broker" FOREIGN KEY ("company_id","broker_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoices" ADD CONSTRAINT "invoices_against" FOREIGN KEY ("company_id","against_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bill_lines" ADD CONSTRAINT "job_bill_lines_bill" FOREIGN KEY ("company_id","bill_id") REFERENCES "public"."job_bills"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bill_lines" ADD CONSTRAINT "job_bill_lines_receipt" FOREIGN KEY ("company_id","receipt_line_id") REFERENCES "public"."job_receipt_lines"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bills" ADD CONSTRAINT "job_bills_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bills" ADD CONSTRAINT "job_bills_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bills" ADD CONSTRAINT "job_bills_invoice" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_bills" ADD CONSTRAINT "job_bills_claim" FOREIGN KEY ("company_id","claim_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_issues" ADD CONSTRAINT "job_issues_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_issues" ADD CONSTRAINT "job_issues_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_issues" ADD CONSTRAINT "job_issues_purchase" FOREIGN KEY ("company_id","purchase_id") REFERENCES "public"."invoices"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_lots" ADD CONSTRAINT "job_lots_issue" FOREIGN KEY ("company_id","issue_id") REFERENCES "public"."job_issues"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_lots" ADD CONSTRAINT "job_lots_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_outputs" ADD CONSTRAINT "job_outputs_line" FOREIGN KEY ("company_id","receipt_line_id") REFERENCES "public"."job_receipt_lines"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_outputs" ADD CONSTRAINT "job_outputs_item" FOREIGN KEY ("company_id","item_id") REFERENCES "public"."items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_receipt_lines" ADD CONSTRAINT "job_receipt_lines_receipt" FOREIGN KEY ("company_id","receipt_id") REFERENCES "public"."job_receipts"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_receipts" ADD CONSTRAINT "job_receipts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "job_receipts" ADD CONSTRAINT "job_receipts_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_voucher" FOREIGN KEY ("company_id","voucher_id") REFERENCES "public"."vouchers"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_account" FOREIGN KEY ("company_id","account_id") REFERENCES "public"."accounts"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "voucher_lines" ADD CONSTRAINT "voucher_lines_party" FOREIGN KEY ("company_id","party_id") REFERENCES "public"."parties"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -869,6 +1068,8 @@ CREATE INDEX "settlements_company_id_bill_id_index" ON "settlements" USING btree
 CREATE INDEX "settlements_company_id_credit_id_index" ON "settlements" USING btree ("company_id","credit_id");--> statement-breakpoint
 CREATE INDEX "settlements_company_id_date_index" ON "settlements" USING btree ("company_id","date");--> statement-breakpoint
 CREATE INDEX "stock_moves_company_id_item_id_date_index" ON "stock_moves" USING btree ("company_id","item_id","date");--> statement-breakpoint
+CREATE INDEX "stock_moves_opening_lot" ON "stock_moves" USING btree ("company_id","lot_id") WHERE "stock_moves"."lot_qty" > 0;--> statement-breakpoint
+CREATE INDEX "stock_moves_drawing" ON "stock_moves" USING btree ("company_id","draws_on") WHERE "stock_moves"."draws_on" is not null;--> statement-breakpoint
 CREATE INDEX "agency_allocations_company_id_bill_id_index" ON "agency_allocations" USING btree ("company_id","bill_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "agency_bills_id_index" ON "agency_bills" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "agency_bills_company_id_date_id_index" ON "agency_bills" USING btree ("company_id","date","id");--> statement-breakpoint
@@ -891,6 +1092,28 @@ CREATE INDEX "invoices_by_date" ON "invoices" USING btree ("company_id","kind","
 CREATE INDEX "invoices_by_party" ON "invoices" USING btree ("company_id","party_id","date");--> statement-breakpoint
 CREATE INDEX "invoices_by_bill" ON "invoices" USING btree ("company_id","against_id") WHERE "invoices"."against_id" is not null;--> statement-breakpoint
 CREATE INDEX "invoices_by_order" ON "invoices" USING btree ("company_id","order_id") WHERE "invoices"."order_id" is not null;--> statement-breakpoint
+CREATE INDEX "job_bill_lines_company_id_bill_id_index" ON "job_bill_lines" USING btree ("company_id","bill_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "job_bills_id_index" ON "job_bills" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "job_bills_company_id_party_id_date_index" ON "job_bills" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "job_bills_company_id_invoice_id_index" ON "job_bills" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "job_bills_company_id_claim_id_index" ON "job_bills" USING btree ("company_id","claim_id") WHERE "job_bills"."claim_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "job_issues_id_index" ON "job_issues" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "job_issues_by_date" ON "job_issues" USING btree ("company_id","date","entered_at","id");--> statement-breakpoint
+CREATE INDEX "job_issues_by_party" ON "job_issues" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "job_issues_by_purchase" ON "job_issues" USING btree ("company_id","purchase_id") WHERE "job_issues"."purchase_id" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "job_lots_id_index" ON "job_lots" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "job_lots_company_id_issue_id_index" ON "job_lots" USING btree ("company_id","issue_id");--> statement-breakpoint
+CREATE INDEX "job_lots_company_id_item_id_index" ON "job_lots" USING btree ("company_id","item_id");--> statement-breakpoint
+CREATE INDEX "job_lots_pending" ON "job_lots" USING btree ("company_id","first_date") WHERE "job_lots"."pending_qty" > 0;--> statement-breakpoint
+CREATE INDEX "job_lots_company_id_from_lot_id_index" ON "job_lots" USING btree ("company_id","from_lot_id") WHERE "job_lots"."from_lot_id" is not null;--> statement-breakpoint
+CREATE INDEX "job_lots_company_id_from_receipt_line_id_index" ON "job_lots" USING btree ("company_id","from_receipt_line_id") WHERE "job_lots"."from_receipt_line_id" is not null;--> statement-breakpoint
+CREATE INDEX "job_lots_company_id_reprocess_of_lot_id_index" ON "job_lots" USING btree ("company_id","reprocess_of_lot_id") WHERE "job_lots"."reprocess_of_lot_id" is not null;--> statement-breakpoint
+CREATE INDEX "job_receipt_lines_company_id_receipt_id_index" ON "job_receipt_lines" USING btree ("company_id","receipt_id");--> statement-breakpoint
+CREATE INDEX "job_receipt_lines_company_id_issue_line_id_index" ON "job_receipt_lines" USING btree ("company_id","issue_line_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "job_receipts_id_index" ON "job_receipts" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "job_receipts_by_date" ON "job_receipts" USING btree ("company_id","date","entered_at","id");--> statement-breakpoint
+CREATE INDEX "job_receipts_by_party" ON "job_receipts" USING btree ("company_id","party_id","date");--> statement-breakpoint
+CREATE INDEX "job_receipts_by_sale" ON "job_receipts" USING btree ("company_id","sale_id") WHERE "job_receipts"."sale_id" is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_code_index" ON "invitations" USING btree ("code");--> statement-breakpoint
 CREATE UNIQUE INDEX "vouchers_id_index" ON "vouchers" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "vouchers_by_date" ON "vouchers" USING btree ("company_id","date","entered_at","id");--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { index, integer, numeric, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { amount, day, measure } from '../db/columns'
 import { ofCompany, sameCompany } from './company-tables'
@@ -20,10 +21,24 @@ export const stockMoves = pgTable(
     pieces: integer().notNull(),
     /** What the move adds to the stock's cost; null moves at the day's average. */
     cost: amount(),
+    /** A lot of this item at a process house, and what the move adds to it. The one positive move opens it. */
+    lotId: uuid(),
+    lotQty: measure(),
+    /** On the move that opens a lot: its cost a unit, as last valued. */
+    lotRate: numeric(),
+    /** The move also costs this quantity of a lot, at that lot's rate. */
+    drawsOn: uuid(),
+    drawnQty: numeric(),
   },
   (t) => [
     primaryKey({ columns: [t.companyId, t.sourceId, t.position] }),
     index().on(t.companyId, t.itemId, t.date),
+    index('stock_moves_opening_lot')
+      .on(t.companyId, t.lotId)
+      .where(sql`${t.lotQty} > 0`),
+    index('stock_moves_drawing')
+      .on(t.companyId, t.drawsOn)
+      .where(sql`${t.drawsOn} is not null`),
     sameCompany('stock_moves_item', t, t.itemId, items),
   ],
 )
@@ -54,6 +69,10 @@ export const stockDays = pgTable(
     qty: measure().notNull(),
     pieces: integer().notNull(),
     average: numeric().notNull(),
+    qtyAtJobWork: measure().notNull(),
+    /** Unrounded, so that a finished lot leaves exactly nothing. */
+    valueAtJobWork: numeric().notNull(),
+    /** Of the godown and job work. */
     value: numeric().notNull(),
   },
   (t) => [

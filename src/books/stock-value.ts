@@ -1,94 +1,90 @@
 import type { Day } from '@textile/core/dates'
-import { exact, fixed, most, toAmount, toQty } from '@textile/core/money'
+import { toAmount } from '@textile/core/money'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, insertion, onlyRow, rows, together, type Db } from '../db/sql'
+import { anyOf, firstRow, insertion, onlyRow, rows, together, type Db } from '../db/sql'
+import { valueMoves, type Closing, type ValuedMove } from './stock-average'
 import { stockDays } from './stock-tables'
 import { lockCompany } from './write'
 
-interface Closing {
-  qty: string
-  pieces: number
-  average: string
-}
-
-/** An item's moves on one day. */
-interface DayMoves {
-  date: Day
-  qty: string
-  pieces: number
-  /** The part of `qty` that came or went at a stated cost, and that cost. */
-  costedQty: string
-  cost: string
-}
-
-const NOTHING: Closing = { qty: '0', pieces: 0, average: '0' }
 const ITEMS_AT_ONCE = 100
 
-/** Moving weighted average. Moves with a cost come first in a day; the rest go at the result. */
-function closeDay(opening: Closing, moves: DayMoves): Closing {
-  const held = exact(opening.qty).plus(moves.costedQty)
-  let average = exact(opening.average)
-  if (held.gt(0) && exact(opening.qty).gt(0))
-    average = average.times(opening.qty).plus(moves.cost).div(held)
-  // Stock that was at or below zero has no cost to blend with.
-  else if (held.gt(0)) average = exact(moves.cost).div(moves.costedQty)
-  return {
-    qty: toQty(exact(opening.qty).plus(moves.qty)),
-    pieces: opening.pieces + moves.pieces,
-    average: fixed(most(average, 0), 15),
-  }
+/** Cloth that was made from a stale lot is stale too, through any number of mills. */
+async function spreadStaleness(tx: Db, companyId: string): Promise<void> {
+  const spread = sql`update stock_levels level set stale_from = made.date
+    from (select drawn.item_id, min(drawn.date) as date from stock_levels l
+      join stock_moves opened on opened.company_id = l.company_id and opened.item_id = l.item_id
+        and opened.date >= l.stale_from and opened.lot_qty > 0
+      join stock_moves drawn on drawn.company_id = l.company_id and drawn.draws_on = opened.lot_id
+      where l.company_id = ${companyId} group by 1) made
+    where level.company_id = ${companyId} and level.item_id = made.item_id
+      and (level.stale_from is null or level.stale_from > made.date)
+    returning 1`
+  while ((await rows(tx, spread)).length);
 }
 
 async function rebuild(tx: Db, companyId: string, itemIds: string[]): Promise<void> {
+  const stale = sql`l.company_id = ${companyId} and l.item_id = ${anyOf(itemIds)}`
   await tx.execute(sql`delete from stock_days d using stock_levels l
-    where l.company_id = ${companyId} and l.item_id = ${anyOf(itemIds)}
-      and d.company_id = ${companyId} and d.item_id = l.item_id and d.date >= l.stale_from`)
-  const stale = await rows<{ itemId: string; checkpoint: Closing | null; days: DayMoves[] | null }>(
+    where ${stale} and d.company_id = ${companyId} and d.item_id = l.item_id and d.date >= l.stale_from`)
+  const checkpoints = await rows<Closing>(
     tx,
-    sql`select l.item_id as "itemId",
-        (select json_build_object('qty', qty::text, 'pieces', pieces, 'average', average::text) from stock_days
-          where company_id = l.company_id and item_id = l.item_id order by date desc limit 1) as checkpoint,
-        (select json_agg(moved order by date) from (
-          select date, sum(qty)::text as qty, sum(pieces) as pieces, coalesce(sum(cost), 0)::text as cost,
-            coalesce(sum(qty) filter (where cost is not null), 0)::text as "costedQty"
-          from stock_moves where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from
-          group by date) moved) as days
-      from stock_levels l where l.company_id = ${companyId} and l.item_id = ${anyOf(itemIds)}`,
+    sql`select d.* from stock_levels l, lateral (
+        select item_id as "itemId", date, qty, pieces, average,
+          qty_at_job_work as "qtyAtJobWork", value_at_job_work as "valueAtJobWork"
+        from stock_days where company_id = l.company_id and item_id = l.item_id order by date desc limit 1) d
+      where ${stale}`,
   )
-  const closings = stale.flatMap(({ itemId, checkpoint, days }) => {
-    let closing = checkpoint ?? NOTHING
-    return (days ?? []).map((moves) => {
-      closing = closeDay(closing, moves)
-      return {
-        companyId,
-        itemId,
-        date: moves.date,
-        ...closing,
-        value: toAmount(exact(closing.qty).times(closing.average)),
-      }
-    })
-  })
-  const fresh = sql`update stock_levels set stale_from = null where company_id = ${companyId} and item_id = ${anyOf(itemIds)}`
-  await together(tx, insertion(stockDays, closings), fresh)
+  const moves = await rows<ValuedMove>(
+    tx,
+    sql`select m.*, ${lotRate(sql`l.company_id`, sql`m."lotId"`)} as "lotRate",
+        ${lotRate(sql`l.company_id`, sql`m."drawsOn"`)} as "drawnRate"
+      from stock_levels l, lateral (
+        select item_id as "itemId", date, lot_id as "lotId", draws_on as "drawsOn", sum(qty) as qty,
+          sum(pieces)::int as pieces, sum(cost) as cost, sum(lot_qty) as "lotQty", sum(drawn_qty) as "drawnQty"
+        from stock_moves where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from
+        group by 1, 2, 3, 4, cost is null, lot_qty > 0) m
+      where ${stale} order by m.date, m."lotId"`,
+  )
+  const { closings, lotRates } = valueMoves(checkpoints, moves)
+  const rated = JSON.stringify([...lotRates].map(([id, rate]) => ({ id, rate })))
+  await together(
+    tx,
+    insertion(
+      stockDays,
+      closings.map((closing) => ({ companyId, ...closing })),
+    ),
+    sql`update stock_moves set lot_rate = lot.rate from json_to_recordset(${rated}::json) as lot(id uuid, rate numeric)
+      where company_id = ${companyId} and lot_id = lot.id and lot_qty > 0`,
+    sql`update stock_levels l set stale_from = null where ${stale}`,
+  )
 }
 
-async function staleItems(db: Db, companyId: string): Promise<string[]> {
-  const stale = await rows<{ id: string }>(
-    db,
-    sql`select item_id as id from stock_levels where company_id = ${companyId} and stale_from is not null`,
-  )
-  return stale.map(({ id }) => id)
-}
-
-/** Rebuilds stale values from each item's last good checkpoint. Call it before `stockAsOf`. */
+/** Rebuilds stale values from each item's last good checkpoint. Call it before `stockAsOf` or `lotRate`. */
 export async function refreshStockValues(db: Db, companyId: string): Promise<void> {
-  if (!(await staleItems(db, companyId)).length) return
+  const stale = sql`from stock_levels l where company_id = ${companyId} and stale_from is not null`
+  if (!(await firstRow(db, sql`select 1 ${stale} limit 1`))) return
   await db.transaction(async (tx) => {
     await lockCompany(tx, companyId)
-    const itemIds = await staleItems(tx, companyId)
-    for (let at = 0; at < itemIds.length; at += ITEMS_AT_ONCE)
-      await rebuild(tx, companyId, itemIds.slice(at, at + ITEMS_AT_ONCE))
+    await spreadStaleness(tx, companyId)
+    const items = await rows<{ id: string; linked: boolean }>(
+      tx,
+      sql`select item_id as id, exists (select from stock_moves where company_id = l.company_id and item_id = l.item_id
+        and date >= l.stale_from and (lot_id is not null or draws_on is not null)) as linked ${stale}`,
+    )
+    const idsOf = (linked: boolean): string[] =>
+      items.filter((item) => item.linked === linked).map(({ id }) => id)
+    // Items that job work links give each other their costs, so they are valued together.
+    const [linked, single] = [idsOf(true), idsOf(false)]
+    if (linked.length) await rebuild(tx, companyId, linked)
+    for (let at = 0; at < single.length; at += ITEMS_AT_ONCE)
+      await rebuild(tx, companyId, single.slice(at, at + ITEMS_AT_ONCE))
   })
+}
+
+/** What a unit of a lot cost. Null for a customer's goods. */
+export function lotRate(companyId: SQL, lotId: SQL): SQL {
+  return sql`(select opened.lot_rate from stock_moves opened
+    where opened.company_id = ${companyId} and opened.lot_id = ${lotId} and opened.lot_qty > 0)`
 }
 
 /**
@@ -96,7 +92,7 @@ export async function refreshStockValues(db: Db, companyId: string): Promise<voi
  * `company_id, item_id, qty, pieces, average, qty_at_job_work, value` (of the godown and job work).
  */
 export function stockAsOf(companyIds: string[], day: Day): SQL {
-  return sql`(select l.company_id, l.item_id, d.qty, d.pieces, d.average, 0.000 as qty_at_job_work, d.value
+  return sql`(select l.company_id, l.item_id, d.qty, d.pieces, d.average, d.qty_at_job_work, d.value
     from stock_levels l, lateral (select * from stock_days
       where company_id = l.company_id and item_id = l.item_id and date <= ${day} order by date desc limit 1) d
     where l.company_id = ${anyOf(companyIds)})`

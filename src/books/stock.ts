@@ -1,9 +1,9 @@
 import { formatDay, type Day } from '@textile/core/dates'
-import { exact, formatQty, toAmount, toQty, type Figure } from '@textile/core/money'
+import { exact, fixed, formatQty, toAmount, toQty, type Figure } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
-import { invalid } from '@textile/core/refusal'
+import { Refusal } from '@textile/core/refusal'
 import { sql, type SQL } from 'drizzle-orm'
-import { firstRow, insertion, rows } from '../db/sql'
+import { firstRow, insertion, repeated, rows } from '../db/sql'
 import type { Books } from './books'
 import { sourceColumns, type Source } from './ledger'
 import { stockMoves, type StockReason } from './stock-tables'
@@ -16,6 +16,10 @@ export interface StockMove {
   pieces?: number | null
   /** What the move adds to the stock's cost. Left out, it moves at the day's average. */
   cost?: Figure
+  /** What it adds to a lot of this item at a process house. A `cost` on the move that opens a lot is the lot's. */
+  lot?: { id: string; qty: Figure }
+  /** Added to `cost`: this much of a lot, at whatever that lot turns out to have cost. */
+  draws?: { lotId: string; qty: Figure }
   partyId?: string
   /** The form field to point at if this move leaves stock short. */
   field?: string
@@ -58,6 +62,10 @@ export function postingStock(
     qty: toQty(move.qty),
     pieces: move.pieces ?? 0,
     cost: move.cost === undefined ? null : toAmount(move.cost),
+    lotId: move.lot?.id ?? null,
+    lotQty: move.lot ? toQty(move.lot.qty) : null,
+    drawsOn: move.draws?.lotId ?? null,
+    drawnQty: move.draws ? fixed(move.draws.qty, 12) : null,
   }))
   const changes = [
     ...undone,
@@ -93,7 +101,7 @@ export async function assertStockCovers(
   // Closings are worked back from today's level, so only later moves are read.
   const short = await firstRow<Shortfall>(
     db,
-    sql`with changed as (select "itemId" as item_id, date, qty from ${asRows(changes)}),
+    repeated(sql`with changed as (select "itemId" as item_id, date, qty from ${asRows(changes)}),
       days as (
         select item_id, date, sum(moved) as moved, sum(changed) as changed from (
           select item_id, date, 0 as moved, qty as changed from changed
@@ -112,7 +120,7 @@ export async function assertStockCovers(
       )
       select c.item_id as "itemId", i.name, i.unit, c.date, c.closing
       from (select * from closings where closing < 0 and changed < 0 order by closing, date limit 1) c
-      join items i on i.company_id = ${companyId} and i.id = c.item_id`,
+      join items i on i.company_id = ${companyId} and i.id = c.item_id`),
   )
   if (!short) return
   const values = {
@@ -122,9 +130,10 @@ export async function assertStockCovers(
     day: formatDay(short.date),
   }
   const field = moves.findLast((move) => move.itemId === short.itemId)?.field
-  throw invalid(
+  throw new Refusal(
+    422,
     'shortStock',
     say('{{item}} would be short by {{qty}} {{unit}} on {{day}}.', values),
-    field,
+    { field, details: { itemId: short.itemId, date: short.date } },
   )
 }

@@ -1,0 +1,130 @@
+import type { Day } from '@textile/core/dates'
+import { exact, fixed, most, sum, toAmount, toQty, type Exact } from '@textile/core/money'
+
+export interface Closing {
+  itemId: string
+  date: Day
+  qty: string
+  pieces: number
+  average: string
+  qtyAtJobWork: string
+  valueAtJobWork: string
+}
+
+/** Moves of one item on one day that are valued alike. The fields are those of `stock_moves`. */
+export interface ValuedMove {
+  itemId: string
+  date: Day
+  qty: string
+  pieces: number
+  cost: string | null
+  lotId: string | null
+  lotQty: string | null
+  drawsOn: string | null
+  drawnQty: string | null
+  /** The stored rates of `lotId` and `drawsOn`. They hold for lots that these moves do not open. */
+  lotRate: string | null
+  drawnRate: string | null
+}
+
+const RATE_PLACES = 15
+
+const opensLot = (move: ValuedMove): boolean => exact(move.lotQty).gt(0)
+
+function groupsOf(moves: ValuedMove[], key: 'date' | 'itemId'): Map<string, ValuedMove[]> {
+  const groups = new Map<string, ValuedMove[]>()
+  for (const move of moves) {
+    const group = groups.get(move[key]) ?? []
+    group.push(move)
+    groups.set(move[key], group)
+  }
+  return groups
+}
+
+/** Moving weighted average. Stock that was at or below zero has no cost to blend with. */
+function blend(stock: Closing, qty: Exact, cost: Exact): void {
+  const held = qty.plus(stock.qty)
+  if (held.gt(0)) {
+    const average = exact(stock.qty).gt(0)
+      ? exact(stock.average).times(stock.qty).plus(cost).div(held)
+      : cost.div(qty)
+    stock.average = fixed(most(average, 0), RATE_PLACES)
+  }
+  stock.qty = toQty(held)
+}
+
+/** Values moves, given in date order, onward from each item's checkpoint. */
+export function valueMoves(
+  checkpoints: Closing[],
+  moves: ValuedMove[],
+): { closings: (Closing & { value: string })[]; lotRates: Map<string | null, string> } {
+  const stocks = new Map(checkpoints.map((checkpoint) => [checkpoint.itemId, { ...checkpoint }]))
+  const lotRates = new Map<string | null, string>()
+
+  function stockOf(itemId: string): Closing {
+    const nothing = { qty: '0', pieces: 0, average: '0', qtyAtJobWork: '0', valueAtJobWork: '0' }
+    const stock = stocks.get(itemId) ?? { itemId, date: '', ...nothing }
+    stocks.set(itemId, stock)
+    return stock
+  }
+
+  const costOf = (move: ValuedMove): Exact =>
+    exact(lotRates.get(move.drawsOn) ?? move.drawnRate)
+      .times(move.drawnQty ?? 0)
+      .plus(move.cost ?? 0)
+
+  function takeInCosted(costed: ValuedMove[]): void {
+    for (const move of costed.filter(opensLot))
+      lotRates.set(move.lotId, fixed(most(costOf(move), 0).div(move.lotQty ?? 1), RATE_PLACES))
+    const inGodown = costed.filter((move) => !opensLot(move))
+    for (const [itemId, own] of groupsOf(inGodown, 'itemId'))
+      blend(stockOf(itemId), sum(own.map((move) => move.qty)), sum(own.map(costOf)))
+  }
+
+  /** Moves with a cost come first and lots leave at the result, except that a receipt waits for its own issue. */
+  function priceDay(day: ValuedMove[]): void {
+    const opened = new Set(day.filter(opensLot).map((move) => move.lotId))
+    const mustWait = ({ drawsOn }: ValuedMove): boolean =>
+      opened.has(drawsOn) && !lotRates.has(drawsOn)
+    let costed = day.filter((move) => move.cost !== null)
+    let issues = day.filter((move) => move.cost === null && opensLot(move))
+    for (;;) {
+      const ready = costed.filter((move) => !mustWait(move))
+      costed = costed.filter(mustWait)
+      takeInCosted(ready)
+      if (ready.length) continue
+      const awaited = new Set(costed.map((move) => move.itemId))
+      const issue =
+        issues.find(({ itemId }) => !awaited.has(itemId)) ??
+        issues.find(({ itemId, qty }) => exact(stockOf(itemId).qty).plus(qty).gte(0)) ??
+        issues[0]
+      if (!issue) return
+      issues = issues.filter((other) => other !== issue)
+      const stock = stockOf(issue.itemId)
+      lotRates.set(issue.lotId, stock.average)
+      stock.qty = toQty(exact(stock.qty).plus(issue.qty))
+    }
+  }
+
+  function close(itemId: string, date: Day, own: ValuedMove[]): Closing & { value: string } {
+    const stock = stockOf(itemId)
+    for (const move of own) {
+      if (move.cost === null && !opensLot(move)) stock.qty = toQty(exact(stock.qty).plus(move.qty))
+      stock.pieces += move.pieces
+      if (move.lotQty === null) continue
+      stock.qtyAtJobWork = toQty(exact(stock.qtyAtJobWork).plus(move.lotQty))
+      stock.valueAtJobWork = exact(lotRates.get(move.lotId) ?? move.lotRate)
+        .times(move.lotQty)
+        .plus(stock.valueAtJobWork)
+        .toFixed()
+    }
+    const value = toAmount(exact(stock.qty).times(stock.average).plus(stock.valueAtJobWork))
+    return { ...stock, date, value }
+  }
+
+  const closings = [...groupsOf(moves, 'date')].flatMap(([date, day]) => {
+    priceDay(day)
+    return [...groupsOf(day, 'itemId')].map(([itemId, own]) => close(itemId, date, own))
+  })
+  return { closings, lotRates }
+}
