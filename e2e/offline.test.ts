@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { expect, test } from 'vitest'
 import { openBooks, PASSWORD, signUp } from '../src/testing/test-books'
 import { useServer } from '../src/testing/test-server'
@@ -131,4 +132,104 @@ test("the next user of the phone neither sees nor sends the last one's entries",
   await phone.open('/')
   await signIn(owner)
   await expect.poll(() => invoicesOf(books)).toHaveLength(1)
+})
+
+test('an order, its bill, a receipt, a journal and a stock entry are all taken offline', async () => {
+  const books = await openBooks(server)
+  const buyer = await books.party('customer', '24', { name: 'Ambika Cloth' })
+  const phone = await newPhone(books)
+  await phone.see('Pending e-way bills: 0')
+  await goOffline(phone)
+  const saved = async (count) => {
+    await phone.tap('Save')
+    await phone.see(`${count} pending`)
+  }
+
+  await phone.open('/items/new')
+  await phone.fill({
+    'Item name': 'Georgette',
+    'HSN code': '540752',
+    'Opening quantity': '500',
+    Cost: '150',
+  })
+  await saved(1)
+  await phone.open('/orders/new')
+  await phone.pick('Customer', buyer.name)
+  await phone.tap('30 days')
+  await phone.tap('Next')
+  await phone.pick('Item', 'Georgette')
+  await phone.fill({ Quantity: '100', Rate: '200' })
+  await phone.tap('Next')
+  await saved(2)
+  await phone.open('/orders')
+  await phone.tapRow(buyer.name)
+  await phone.shot('offline-order')
+  await phone.tap('Convert to invoice')
+  await phone.tap('Next')
+  await saved(3)
+
+  await phone.open('/vouchers/new?kind=receipt')
+  await phone.pick('Received from', buyer.name)
+  await phone.fill({ Amount: '5000' })
+  await phone.shot('offline-receipt')
+  await saved(4)
+  await phone.open('/vouchers/new?kind=journal')
+  await phone.pick('Account', 'Claims allowed')
+  await phone.fill({ Debit: '700' })
+  await phone.tap('Party line')
+  await phone.pick('Party', buyer.name)
+  await phone.card('Line 2').fill({ Credit: '700' })
+  await saved(5)
+  await phone.open('/vouchers')
+  await phone.tapRow(buyer.name)
+  await phone.shot('offline-voucher')
+
+  await phone.open('/stock')
+  await phone.tapRow('Georgette')
+  await phone.shot('offline-item')
+  await phone.tap('Adjust stock')
+  await phone.fill({ Quantity: '25', Reason: 'Short in the count' })
+  await saved(6)
+  await phone.open('/stock-entries')
+  await phone.tapRow('Georgette')
+  await phone.open(`/parties/${buyer.id}`)
+  await phone.see(buyer.gstin)
+  await phone.shot('offline-party')
+
+  await phone.open('/pending')
+  await goOnline(phone)
+  await phone.see('Everything has reached the books.')
+  const first = async (collection) => (await books.user.get(books.at(collection))).rows[0]
+  expect(await first('orders')).toMatchObject({ status: 'closed' })
+  expect(await first('items')).toMatchObject({ stockQty: '375.000' })
+  // 21,000 billed, less 5,000 received and 700 allowed.
+  expect(await books.user.get(books.at('home'))).toMatchObject({ receivables: '15300.00' })
+  await books.expectWhole()
+})
+
+test('pickers and lists search 5,000 parties and 5,000 items after a restart offline', async () => {
+  const books = await openBooks(server, { allowNegativeStock: true })
+  const samples = { parties: await books.party(), items: await books.item({ openingQty: '0' }) }
+  for (const [name, { id }] of Object.entries(samples)) {
+    const table = sql.identifier(name)
+    await server.db
+      .execute(sql`insert into ${table} select copy.* from ${table} one, generate_series(1, 5000) n,
+      jsonb_populate_record(one, jsonb_build_object('id', md5(${name} || n)::uuid, 'name', 'Shree ' || ${name} || ' ' || n)) copy
+      where one.id = ${id}`)
+  }
+  const phone = await newPhone(books)
+  const stored = () => phone.page.evaluate(() => Object.values(globalThis.localStorage).join())
+  await expect
+    .poll(async () => /(?=[^]*parties 999")(?=[^]*items 999")/y.test(await stored()))
+    .toBe(true)
+  await goOffline(phone)
+  expect((await stored()).length).toBeLessThan(3_800_000)
+
+  await enterBill(phone, 'Shree parties 4999', 'Shree items 4998', '10')
+  await phone.open('/parties')
+  await phone.page.getByPlaceholder(/^Search/).fill('parties 4321')
+  await phone.tapRow('Shree parties 4321')
+  await phone.see(samples.parties.gstin)
+  await goOnline(phone)
+  await expect.poll(() => invoicesOf(books)).toMatchObject([{ partyName: 'Shree parties 4999' }])
 })

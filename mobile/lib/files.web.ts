@@ -6,6 +6,8 @@ import {
   type PickedFile,
   type SaveOutcome,
 } from './file-types'
+import { t } from './i18n'
+import { notify } from './notify'
 
 const FRAME_ID = 'print-frame'
 
@@ -30,8 +32,12 @@ async function openPrintDialog(html: string, fileName?: string): Promise<void> {
 export const printHtml = (html: string): Promise<void> => openPrintDialog(html)
 
 /** A browser makes a PDF only in its print dialog, with "Save as PDF". */
-export const sharePdf = (html: string, fileName: string): Promise<void> =>
-  openPrintDialog(html, fileName)
+export async function sharePdf(html: string, fileName: string): Promise<void> {
+  notify(t('Choose “Save as PDF”, then attach the file in WhatsApp.'))
+  // The dialog stops the page, so the words are given time to appear.
+  await new Promise((resolve) => setTimeout(resolve, 400))
+  await openPrintDialog(html, fileName)
+}
 
 /** The dialog does not tell whether it saved, so nothing is claimed. */
 export async function savePdf(html: string, fileName: string): Promise<SaveOutcome> {

@@ -7,7 +7,7 @@ import { say, type Phrase } from '@textile/core/phrase'
 import { Refusal } from '@textile/core/refusal'
 import { dotted, spoken, t } from './i18n'
 import { copyTimes, keepCopy, openCopies, readCopy, shrinkCopies } from './kept'
-import { ask, online, watchLine } from './line'
+import { ask, checkLine, online, watchLine } from './line'
 import { newId } from './new-id'
 import { notify, notifyError } from './notify'
 import { isLongList, queryClient } from './query-client'
@@ -131,7 +131,8 @@ function open(owner: string): NonNullable<typeof current> {
       void queryClient.invalidateQueries()
     }),
   ]
-  flush()
+  // An entry stays open to change until it is sent, so the line is tried first.
+  void checkLine().then(flush)
   return { owner, queue, stop: () => stops.forEach((stop) => stop()) }
 }
 

@@ -4,8 +4,11 @@ import axios from 'axios'
 import { ExpoRoot } from 'expo-router'
 import { getMockContext } from 'expo-router/testing-library'
 import { randomUUID } from 'node:crypto'
+import { queryClient } from '@/lib/query-client'
 
 configure({ asyncUtilTimeout: 60_000 })
+// Else each unused query's timer keeps Jest alive for five minutes.
+queryClient.setQueryDefaults([], { gcTime: Infinity })
 
 export const PASSWORD = 'a long enough password'
 
@@ -41,7 +44,11 @@ export async function openBooks() {
 }
 
 /** The whole app from its own routes. `renderRouter` would freeze the clock that the server needs. */
-export const launch = () => render(<ExpoRoot context={getMockContext('./app')} location="/" />)
+export function launch() {
+  // A real server answers when it likes, so its updates cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false
+  return render(<ExpoRoot context={getMockContext('./app')} location="/" />)
+}
 
 export const see = (text) => screen.findAllByText(text)
 
