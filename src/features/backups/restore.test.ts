@@ -239,3 +239,51 @@ scenario(
     )
   },
 )
+
+scenario(
+  'job work goes back lot by lot, around a challan that the portal may hold',
+  async (books) => {
+    const { user, at, cloth } = books
+    const mill = await books.party('processHouse')
+    const issue = (qty) =>
+      user.post(at('job-issues'), {
+        partyId: mill.id,
+        date: '2026-05-02',
+        process: 'dyeing',
+        lines: [{ itemId: cloth.id, qty, jobRate: '5', chargeOn: 'input' }],
+      })
+    const receive = ({ lines: [lot] }, qty) =>
+      user.post(at('job-receipts'), {
+        partyId: mill.id,
+        date: '2026-05-12',
+        challanNo: `M-${qty}`,
+        lines: [
+          {
+            issueLineId: lot.id,
+            clearedQty: qty,
+            outputs: [{ itemId: cloth.id, qty, grade: 'fresh' }],
+          },
+        ],
+      })
+    const old = await issue('500')
+    const backup = await books.backUp()
+    const [carried, plain] = [await receive(old, '200'), await receive(old, '100')]
+    const newer = await issue('300')
+    await receive(newer, '300')
+    await server.db.execute(
+      sql`update job_receipts set outcome_unknown = true where id = ${carried.id}`,
+    )
+
+    expect(outcomes(await books.restore(backup))).toMatchObject({
+      kept: [carried.number],
+      cancelled: expect.arrayContaining([plain.number, newer.number]),
+    })
+    expect((await user.get(`/job-issues/${old.id}`)).lines[0].pendingQty).toBe('300.000')
+    expect((await books.report('stock')).rows).toMatchObject([
+      { qty: '700.000', qtyAtJobWork: '300.000' },
+    ])
+    await server.db.execute(
+      sql`update job_receipts set outcome_unknown = false where id = ${carried.id}`,
+    )
+  },
+)

@@ -11,6 +11,7 @@ import { readDues, refitBill, settlementsOf } from '../../books/settlements'
 import { lockCompany } from '../../books/write'
 import { anyOf, rows, type Db } from '../../db/sql'
 import type { Services } from '../../http/services'
+import { PENDING } from '../job-work/lots-store'
 import { recountOrders } from '../orders/order-billing'
 import { stageBackup, type BackupHeader } from './backup-file'
 import {
@@ -199,6 +200,9 @@ export async function restore(
   for (const bill of await readDues(books, billIds))
     await refitBill(books, bill, await settlementsOf(books, [bill.id]))
   await recountOrders(books)
+  await db.execute(
+    sql`update job_lots lot set pending_qty = ${PENDING} where lot.company_id = ${companyId} and pending_qty <> ${PENDING}`,
+  )
 
   const reason = `Backup of ${formatMoment(header.createdAt)}`
   const listed: Listed[][] = []

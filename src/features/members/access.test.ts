@@ -5,6 +5,7 @@ import { beforeAll, expect, test } from 'vitest'
 import { enterDemo, SAMPLE_LOGINS } from '../../demo/demo'
 import { caller, openBooks, signUp } from '../../testing/test-books'
 import { useServer } from '../../testing/test-server'
+import { jobLots } from '../job-work/job-work-tables'
 
 // Who may call what. It is written out here, apart from the routes, so that a new route or a loosened
 // one fails until someone decides. `~` is `/companies/{id}`; a closing `*` lets brokers in as well.
@@ -15,9 +16,11 @@ const EXPECTED = {
     GET /reports, GET /reports/{type}, GET /reports/{type}/export,
     GET /report-views, POST /report-views, DELETE /report-views/{id}`,
   member: `GET ~*, GET ~/open-items*, GET ~/settlements*, GET ~/opening-split, GET ~/line-hint, GET ~/portal,
+    GET ~/job-lots, GET /job-lots/{id}, GET ~/job-parties, GET ~/job-terms, GET ~/job-charges,
     GET /invoices/{id}/msme, GET /parties/{id}/msme, GET ~/audit/entries/{seq}`,
   canAdd: `PUT /invoices/{id}/draft, POST ~/allocations, POST ~/returns/gstr2b,
     GET ~/imports/template, POST ~/imports/preview, POST ~/imports,
+    GET ~/job-tds, POST /job-issues/{id}/lot-note, POST /job-receipts/{id}/sale, POST /job-bills/{id}/claim,
     POST /invoices/{id}/einvoice, GET /invoices/{id}/einvoice/upload, POST /invoices/{id}/einvoice/result,
     POST ~/einvoice/upload, POST ~/einvoice/results, POST ~/ewaybill/upload,
     GET ~/held-numbers, PUT ~/held-numbers/claim, DELETE ~/held-numbers/claim`,
@@ -25,7 +28,7 @@ const EXPECTED = {
     POST ~/allocations/undo, POST /vouchers/{id}/bounce, GET ~/audit/lost-edits`,
   canDelete: `POST /invoices/{id}/cancel`,
   canViewReports: `GET ~/home, GET ~/check, GET ~/audit/verify, GET ~/audit/download,
-    GET ~/returns/summary, GET ~/returns/gstr1, GET ~/returns/gstr1-buyers, GET ~/returns/gstr3b,
+    GET ~/returns/summary, GET ~/returns/gstr1, GET ~/returns/gstr1-buyers, GET ~/returns/gstr3b, GET ~/returns/itc04,
     GET /parties/{id}/unsettled-commission, GET /parties/{id}/brokerage-quote`,
   owner: `PUT ~, PUT ~/lock, GET ~/members, PUT ~/members/{userId}, DELETE ~/members/{userId},
     GET ~/invitations, POST ~/invitations, DELETE ~/invitations/{invitationId},
@@ -35,7 +38,8 @@ const EXPECTED = {
 
 /** Each has the five usual routes. */
 const COLLECTIONS = `parties*, invoices*, orders*, brokerage-bills*, statutory-figures*, items, accounts, vouchers, opening-bills,
-  stock-entries, commission-terms, tds-deductions, gst-returns, agency-bills, agency-payments, agency-invoices`
+  stock-entries, commission-terms, tds-deductions, gst-returns, agency-bills, agency-payments, agency-invoices,
+  job-issues, job-receipts, job-bills`
 
 /** Each can have an e-way bill. */
 const CONSIGNMENTS = ['invoices']
@@ -214,7 +218,7 @@ test("a broker reaches no other party's records, by list or by address", async (
 
 test('each route refuses a stranger, an outsider, a broker and a member without its flag', async () => {
   recordIds.companies = companyId
-  for (const { path, table } of server.services.kinds) {
+  for (const { path, table } of [...server.services.kinds, { path: 'job-lots', table: jobLots }]) {
     const [found] = await server.db
       .select()
       .from(table)
