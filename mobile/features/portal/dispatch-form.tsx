@@ -12,6 +12,7 @@ import type { PanelProps } from './doubt-panel'
 import { BLANK_LEG, LegFields } from './leg-fields'
 import { PortalFault } from './portal-fault'
 import { ask, usePortalLink } from './portal-link'
+import type { UploadFile } from './upload-sheet'
 
 const BLANK = { ...BLANK_LEG, distanceKm: '', transporter: '', transporterId: '', partAOnly: false }
 
@@ -20,7 +21,7 @@ export type IrnStep = 'possible' | 'due' | null
 
 interface DispatchFormProps extends PanelProps {
   irn: IrnStep
-  onFile(content: unknown): void
+  onFile(about: UploadFile['about'], content: unknown): void
 }
 
 export function DispatchForm({
@@ -41,15 +42,15 @@ export function DispatchForm({
       return work(dispatch)
     })
   const generate = sending(async (dispatch) => {
-    if (!direct) return onFile(await ask(`${address}/ewaybill/upload`, dispatch))
+    if (!direct) return onFile('eway', await ask(`${address}/ewaybill/upload`, dispatch))
     await call(`${address}/ewaybill`, dispatch)
     notify(t('E-way bill generated'))
   })
   const generateBoth = sending(async (ewayBill) => {
+    if (!direct) return onFile('irn', await ask(`${address}/einvoice/upload`, ewayBill))
     await call(`${address}/einvoice`, { ewayBill })
     notify(t('IRN and e-way bill generated'))
   })
-  const both = direct && irn !== null
 
   return (
     <>
@@ -80,7 +81,7 @@ export function DispatchForm({
         {!partAOnly && <LegFields form={form} />}
       </Fold>
       <PortalFault form={form} address={address} document={document} />
-      {!(both && irn === 'due') && (
+      {irn !== 'due' && (
         <Button
           icon="car-outline"
           label={t('Generate e-way bill')}
@@ -88,7 +89,7 @@ export function DispatchForm({
           onPress={generate}
         />
       )}
-      {both && (
+      {irn && (
         <Button
           look={irn === 'due' ? 'filled' : 'tinted'}
           label={t('E-invoice and e-way bill together')}

@@ -12,6 +12,7 @@ import { Button, ButtonRow } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCan } from '@/lib/company'
+import { requireConnection } from '@/lib/data'
 import { printHtml, sharePdf } from '@/lib/files'
 import { dotted, spoken, t } from '@/lib/i18n'
 import { messageOf, notify } from '@/lib/notify'
@@ -75,7 +76,7 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
           look="outlined"
           icon="share-outline"
           label={t('Share')}
-          onPress={() => sharePdf(html(), `EWB ${ewbNo}`)}
+          onPress={() => requireConnection().then(() => sharePdf(html(), `EWB ${ewbNo}`))}
         />
       </ButtonRow>
       {canAdd && direct && live && (
@@ -113,8 +114,12 @@ export function EwaySection({ irn, ...props }: PanelProps & { irn: IrnStep }): R
   const [wanted, setWanted] = useState(false)
   const [file, setFile] = useState<UploadFile | null>(null)
   const canMake = useCan('canAdd') && !clash && !status.irnCancelled
+  const { direct } = usePortalLink(status.portal)
   if (!need) return null
-  const shown = need.needed || wanted || status.doubts.some(({ about }) => about === 'eway')
+  // The e-way website takes no file for an invoice that has an IRN.
+  const byWebsite = !direct && !!document.irn && document.type === 'invoice'
+  const awaited = status.doubts.some(({ about }) => about === 'eway')
+  const shown = need.needed || wanted || awaited
   return (
     <Section icon="car-outline" title={t('E-way bill')}>
       {ewayBill ? (
@@ -131,16 +136,28 @@ export function EwaySection({ irn, ...props }: PanelProps & { irn: IrnStep }): R
       )}
       {!ewayBill && canMake && shown && (
         <>
-          <DispatchForm
-            {...props}
-            key={JSON.stringify(status.dispatch)}
-            irn={irn}
-            onFile={(content) =>
-              setFile({ about: 'eway', name: `e-way bill ${document.number ?? ''}`, content })
-            }
-          />
+          {byWebsite ? (
+            <Notice
+              message={t(
+                "This bill has an IRN, so make its e-way bill from the IRN on the invoice portal's website. Then type the number in.",
+              )}
+            />
+          ) : (
+            <DispatchForm
+              {...props}
+              key={JSON.stringify(status.dispatch)}
+              irn={irn}
+              onFile={(about, content) =>
+                setFile({
+                  about,
+                  name: `${about === 'irn' ? 'e-invoice' : 'e-way bill'} ${document.number ?? ''}`,
+                  content,
+                })
+              }
+            />
+          )}
           <Button
-            look="link"
+            look={byWebsite || awaited ? 'tinted' : 'link'}
             label={t('Type in one made elsewhere')}
             onPress={() => router.push(`/portal${address}/typed`)}
           />

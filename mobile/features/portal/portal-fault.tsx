@@ -8,7 +8,7 @@ import { useCan } from '@/lib/company'
 import { useEntryForm, type EntryForm, type FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
 
-export type PortalDocument = Carried & { number?: string | null; lines?: object[] }
+export type PortalDocument = Carried & { number?: string | null; type?: string; lines?: object[] }
 
 const NO_FIELDS = { schema: z.object({}), initial: {} }
 

@@ -46,9 +46,7 @@ function ResultForm({ title, address, document }: PanelProps & { title: string }
       subtitle={document.number ?? undefined}
     >
       <Section icon="document-outline" title={t('From a file')}>
-        <Text color="muted">
-          {t('The signed JSON from the e-invoice website, zipped or not, or its Excel list.')}
-        </Text>
+        <Text color="muted">{t('The signed JSON from the e-invoice website, zipped or not.')}</Text>
         <Button
           look="tinted"
           icon="folder-open-outline"

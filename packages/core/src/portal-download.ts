@@ -7,7 +7,7 @@ function ascii(bytes: ArrayLike<number>): string {
   ).join('')
 }
 
-/** The text of a download from the portal: JSON, or every file in a zip or an Excel workbook. */
+/** The text of a download from the portal: JSON, or every file in a zip. */
 export function downloadText(bytes: Uint8Array): string {
   if (bytes[0] !== 0x50 || bytes[1] !== 0x4b) return ascii(bytes)
   const files: { content?: Uint8Array }[] = CFB.read(bytes, { type: 'array' }).FileIndex

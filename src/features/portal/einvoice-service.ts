@@ -13,6 +13,7 @@ import { assertRegistrable, einvoicePayload, expectedIrn, invoiceFigures } from 
 import { addDoubt, runErrand, type Errand, type Job } from './errand'
 import { assertShippable, irpCarriage } from './eway-payload'
 import { obtainEway, prepareEway } from './eway-service'
+import { takeTransport } from './eway-store'
 import { refreshInvoice } from './invoice-consignor'
 import { amendPapers, assertIdle, readPapers, settle, type Papers } from './papers'
 import { sameFigures, type Registration } from './signed-invoice'
@@ -34,6 +35,7 @@ export function takeIrn({ document, state }: Papers<Invoice>, found: Registratio
     return 'irnCancel'
   }
   if (!sameFigures(found.figures, invoiceFigures(document))) {
+    if (document.irn) throw invalid('hasIrn', say('This bill has an IRN already.'))
     state.otherIrn = found
     // The portal holds something, so the bill must stay flagged until that is cleared up.
     if (!state.doubts.some(({ about }) => about === 'irn'))
@@ -42,7 +44,7 @@ export function takeIrn({ document, state }: Papers<Invoice>, found: Registratio
   }
   const { irn, ackNo, ackDate, signedQr, signedInvoice } = found
   Object.assign(document, { irn, ackDate, signedQr, ackNo: ackNo ?? document.ackNo })
-  document.portalTest ||= found.test
+  document.portalTest = found.test || (document.portalTest && !!document.ewbNo)
   Object.assign(state, {
     signedInvoice: signedInvoice ?? state.signedInvoice,
     otherIrn: null,
@@ -154,18 +156,24 @@ async function carriageFor(books: Books, invoice: Invoice): Promise<object | und
 }
 
 /** One bill's entry in the website's upload file. From here on the portal may hold it. */
-export function irnForUpload({ id, write }: Job<Invoice>): Promise<object> {
+export function irnForUpload(job: Job<Invoice>, ewayBill: Dispatch | null = null): Promise<object> {
+  const { id, write } = job
   return write(async (books) => {
     const found = await readPapers(books, invoiceKind, id)
     assertIdle(found.state, books.now)
     if (found.document.irn) throw invalid('hasIrn', say('This bill has an IRN already.'))
     const invoice = await prepareIrn(books, found)
+    const dispatch = ewayBill && dispatchOf(invoice, ewayBill)
+    const EwbDtls = dispatch
+      ? irpCarriage(await prepareEway(books, job, dispatch), dispatch)
+      : await carriageFor(books, invoice)
     await amendPapers(books, invoiceKind, id, (papers) => {
+      if (dispatch) takeTransport(papers.document, dispatch)
       addDoubt(papers, { about: 'irn', via: 'upload', at: books.now.toISOString() })
       noteSent(papers)
       return { action: 'uploadFile' }
     })
-    return { ...einvoicePayload(invoice), EwbDtls: await carriageFor(books, invoice) }
+    return { ...einvoicePayload(invoice), EwbDtls }
   })
 }
 

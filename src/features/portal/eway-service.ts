@@ -119,9 +119,10 @@ export async function checkEway(errand: Errand, given: Partial<Dispatch> = {}): 
   if (!errand.doubts('eway')) return
   const consignment = await consignmentOf(job.access, job, document)
   const irn = irnFor(document, consignment)
-  const permit = await (irn
-    ? session.findEwayByIrn(irn)
-    : session.findEwayByDocument(documentKey(consignment)))
+  // One that was made before the IRN is known by its document alone.
+  const permit =
+    (irn && (await session.findEwayByIrn(irn))) ||
+    (await session.findEwayByDocument(documentKey(consignment)))
   if (permit && !permit.found?.cancelled) return adopt(errand, permit, given)
   await errand.keep(async (papers, books) => void (await releaseEway(books, papers)))
 }

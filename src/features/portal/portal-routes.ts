@@ -34,7 +34,7 @@ import { invoiceConsignor } from './invoice-consignor'
 import type { Consignor } from './papers'
 import { Portal } from './portal'
 import { homeOf, readDesk } from './portal-desk'
-import { busyWatcher, checkWithPortal, disown, heldWatcher, readStatus } from './portal-status'
+import { busyWatcher, checkWithPortal, disown, readStatus } from './portal-status'
 import { mishapInput } from './stand-in/stand-in'
 
 const CHALLANS: Consignor[] = []
@@ -145,6 +145,12 @@ function mountEinvoices(api: Api, portal: Portal): void {
     'einvoice/upload',
     { summary: 'Its e-invoice as an upload file', right },
     async (job) => [await irnForUpload(job)],
+  )
+  route(
+    'post',
+    'einvoice/upload',
+    { summary: 'Its e-invoice and e-way bill as one upload file', right, body: dispatchInput },
+    async (job, dispatch) => [await irnForUpload(job, dispatch)],
   )
   route(
     'post',
@@ -267,6 +273,6 @@ function routes(api: Api): void {
 
 export const portalFeature: Feature = {
   routes,
-  watchers: [...CONSIGNORS.map(busyWatcher), ...CHALLANS.map(heldWatcher)],
+  watchers: CONSIGNORS.map(busyWatcher),
   home: async (access) => homeOf(await readDesk(access, invoiceConsignor, CHALLANS)),
 }

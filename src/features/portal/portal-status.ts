@@ -1,7 +1,6 @@
-import { isDeepStrictEqual } from 'node:util'
 import { routeOf, type Carried, type Consignment } from '@textile/core/consignment'
 import { ewayNeed, haulOf } from '@textile/core/eway-rules'
-import { hasLiveEwayBill, type Invoice } from '@textile/core/invoice'
+import type { Invoice } from '@textile/core/invoice'
 import { say } from '@textile/core/phrase'
 import { dispatchOf, type Clash, type Credentials, type PortalStatus } from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
@@ -109,33 +108,6 @@ export function busyWatcher({ kind }: Consignor): Watcher<Carried & { againstId?
       const id =
         action === 'create' ? after?.againstId : ['edit', 'delete'].includes(action) && before?.id
       if (id) assertIdle(await readState(books, id), books.now)
-    },
-  }
-}
-
-/** For documents other than invoices, which keep this rule themselves. */
-export function heldWatcher({ kind, consignment }: Consignor): Watcher<Carried> {
-  return {
-    entity: kind.entity,
-    async changed(books, before, after, action) {
-      if (!before || !['edit', 'delete'].includes(action)) return
-      const live = hasLiveEwayBill(before, books.now)
-      if (action === 'delete' && (live || before.outcomeUnknown))
-        throw invalid(
-          'heldByPortal',
-          say('This document has an e-way bill, or may have one. Cancel that first.'),
-        )
-      if (
-        live &&
-        after &&
-        !isDeepStrictEqual(await consignment(books, before), await consignment(books, after))
-      )
-        throw invalid(
-          'heldByPortal',
-          say(
-            'This document has an e-way bill, so its goods cannot change. Cancel the e-way bill first.',
-          ),
-        )
     },
   }
 }

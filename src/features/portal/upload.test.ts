@@ -185,3 +185,14 @@ scenario('PORTAL=nic speaks over real HTTP, and a closed port leaves no flag', a
   )
   expect((await next.read()).outcomeUnknown).toBe(false)
 })
+
+scenario(
+  'one file asks for the IRN and its e-way bill, which no other file then may',
+  async (books) => {
+    const bill = await aBill(books)
+    const file = await bill.do('einvoice/upload', { partAOnly: true, distanceKm: 280 })
+    expect(file[0].EwbDtls).toEqual({ Distance: 280, TransId: books.company.gstin })
+    await bill.do('einvoice/result', { text: JSON.stringify(await website(file, server.now())) })
+    expectRefusal(await bill.try('ewaybill/upload', lorry), 422, 'byIrn')
+  },
+)

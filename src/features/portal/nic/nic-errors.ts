@@ -24,7 +24,7 @@ export const MEANINGS: Meaning[] = [
     label("This API user does not belong to the company's GSTIN. ({{said}})"),
   ],
   [
-    '1010 109 110',
+    '1010 110',
     null,
     label(
       "The portal does not accept this server's client id. Tell whoever runs the server. ({{said}})",
