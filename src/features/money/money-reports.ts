@@ -22,7 +22,13 @@ const CHOICES: ReportChoice[] = [
   {
     key: 'interestPct',
     label: label('Interest a year'),
-    options: ['18', '12', '15', '21', '24'].map((value) => ({ value, label: `${value}%` })),
+    options: [
+      { value: '18', label: label('Interest at 18%') },
+      { value: '12', label: label('Interest at 12%') },
+      { value: '15', label: label('Interest at 15%') },
+      { value: '21', label: label('Interest at 21%') },
+      { value: '24', label: label('Interest at 24%') },
+    ],
   },
 ]
 

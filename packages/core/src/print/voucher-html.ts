@@ -89,7 +89,12 @@ export function voucherHtml(voucher: Voucher, company: Company, party: Letterhea
     columns([
       [section('In words', amountInWords(amount)), section('Narration', voucher.narration)],
       sums(
-        [['On account', exact(onAccount).gt(0) && formatAmount(onAccount)]],
+        exact(onAccount).gt(0) && mode
+          ? [
+              ['Against bills', formatAmount(exact(amount).minus(onAccount))],
+              ['On account', formatAmount(onAccount)],
+            ]
+          : [],
         ['Total', formatRupees(amount)],
       ),
     ]),
