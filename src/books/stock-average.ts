@@ -89,11 +89,15 @@ export function valueMoves(
     let costed = day.filter((move) => move.cost !== null)
     let issues = day.filter((move) => move.cost === null && opensLot(move))
     for (;;) {
-      const ready = costed.filter((move) => !mustWait(move))
-      costed = costed.filter(mustWait)
+      const awaited = new Set(costed.filter(mustWait).map((move) => move.itemId))
+      // A cost with no goods waits too, so that it finds the day's cloth there to bear it.
+      const waits = (move: ValuedMove): boolean =>
+        mustWait(move) ||
+        (awaited.has(move.itemId) && !move.lotId && !move.drawsOn && exact(move.qty).isZero())
+      const ready = costed.filter((move) => !waits(move))
+      costed = costed.filter(waits)
       takeInCosted(ready)
       if (ready.length) continue
-      const awaited = new Set(costed.map((move) => move.itemId))
       const issue =
         issues.find(({ itemId }) => !awaited.has(itemId)) ??
         issues.find(({ itemId, qty }) => exact(stockOf(itemId).qty).plus(qty).gte(0)) ??

@@ -1,0 +1,1 @@
+export { NewBillScreen as default } from '@/features/job-work/bill-screens'

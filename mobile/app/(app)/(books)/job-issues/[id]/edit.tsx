@@ -1,0 +1,1 @@
+export { EditIssueScreen as default } from '@/features/job-work/issue-form-screen'

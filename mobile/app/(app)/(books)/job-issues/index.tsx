@@ -1,0 +1,1 @@
+export { IssueListScreen as default } from '@/features/job-work/challan-screens'

@@ -1,0 +1,1 @@
+export { NewIssueScreen as default } from '@/features/job-work/issue-form-screen'

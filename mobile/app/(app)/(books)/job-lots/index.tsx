@@ -1,0 +1,1 @@
+export { LotListScreen as default } from '@/features/job-work/lot-screen'

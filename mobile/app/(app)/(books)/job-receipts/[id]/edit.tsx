@@ -1,0 +1,1 @@
+export { EditReceiptScreen as default } from '@/features/job-work/receipt-form-screen'

@@ -1,0 +1,1 @@
+export { ReceiptListScreen as default } from '@/features/job-work/challan-screens'

@@ -1,0 +1,1 @@
+export { NewReceiptScreen as default } from '@/features/job-work/receipt-form-screen'

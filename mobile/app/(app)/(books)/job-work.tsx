@@ -1,0 +1,1 @@
+export { JobWorkScreen as default } from '@/features/job-work/job-work-screen'
