@@ -92,9 +92,9 @@ export function ExportSheet(props: ExportSheetProps): ReactElement {
 
   async function deliver(format: Format, how: 'save' | 'share'): Promise<void> {
     assertFits(report.rowCount, format)
-    await requireConnection()
     setProgress({ read: 0, of: report.rowCount })
     try {
+      await requireConnection()
       const pages = await readWholeReport(api, { type: listing.type, query, format }, (now) => {
         setProgress(now)
         return isOpen.current

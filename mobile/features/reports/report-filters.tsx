@@ -5,11 +5,10 @@ import {
   type Report,
   type ReportListing,
 } from '@textile/core/report'
-import clsx from 'clsx'
 import { useState, type ReactElement } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 import { FieldRow } from '@/components/layout/section'
-import { Button } from '@/components/ui/button'
+import { Button, IconButton } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
 import { DateInput } from '@/components/ui/date-input'
 import { Icon, type IconName } from '@/components/ui/icon'
@@ -42,28 +41,22 @@ export type Panel = 'period' | 'filters' | 'columns' | 'views' | 'export'
 function Pill({
   icon,
   text,
-  set,
   onPress,
 }: {
   icon?: IconName
   text: string
-  set?: boolean
   onPress(): void
 }): ReactElement {
-  const color = set ? 'primary-deep' : 'ink'
   return (
     <Pressable
       role="button"
       aria-label={text}
       hitSlop={3}
       onPress={onPress}
-      className={clsx(
-        'min-h-[38px] max-w-64 flex-row items-center gap-1.5 rounded-full border px-3 active:opacity-70',
-        set ? 'border-primary-edge bg-primary-tint' : 'border-line bg-page',
-      )}
+      className="min-h-[38px] max-w-64 flex-row items-center gap-1.5 rounded-full border border-primary-edge bg-primary-tint px-3 active:opacity-70"
     >
-      {icon && <Icon name={icon} size={15} color={color} />}
-      <Text strong size="label" color={color} numberOfLines={1} className="shrink">
+      {icon && <Icon name={icon} size={15} color="primary-deep" />}
+      <Text strong size="label" color="primary-deep" numberOfLines={1} className="shrink">
         {text}
       </Text>
     </Pressable>
@@ -85,9 +78,12 @@ export function filterTexts(
       ([filter, name]) =>
         `${t(RECORD_FILTERS[filter as RecordFilter])}: ${filter === 'accountId' ? t(name) : name}`,
     ),
-    ...listing.choices.map(({ key, options }) =>
-      t((options.find(({ value }) => value === params[key]) ?? options[0])?.label ?? ''),
-    ),
+    // The first choice says which report this is; the others matter only once they are changed.
+    ...listing.choices.flatMap(({ key, label, options }, index) => {
+      const chosen = options.find(({ value }) => value === params[key]) ?? options[0]
+      if (!chosen || (index > 0 && chosen === options[0])) return []
+      return index > 0 ? `${t(label)}: ${t(chosen.label)}` : t(chosen.label)
+    }),
   ]
 }
 
@@ -102,25 +98,26 @@ export function FilterBar({
   const presetName = listing.filters.includes('period') ? preset?.label : preset?.asOf
   const dates = period.from ? periodText(period) : t('Up to {{day}}', { day: formatDay(period.to) })
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="shrink-0 grow-0">
-      <View className="flex-row gap-2 px-4 pb-3 pt-1">
-        {isDated(listing) && (
-          <Pill
-            set
-            icon="calendar-outline"
-            text={presetName ? t(presetName) : dates}
-            onPress={() => onOpen('period')}
-          />
-        )}
-        {filterTexts(settings, report).map((text) => (
-          <Pill key={text} set text={text} onPress={() => onOpen('filters')} />
-        ))}
-        <Pill icon="funnel-outline" text={t('Filters')} onPress={() => onOpen('filters')} />
-        {report && (
-          <Pill icon="options-outline" text={t('Columns')} onPress={() => onOpen('columns')} />
-        )}
-      </View>
-    </ScrollView>
+    <View className="flex-row items-center pb-2 pr-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} className="flex-1">
+        <View className="flex-row gap-2 py-1 pl-4 pr-2">
+          {isDated(listing) && (
+            <Pill
+              icon="calendar-outline"
+              text={presetName ? t(presetName) : dates}
+              onPress={() => onOpen('period')}
+            />
+          )}
+          {filterTexts(settings, report).map((text) => (
+            <Pill key={text} text={text} onPress={() => onOpen('filters')} />
+          ))}
+        </View>
+      </ScrollView>
+      <IconButton icon="funnel-outline" label={t('Filters')} onPress={() => onOpen('filters')} />
+      {report && (
+        <IconButton icon="options-outline" label={t('Columns')} onPress={() => onOpen('columns')} />
+      )}
+    </View>
   )
 }
 

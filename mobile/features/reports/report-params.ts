@@ -87,8 +87,11 @@ export function periodText({ from, to }: Period): string {
 
 export const NO_GROUPS = 'none'
 
-export function groupOf(listing: ReportListing, { groupBy }: Params): string | null {
-  return groupBy === NO_GROUPS ? null : groupBy || (listing.groupedBy ?? null)
+export function groupOf(listing: ReportListing, { groupBy, companyId }: Params): string | null {
+  if (groupBy) return groupBy === NO_GROUPS ? null : groupBy
+  // A return or a statement is one company's, so several companies are listed apart.
+  const keepsApart = listing.group === 'gst' || listing.group === 'books'
+  return companyId === 'all' && keepsApart ? 'company' : (listing.groupedBy ?? null)
 }
 
 const withoutBlanks = (params: Record<string, string | null>): Params =>

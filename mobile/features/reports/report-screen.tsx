@@ -29,7 +29,7 @@ import {
   type Panel,
   type Settings,
 } from './report-filters'
-import { isDated, nextSort, serverQuery, type Params } from './report-params'
+import { isDated, nextSort, presetOf, serverQuery, type Params } from './report-params'
 import { ReportTable } from './report-table'
 import { useListings, useReport, useReportingCompanies } from './use-report'
 
@@ -184,8 +184,8 @@ function OpenReport({ listing, given }: { listing: ReportListing; given: Params 
       fixed
       title={t(listing.title)}
       subtitle={dotted(
-        report && periodAsked(listing, report),
         params.companyId === 'all' ? t('All companies') : companyName,
+        report && presetOf(listing, params) && periodAsked(listing, report),
       )}
       actions={
         <>

@@ -211,6 +211,29 @@ function Heading({
   )
 }
 
+/** A bar above the headings that shows how much of the table's width is in view, and where. */
+function SidewaysBar({
+  grid: { offset, room },
+  width,
+}: {
+  grid: Grid
+  width: number
+}): ReactElement {
+  const thumb = {
+    width: (room * room) / width,
+    height: 3,
+    borderRadius: 2,
+    backgroundColor: colors.primary,
+  }
+  return (
+    <View aria-hidden className="h-[3px] bg-line">
+      <Animated.View
+        style={[thumb, { transform: [{ translateX: Animated.multiply(offset, room / width) }] }]}
+      />
+    </View>
+  )
+}
+
 /** Scrolls both ways, and draws only the rows in view. Its headings, totals and first column stay. */
 export function ReportTable({
   columns,
@@ -243,45 +266,46 @@ export function ReportTable({
       }),
     [offset],
   )
+  const width = grid.widths.reduce((sum, each) => sum + each, 0)
   return (
-    <Animated.ScrollView
-      horizontal
-      bounces={false}
-      scrollEventThrottle={1}
-      onScroll={onScroll}
-      onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.width)}
-      style={{ flex: 1 }}
-    >
-      <View
-        className="border-t border-line"
-        style={{ width: grid.widths.reduce((sum, width) => sum + width, 0) }}
+    <View className="flex-1">
+      {width - room > 8 && <SidewaysBar grid={grid} width={width} />}
+      <Animated.ScrollView
+        horizontal
+        bounces={false}
+        scrollEventThrottle={1}
+        onScroll={onScroll}
+        onLayout={({ nativeEvent }) => setLaidOut(nativeEvent.layout.width)}
+        style={{ flex: 1 }}
       >
-        <Cells
-          grid={grid}
-          fill="quiet"
-          cells={columns.map((column) => (
-            <Heading key={column.key} {...{ column, sort, onSort }} />
-          ))}
-        />
-        <View className="flex-1">
-          <FlashList
-            {...refresh}
-            data={lines}
-            extraData={grid}
-            getItemType={({ kind }) => kind}
-            renderItem={({ item }) => <Line grid={grid} line={item} onOpen={onOpen} />}
-            maintainVisibleContentPosition={{ disabled: true }}
-            onEndReached={onEnd}
-            onEndReachedThreshold={2}
-            ListFooterComponent={
-              <Pinned grid={grid} style={{ width: room, padding: 16, gap: 12 }}>
-                {footer}
-              </Pinned>
-            }
+        <View className="border-t border-line" style={{ width }}>
+          <Cells
+            grid={grid}
+            fill="quiet"
+            cells={columns.map((column) => (
+              <Heading key={column.key} {...{ column, sort, onSort }} />
+            ))}
           />
+          <View className="flex-1">
+            <FlashList
+              {...refresh}
+              data={lines}
+              extraData={grid}
+              getItemType={({ kind }) => kind}
+              renderItem={({ item }) => <Line grid={grid} line={item} onOpen={onOpen} />}
+              maintainVisibleContentPosition={{ disabled: true }}
+              onEndReached={onEnd}
+              onEndReachedThreshold={2}
+              ListFooterComponent={
+                <Pinned grid={grid} style={{ width: room, padding: 16, gap: 12 }}>
+                  {footer}
+                </Pinned>
+              }
+            />
+          </View>
+          {total && <Line grid={grid} line={total} />}
         </View>
-        {total && <Line grid={grid} line={total} />}
-      </View>
-    </Animated.ScrollView>
+      </Animated.ScrollView>
+    </View>
   )
 }

@@ -119,8 +119,8 @@ function sheetsOf(file: Gstr1, buyers: Record<string, string>): Record<string, C
       ),
     ],
     b2cs: [
-      ['Type', PLACE, APPLICABLE, ...RATED, OPERATOR],
-      ...b2cs.map((row) => [row.typ, place(row.pos), null, ...rated(row)]),
+      ['Type', PLACE, 'Rate', APPLICABLE, ...RATED.slice(1), OPERATOR],
+      ...b2cs.map(({ typ, pos, rt, txval, csamt }) => [typ, place(pos), rt, null, txval, csamt]),
     ],
     cdnr: [
       [...BUYER, ...NOTE, 'Reverse Charge', 'Note Supply Type', 'Note Value', APPLICABLE, ...RATED],

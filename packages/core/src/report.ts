@@ -33,6 +33,8 @@ export interface ReportColumn {
   groupable?: boolean
   /** An amount whose sign is a side: positive shows as Dr, negative as Cr. */
   drCr?: boolean
+  /** The key of a row's value that sorts in this one's place. */
+  sortsBy?: string
 }
 
 /** A filter of the report's own, sent as a query parameter. The first option is the default. */

@@ -33,7 +33,7 @@ export interface ReportScope {
 
 export interface ReportDefinition extends Omit<ReportListing, 'choices'> {
   choices?: ReportChoice[]
-  columns: ReportColumn[] | ((scope: Pick<ReportScope, 'choices'>) => ReportColumn[])
+  columns: ReportColumn[] | ((scope: Pick<ReportScope, 'choices' | 'partyId'>) => ReportColumn[])
   /** Keys of the default order, "-" for descending. Together they should tell rows apart. */
   order: string[]
   /**

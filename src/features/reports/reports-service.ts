@@ -65,6 +65,17 @@ function columnNamed(columns: ReportColumn[], key: string, field: string): Repor
   return column
 }
 
+/** A document's number sorts as a series runs: 9 comes before 10. */
+function orderBy(key: string, columns: ReportColumn[]): SQL[] {
+  const name = key.replace(/^-/, '')
+  const column = sql`${sql.identifier(columns.find((each) => each.key === name)?.sortsBy ?? name)}`
+  const parts =
+    name === 'number'
+      ? [sql`rtrim(${column}::text, '0123456789')`, sql`length(${column}::text)`, column]
+      : [column]
+  return parts.map((part) => sql`${part} ${sql.raw(name === key ? 'asc' : 'desc nulls last')}`)
+}
+
 type Paged = Pick<Report, 'rows' | 'next' | 'totals' | 'subtotals' | 'rowCount'>
 
 async function runQuery(
@@ -93,10 +104,7 @@ async function runQuery(
     columns.includes(COMPANY) && 'company',
     ...definition.order,
   ].filter((key) => typeof key === 'string')
-  const order = keys.map(
-    (key) =>
-      sql`${sql.identifier(key.replace(/^-/, ''))} ${sql.raw(key.startsWith('-') ? 'desc nulls last' : 'asc')}`,
-  )
+  const order = keys.flatMap((key) => orderBy(key, columns))
   const totalled = columns.filter(isTotalled)
   const sums = (over: SQL): SQL =>
     sql`array[${sql.join([sql`count(*) over ${over}`, ...totalled.map(({ key }) => sql`sum(${sql.identifier(key)}) over ${over}`)], sql`, `)}]::numeric[]::text[]`
@@ -181,7 +189,9 @@ export async function runReport(
     query,
   )
   const own =
-    typeof definition.columns === 'function' ? definition.columns({ choices }) : definition.columns
+    typeof definition.columns === 'function'
+      ? definition.columns({ choices, partyId: query.partyId })
+      : definition.columns
   const columns = isAll ? [COMPANY, ...own] : own
   const [firstDay = dayOf(now)] = allowed.map(({ fyStart }) => fyStart).sort()
 

@@ -91,11 +91,11 @@ function register(
       },
       { key: 'lrNo', label: label('LR number'), type: 'text', optional: true },
     ],
-    order: ['date', 'enteredAt', 'number'],
+    order: ['date', 'number'],
     rows: (
       scope,
     ) => sql`select i.company_id as "companyId", '/invoices/' || i.id as href, i.number, i.date,
-        i.entered_at as "enteredAt", date_trunc('month', i.date::timestamp)::date as month, p.name as party,
+        date_trunc('month', i.date::timestamp)::date as month, p.name as party,
         i.party->>'gstin' as gstin, ${documentType(kind)} as document, b.name as broker,
         ${named('i.place_of_supply', STATES)} as state, i.due_date as "dueDate", i.transporter, i.lr_no as "lrNo",
         i.irn, i.ewb_no as "ewbNo", i.supplier_no as "supplierNo", i.supplier_date as "supplierDate",

@@ -37,7 +37,8 @@ export function numberRuns({ companyIds, from, to }: ReturnScope): SQL {
     from (select n.*, d.status, ${named('n.series', NATURE_OF)} as nature, rtrim(n.number, '0123456789') as prefix,
         n.serial - row_number() over (partition by n.company_id, n.series, n.year, rtrim(n.number, '0123456789') order by n.serial) as run
       from (select company_id, id, status from invoices where ${ofPeriod} and kind = 'sale'
-) d
+        union all select company_id, id, status from job_issues where ${ofPeriod}
+        union all select company_id, id, status from job_receipts where ${ofPeriod}) d
       join document_numbers n on n.company_id = d.company_id and n.document_id = d.id) numbered
     where nature is not null group by company_id, nature, series, year, prefix, run`
 }

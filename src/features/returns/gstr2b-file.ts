@@ -20,7 +20,10 @@ export interface PortalPurchase extends Figures {
   replaces: { number: string; date: Day | null } | null
 }
 
-const figure = field.orElse(z.number().min(0).lt(1e12).transform(toAmount), '0.00')
+const figure = field.orElse(
+  z.preprocess((value) => (typeof value === 'number' ? toAmount(value) : value), field.amount),
+  '0.00',
+)
 const figures = { txval: figure, cgst: figure, sgst: figure, igst: figure }
 const number = field.text(30)
 const date = z

@@ -78,7 +78,7 @@ const gstr1: ReportDefinition = {
     { key: 'state', label: label('Place of supply'), type: 'text', groupable: true },
     TABLE,
   ],
-  order: ['table', 'date', 'enteredAt', 'number', 'rate'],
+  order: ['table', 'date', 'number', 'rate'],
   rows: (
     scope,
   ) => sql`select s.*, ${named('s.section', SECTIONS)} as "table", ${named('s."placeOfSupply"', STATES)} as state,
@@ -264,6 +264,7 @@ function matchRow({ status, portal, books }: Pair): ReportRow {
   const [portalTax, booksTax] = [signed(portal && taxOf(portal)), signed(books && taxOf(books))]
   return {
     status: MATCH_STATUSES[status],
+    urgency: Object.keys(MATCH_STATUSES).indexOf(status),
     number,
     date,
     gstin,
@@ -299,9 +300,9 @@ const gstr2bMatch: ReportDefinition = {
     { key: 'bookedAs', label: label('Booked as'), type: 'text' },
     { key: 'month', label: label('GSTR-2B of'), type: 'month' },
     { key: 'credit', label: label('Portal allows credit'), type: 'label' },
-    { key: 'status', label: label('Result'), type: 'label', groupable: true },
+    { key: 'status', label: label('Result'), type: 'label', groupable: true, sortsBy: 'urgency' },
   ],
-  order: ['status', 'party', 'date', 'position'],
+  order: ['urgency', 'party', 'date', 'position'],
   rows: (scope) =>
     byCompany(scope, async (companyId) =>
       (await matchGstr2b(scope.db, companyId, scope)).map(matchRow),

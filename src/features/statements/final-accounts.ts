@@ -204,18 +204,6 @@ export const balanceSheet: ReportDefinition = {
       const { stock, broughtForward } = figures
       const capital = { group: ACCOUNT_GROUPS.capital.name, isCapital: true }
       const lines = [
-        {
-          ...capital,
-          account: BROUGHT_FORWARD,
-          balance: broughtForward.neg(),
-          href: earlierYears(span, link),
-        },
-        {
-          ...capital,
-          account: label('Profit of this year'),
-          balance: profitOf(figures).net.neg(),
-          href: link('profit-and-loss'),
-        },
         ...figures.accounts
           .filter(({ group }) => !isNominal(group))
           .map((account) => ({
@@ -228,18 +216,30 @@ export const balanceSheet: ReportDefinition = {
               href: stockOn(span.to, link),
             }),
           })),
-      ].filter(({ balance }) => !balance.isZero())
+        {
+          ...capital,
+          account: BROUGHT_FORWARD,
+          balance: broughtForward.neg(),
+          href: earlierYears(span, link),
+        },
+        {
+          ...capital,
+          account: label('Profit of this year'),
+          balance: profitOf(figures).net.neg(),
+          href: link('profit-and-loss'),
+        },
+      ]
+        .filter(({ balance }) => !balance.isZero())
+        .sort((a, b) => Number(b.isCapital) - Number(a.isCapital))
 
       // An overdraft is owed and unused tax credit is owned, but a loss is never an asset.
       const isOwed = ({ isCapital, balance }: (typeof lines)[number]): boolean =>
         isCapital || balance.lt(0)
       return [
-        ...lines
-          .filter(isOwed)
-          .map(({ balance, isCapital, ...row }) => ({
-            ...row,
-            liabilities: toAmount(balance.neg()),
-          })),
+        ...lines.filter(isOwed).map(({ balance, isCapital, ...row }) => ({
+          ...row,
+          liabilities: toAmount(balance.neg()),
+        })),
         ...lines
           .filter((line) => !isOwed(line))
           .map(({ balance, isCapital, ...row }) => ({ ...row, assets: toAmount(balance) })),

@@ -165,13 +165,13 @@ export const ledger: ReportDefinition = {
   about: label('Every entry of a party or an account, with its balance'),
   filters: ['period', 'partyId', 'accountId'],
   needsOneOf: ['partyId', 'accountId'],
-  columns: [
+  columns: ({ partyId }) => [
     DATE,
-    NUMBER,
+    partyId ? NUMBER : PARTICULARS,
     { key: 'debit', label: label('Debit'), type: 'amount' },
     { key: 'credit', label: label('Credit'), type: 'amount' },
     BALANCE,
-    PARTICULARS,
+    partyId ? PARTICULARS : NUMBER,
     DOCUMENT,
   ],
   ...runningBalances((scope) =>

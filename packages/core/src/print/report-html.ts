@@ -41,7 +41,10 @@ export function reportHtml({
     return {
       heading: translate(column.label),
       kind: isFigure(column) ? 'figure' : wraps ? 'wide' : 'short',
-      cell: (line) => textOf(line, column, index),
+      cell: (line) =>
+        line.kind === 'group'
+          ? html`<div style="white-space: normal">${textOf(line, column, index)}</div>`
+          : textOf(line, column, index),
       total: total && textOf(total, column, index),
     }
   })
