@@ -1,4 +1,3 @@
-import { writeFileSync } from 'node:fs'
 import { today, yearStart } from '@textile/core/dates'
 import { expect, test } from 'vitest'
 import { withBroker } from '../src/testing/brokered-books'
@@ -55,7 +54,6 @@ test('a broker is settled, goods come back, and the adjustment is offered', asyn
   await phone.shot('broker-statement')
   await phone.tap('PDF')
   expect(await phone.printed()).toMatch(/Goods return.*-200\.00.*35,600\.00/s)
-  writeFileSync('e2e/screenshots/broker-statement.html', await phone.printed())
   await phone.page.goBack()
   await phone.tap('Settle')
   await phone.see(`${bill.number} · Goods return · Adjustment`)

@@ -144,6 +144,6 @@ export const AgencyPaymentScreen = (): ReactElement => (
 /** A commission invoice is an ordinary sale invoice, and is shown as one. */
 export const AgencyInvoiceScreen = (): ReactElement => (
   <WithRecord<AgencyInvoice> collection="agency-invoices" title={t('Commission invoice')}>
-    {({ invoiceId }) => <Redirect href={invoiceId ? `/invoices/${invoiceId}` : '/agency-bills'} />}
+    {({ invoiceId }) => <Redirect href={`/invoices/${invoiceId}`} />}
   </WithRecord>
 )

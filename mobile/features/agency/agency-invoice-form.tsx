@@ -9,20 +9,19 @@ import { DateField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { FormScreen } from '@/components/layout/form-screen'
 import { Section, Stacked } from '@/components/layout/section'
-import { useRecordForm } from '@/lib/form'
+import { useEntryForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { useFigures } from '../commission/broker-standing'
+import { usePosting } from '../commission/use-posting'
 
 type Line = Record<'href' | 'number' | 'date' | 'buyer' | 'base' | 'pct' | 'unbilled', string>
 
 export function AgencyInvoiceFormScreen(): ReactElement {
-  const form = useRecordForm({
-    collection: 'agency-invoices',
-    record: null,
+  const post = usePosting('agency-invoices')
+  const form = useEntryForm({
     schema: agencyInvoiceInput,
     initial: { supplierId: '', date: today() },
     toInput: (draft): object => ({ ...draft, amount }),
-    title: () => t('Commission invoice'),
   })
   const { supplierId, date } = form.watch()
   const asked = { supplierId, to: isDay(date) ? date : undefined, limit: 1000 }
@@ -38,7 +37,7 @@ export function AgencyInvoiceFormScreen(): ReactElement {
   return (
     <FormScreen
       form={form}
-      onSave={form.save}
+      onSave={() => form.submit(post)}
       title={t('Commission invoice')}
       saveLabel={t('Post invoice')}
       summary={

@@ -21,8 +21,9 @@ import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Toggle } from '@/components/ui/toggle'
 import { useGet } from '@/lib/data'
-import { setField, useRecordForm } from '@/lib/form'
+import { setField, useEntryForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { usePosting } from './use-posting'
 
 const LINES_AT_ONCE = 30
 
@@ -92,9 +93,8 @@ function Lines({ offer: { lines, count }, leftOut, onChange }: LinesProps): Reac
 }
 
 function SettleForm({ broker }: { broker: Party }): ReactElement {
-  const form = useRecordForm({
-    collection: 'brokerage-bills',
-    record: null,
+  const post = usePosting('brokerage-bills')
+  const form = useEntryForm({
     schema: brokerageBillInput,
     initial: {
       from: '',
@@ -110,7 +110,6 @@ function SettleForm({ broker }: { broker: Party }): ReactElement {
       amount,
       waiveTds: !deductsTds,
     }),
-    title: () => dotted(t('Brokerage bill'), broker.name),
   })
   const { from, to, date, leftOut, deductsTds } = form.watch()
   const offer = useGet<Offer>(isDay(to) ? `/parties/${broker.id}/unsettled-commission` : null, {
@@ -140,7 +139,7 @@ function SettleForm({ broker }: { broker: Party }): ReactElement {
   return (
     <FormScreen
       form={form}
-      onSave={form.save}
+      onSave={() => form.submit(post)}
       title={t('Settle commission')}
       subtitle={broker.name}
       saveLabel={t('Post brokerage bill')}

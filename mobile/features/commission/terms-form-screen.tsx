@@ -16,6 +16,7 @@ import { Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
 import { useCan } from '@/lib/company'
+import { useParties } from '@/lib/data'
 import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
@@ -33,6 +34,7 @@ const BLANK = {
 
 function TermsForm({ terms }: { terms: Terms | null }): ReactElement {
   const from = terms && terms.from !== ALWAYS ? terms.from : today()
+  const parties = useParties().data
   const form = useRecordForm({
     collection: 'commission-terms',
     record: terms,
@@ -40,6 +42,9 @@ function TermsForm({ terms }: { terms: Terms | null }): ReactElement {
     initial: draftOf(BLANK, { ...terms, ...usePrefill(), from, always: terms?.from === ALWAYS }),
     toInput: (draft) => ({ ...draft, from: draft.always ? ALWAYS : draft.from || today() }),
     title: () => t('Commission terms'),
+    preview: ({ partyId }) => ({
+      partyName: parties?.find(({ id }) => id === partyId)?.name ?? null,
+    }),
     onSaved: goBack,
   })
   const { brokerId, kind, method, always } = form.watch()

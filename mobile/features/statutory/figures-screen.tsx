@@ -1,5 +1,5 @@
 import { startInWords } from '@textile/core/commission'
-import { formatDay, today } from '@textile/core/dates'
+import { formatMonth, today } from '@textile/core/dates'
 import { STATES } from '@textile/core/states'
 import {
   FIGURE_TITLES,
@@ -40,7 +40,7 @@ function FigureRow({ row, own }: { row: DatedFigure; own: OwnFigure[] }): ReactE
       title={title}
       subtitle={dotted(
         spoken(startInWords(row.from)),
-        t('Checked {{day}}', { day: formatDay(row.checkedOn) }),
+        t('Checked {{day}}', { day: formatMonth(row.checkedOn) }),
       )}
       badges={badges}
     >

@@ -49,21 +49,15 @@ export interface DatedFigure<Name extends FigureName = FigureName> {
 /** A row that an owner added for their own company. */
 export interface OwnFigure extends DatedFigure, field.Stored {}
 
-const dated = <Name extends FigureName>(figure: Name) =>
-  z.object({
-    figure: z.literal(figure),
-    stateCode: field.optional(field.stateCode),
-    from: field.day,
-    values: VALUES[figure],
-  })
+const dated = z.object({ stateCode: field.optional(field.stateCode), from: field.day })
 
 export const figureInput = z
   .discriminatedUnion('figure', [
-    dated('bankRate'),
-    dated('tds194C'),
-    dated('tds194H'),
-    dated('ewayLimit'),
-    dated('priceBand'),
+    dated.extend({ figure: z.literal('bankRate'), values: VALUES.bankRate }),
+    dated.extend({ figure: z.literal('tds194C'), values: VALUES.tds194C }),
+    dated.extend({ figure: z.literal('tds194H'), values: VALUES.tds194H }),
+    dated.extend({ figure: z.literal('ewayLimit'), values: VALUES.ewayLimit }),
+    dated.extend({ figure: z.literal('priceBand'), values: VALUES.priceBand }),
   ])
   .refine(({ figure, stateCode }) => figure === 'ewayLimit' || !stateCode, {
     error: label('This figure is the same in every state.'),

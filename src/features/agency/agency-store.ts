@@ -30,6 +30,7 @@ const filters = z.object({
 function reading<Entry extends field.Stored & { date: Day }>(
   select: SQL,
   searched: SQL,
+  unpaid = sql`true`,
 ): Pick<RecordKind<unknown, Entry>, 'read' | 'list'> {
   return {
     read: (db, companyId, ids) =>
@@ -44,7 +45,7 @@ function reading<Entry extends field.Stored & { date: Day }>(
               ${filteredBy('e.supplier_id', supplierId)} ${filteredBy('e.buyer_id', buyerId)}
               ${query.q ? sql`and concat_ws(' ', supplier.name, buyer.name, ${searched}) ilike ${containing(query.q)}` : sql``}
               ${last ? sql`and (e.date, e.id) < (${last[0]}, ${last[1]})` : sql``}
-          ) entries ${query.show === 'unpaid' && select === BILLS ? sql`where "balanceDue" > 0` : sql``}
+          ) entries ${query.show === 'unpaid' ? sql`where ${unpaid}` : sql``}
           order by date desc, id desc limit ${query.limit + 1}`,
       )
       return pageOf(found, query, ({ date, id }) => [date, id])
@@ -63,5 +64,5 @@ const PAYMENTS = sql`select ${ENTRY}, e.reference, e.on_account as "onAccount", 
     from agency_allocations a where a.company_id = e.company_id and a.payment_id = e.id
   ) parts`
 
-export const billReading = reading<AgencyBill>(BILLS, sql`e.number, e.lr_no`)
+export const billReading = reading<AgencyBill>(BILLS, sql`e.number, e.lr_no`, sql`"balanceDue" > 0`)
 export const paymentReading = reading<AgencyPayment>(PAYMENTS, sql`e.reference`)

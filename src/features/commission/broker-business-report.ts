@@ -21,7 +21,7 @@ const FIGURES: ReportColumn[] = [
   ...BUCKETS,
 ].map(({ key, label }) => ({ key, label, type: 'amount' }))
 
-/** Each row is one amount of one figure, for a broker and a party. */
+/** Each row is one amount of one figure, for a broker and a party. A party with no business yet has a zero. */
 function amounts(scope: ReportScope): SQL {
   const inPeriod = sql`between ${scope.from} and ${scope.to}`
   const bucket = sql.raw(BUCKETS.map(({ key, ages }) => `when ${ages} then '${key}'`).join(' '))
@@ -43,7 +43,10 @@ function amounts(scope: ReportScope): SQL {
     where ${inScope('s', scope)} and s.date ${inPeriod}
     union all
     select o.company_id, o.broker_id, o.party_id, figure, o.balance, null
-    from (${openDues(everyBroker, 'receivable')}) o, unnest(array['outstanding', case ${bucket} end]) figure where o.kind = 'bill'`
+    from (${openDues(everyBroker, 'receivable')}) o, unnest(array['outstanding', case ${bucket} end]) figure where o.kind = 'bill'
+    union all
+    select company_id, broker_id, id, 'sales', 0, null from parties p
+    where ${inScope('p', scope)} and type = 'customer' and not archived`
 }
 
 export const brokerBusiness: ReportDefinition = {

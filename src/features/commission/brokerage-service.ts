@@ -49,7 +49,7 @@ export async function offerFor(
         count(*) over ()::int as count, sum(commission) over () as amount, sum(commission) over (partition by bill_id) as "ofBill"
       from (${offeredLines(oneBroker(companyId, brokerId), from, to)}) l
       join parties p on p.company_id = l.company_id and p.id = l.party_id
-      order by date, length(bill_number), bill_number, reference limit ${MAX_OFFERED_LINES}`,
+      order by date, length(bill_number), bill_number, earner_id <> bill_id, reference limit ${MAX_OFFERED_LINES}`,
   )
   return {
     lines: found.map(({ count: _count, amount: _amount, ofBill: _ofBill, ...line }) => line),

@@ -119,7 +119,7 @@ const commission: ReportDefinition = {
     const sums: ReportColumn[] = [
       EARNED,
       ...WORKING.slice(0, 1),
-      { key: 'reversed', label: label('After reversals of'), type: 'amount' },
+      { key: 'reversed', label: label('Reversed'), type: 'amount', optional: true },
     ]
     if (by === 'bill') return LINE
     return by === 'party' ? [PARTY, ...sums, BROKER] : [BROKER, ...sums]
@@ -136,7 +136,7 @@ const commission: ReportDefinition = {
       return asRows(
         lines,
         scope,
-        sql`, concat(l.date, lpad(l.bill_number, 20), l.reference, l.document_id) as place`,
+        sql`, concat(l.date, lpad(l.bill_number, 20), l.earner_id <> l.bill_id, l.reference, l.document_id) as place`,
       )
 
     const byParty = by === 'party'

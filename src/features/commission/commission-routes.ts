@@ -11,12 +11,13 @@ import {
   quoteBrokerage,
 } from './brokerage-service'
 import { commissionReports } from './commission-reports'
+import { tdsReport } from './tds-report'
 import { termsFollowParty, termsKind } from './terms-service'
 
 export const commissionFeature: Feature = {
   records: [termsKind, brokerageBillKind, ...statutoryFeature.records],
   watchers: [termsFollowParty, brokerageFollowsInvoice, ...statutoryFeature.watchers],
-  reports: [...commissionReports, brokerBusiness, ...statutoryFeature.reports],
+  reports: [...commissionReports, brokerBusiness, tdsReport],
   checks: [brokerageAddsUp],
 
   routes(api) {

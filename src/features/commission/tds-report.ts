@@ -1,6 +1,7 @@
 import { label } from '@textile/core/phrase'
 import { sql } from 'drizzle-orm'
-import { filteredBy, forBroker, inScope, type ReportDefinition } from '../reports/report-definition'
+import { filteredBy, inScope, type ReportDefinition } from '../reports/report-definition'
+import { ofBroker } from './brokers'
 
 export const tdsReport: ReportDefinition = {
   type: 'tds',
@@ -29,12 +30,12 @@ export const tdsReport: ReportDefinition = {
       coalesce(t.pan, p.pan, substr(p.gstin, 3, 10)) as pan, t.reference, t.amount, t.base, t.pct, t.href,
       date_trunc('month', t.date::timestamp)::date as month
     from (
-      select company_id, id, party_id, tds, date, section, pan, reference, amount, base, pct, '/invoices/' || invoice_id as href
+      select company_id, id, party_id, party_id as broker_id, tds, date, section, pan, reference, amount, base, pct, '/invoices/' || invoice_id as href
       from tds_deductions
       union all
-      select s.company_id, s.id, c.party_id, s.tds, s.date, null, null, c.reference, null, null, null, '/open/' || c.source || '/' || c.source_id
+      select s.company_id, s.id, c.party_id, c.party_id, s.tds, s.date, null, null, c.reference, null, null, null, '/open/' || c.source || '/' || c.source_id
       from settlements s join dues c on c.company_id = s.company_id and c.id = s.credit_id and c.side = 'payable'
     ) t join parties p on p.company_id = t.company_id and p.id = t.party_id
     where ${inScope('t', scope)} and t.tds <> 0 and t.date between ${scope.from} and ${scope.to}
-      ${filteredBy('t.party_id', scope.partyId)} ${forBroker('t', 't.party_id', scope)}`,
+      ${filteredBy('t.party_id', scope.partyId)} ${ofBroker('t', scope)}`,
 }
