@@ -167,3 +167,48 @@ test('with no API access the buttons give upload files, and take the results bac
     outcomeUnknown: false,
   })
 })
+
+test('with no connection the app says so, and queues neither the request nor the login', async () => {
+  const { phone, invoice } = await billOnScreen()
+  await phone.open('/portal/login')
+  await phone.fill({ 'API user name': 'resham_api', 'API password': 'Loom#Secret-77' })
+  await phone.tap('Save')
+  await phone.see('Pending e-way bills')
+  await phone.open(`/invoices/${invoice.id}`)
+  await phone.control('Generate e-invoice').waitFor()
+  await phone.page.context().setOffline(true)
+  await phone.tap('Generate e-invoice')
+  await phone.see('E-invoices and e-way bills need a connection.')
+  await phone.seeNo('1 pending')
+  expect(await phone.page.evaluate(() => JSON.stringify(globalThis.localStorage))).not.toContain(
+    'Loom#Secret',
+  )
+})
+
+test('the next day the e-way bill is extended, and a credit note is offered in place of cancelling', async () => {
+  const { phone, books, invoice } = await billOnScreen({
+    bill: { distanceKm: 150, vehicleNo: 'GJ05AB1234' },
+  })
+  await phone.tap('E-invoice and e-way bill together')
+  await phone.see('Valid until')
+  const { ewbValidUntil } = await books.reread(invoice)
+  server.setClock(new Date(Date.parse(ewbValidUntil) + 2 * 3_600_000))
+  await phone.page.clock.setSystemTime(server.now())
+  await phone.open('/portal')
+  await phone.see('Expiring · 1')
+  await phone.tapRow('Party')
+  await phone.tap('Extend validity')
+  await phone.fill({
+    'Where the goods are now': 'Vapi',
+    'PIN code': '396191',
+    'Distance left': '90',
+  })
+  await phone.pick('State', 'Gujarat')
+  await phone.shot('portal-extend')
+  await phone.tap('Send to the portal')
+  await phone.see('Active')
+  expect(await phone.control('Cancel this bill').count()).toBe(0)
+  await shotOf(phone, /^E-way bill$/, 'portal-late')
+  await phone.tap('Make a credit note')
+  await phone.page.waitForURL(/invoices\/new\?against=/)
+})

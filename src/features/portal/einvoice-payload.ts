@@ -55,7 +55,7 @@ export function assertRegistrable(invoice: Invoice, today: Day): void {
   })
 }
 
-function firmOf(firm: Place): object {
+function firmOf(firm: Place): Record<string, unknown> {
   const address = tidy(firm.address, 200)
   const wrap = address.length > 100 ? Math.max(address.lastIndexOf(' ', 97), 60) : 100
   return {
@@ -67,6 +67,11 @@ function firmOf(firm: Place): object {
     Pin: firm.stateCode === OVERSEAS ? 999999 : Number(firm.pin),
     Stcd: firm.stateCode,
   }
+}
+
+function dispatchOf(place: Place): object {
+  const { Gstin: _none, LglNm: Nm, ...address } = firmOf(place)
+  return { Nm, ...address }
 }
 
 function itemOf(line: InvoiceLine, index: number, reverseCharge: boolean): object {
@@ -103,7 +108,7 @@ function supplyType({ party, withoutPayment }: Invoice): string {
 }
 
 /** The INV-01 document, version 1.1. Every figure is one that the books hold. */
-export function einvoicePayload(invoice: Invoice): object {
+export function einvoicePayload(invoice: Invoice, dispatchFrom: Place | null): object {
   const { company, party, shipTo, against, reverseCharge } = invoice
   return {
     Version: '1.1',
@@ -115,6 +120,7 @@ export function einvoicePayload(invoice: Invoice): object {
     },
     SellerDtls: firmOf(company),
     BuyerDtls: { ...firmOf(party), Pos: invoice.placeOfSupply },
+    DispDtls: dispatchFrom ? dispatchOf(dispatchFrom) : undefined,
     ShipDtls: shipTo ? firmOf(shipTo) : undefined,
     ItemList: invoice.lines.map((line, index) => itemOf(line, index, reverseCharge)),
     ValDtls: {

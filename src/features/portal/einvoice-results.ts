@@ -1,5 +1,5 @@
 import { verify } from 'node:crypto'
-import { invoiceConsignment } from '@textile/core/consignment'
+
 import type { Invoice } from '@textile/core/invoice'
 import { say } from '@textile/core/phrase'
 import { dispatchOf, type Outcome } from '@textile/core/portal'
@@ -98,7 +98,7 @@ async function takeResult(job: Job<Invoice>, { registration, permit }: Result): 
       )
     assertIrnUsable(papers)
     const action = takeIrn(papers, registration)
-    const consignment = invoiceConsignment(document)
+    const consignment = await job.consignor.consignment(books, document)
     if (action === 'einvoice' && permit && consignment && !document.ewbNo) {
       const made = {
         consignment,

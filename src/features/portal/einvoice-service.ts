@@ -1,4 +1,3 @@
-import { invoiceConsignment } from '@textile/core/consignment'
 import { dayOf } from '@textile/core/dates'
 import { ewayNeed, haulOf } from '@textile/core/eway-rules'
 import { invoiceInput, type Invoice } from '@textile/core/invoice'
@@ -14,8 +13,9 @@ import { addDoubt, runErrand, type Errand, type Job } from './errand'
 import { assertShippable, irpCarriage } from './eway-payload'
 import { obtainEway, prepareEway } from './eway-service'
 import { takeTransport } from './eway-store'
-import { refreshInvoice } from './invoice-consignor'
+import { dispatchPlace, invoiceConsignor, refreshInvoice } from './invoice-consignor'
 import { amendPapers, assertIdle, readPapers, settle, type Papers } from './papers'
+import { assertAddress } from './portal-format'
 import { sameFigures, type Registration } from './signed-invoice'
 
 /** The portal gives an IRN back for about two days. After that, "not found" proves nothing. */
@@ -104,6 +104,8 @@ async function prepareIrn(books: Books, papers: Papers<Invoice>): Promise<Invoic
   await refreshInvoice(books, papers.document)
   const invoice = await readRecord(books, invoiceKind, papers.document.id)
   assertRegistrable(invoice, dayOf(books.now))
+  const mill = await dispatchPlace(books, invoice)
+  if (mill) assertAddress(mill, 'dispatchFrom')
   return invoice
 }
 
@@ -111,9 +113,10 @@ async function obtainIrn(errand: Errand<Invoice>): Promise<void> {
   await checkIrn(errand)
   const { document, state } = errand.papers
   if (!document.irn && !state.otherIrn && !state.irnCancelled) {
+    const payload = einvoicePayload(document, await dispatchPlace(errand.job.access, document))
     const hsns = document.lines.map((line) => line.hsn)
     const send = (): Promise<Registration> =>
-      errand.session.generateIrn(einvoicePayload(document), expectedIrn(document), hsns)
+      errand.session.generateIrn(payload, expectedIrn(document), hsns)
     await keepIrn(errand, await errand.risk('irn', send, noteSent))
   }
   assertIrnUsable(errand.papers)
@@ -143,7 +146,7 @@ export function generateIrn(
 
 /** The transport details, if the bill needs an e-way bill and has all that it takes. */
 async function carriageFor(books: Books, invoice: Invoice): Promise<object | undefined> {
-  const consignment = invoiceConsignment(invoice)
+  const consignment = await invoiceConsignor.consignment(books, invoice)
   if (!consignment || invoice.ewbNo || invoice.type !== 'invoice') return undefined
   const own = await ownFigures(books.db, books.companyId)
   if (!ewayNeed(haulOf(consignment, invoice.distanceKm), own).needed) return undefined
@@ -173,7 +176,7 @@ export function irnForUpload(job: Job<Invoice>, ewayBill: Dispatch | null = null
       noteSent(papers)
       return { action: 'uploadFile' }
     })
-    return { ...einvoicePayload(invoice), EwbDtls }
+    return { ...einvoicePayload(invoice, await dispatchPlace(books, invoice)), EwbDtls }
   })
 }
 

@@ -41,7 +41,16 @@ export function assertShippable(consignment: Consignment, dispatch: Dispatch, to
       say('An e-way bill runs within India. Put the port on the bill as its ship-to address.'),
     )
   for (const place of [start, end])
-    assertAddress(place, place === company ? 'company' : place === party ? 'party' : 'shipTo')
+    assertAddress(
+      place,
+      place === company
+        ? 'company'
+        : place === party
+          ? 'party'
+          : place === end
+            ? 'shipTo'
+            : 'dispatchFrom',
+    )
   if (start.pin === end.pin && Number(dispatch.distanceKm) > 100)
     refuse('distanceKm', say('Within one PIN code the distance is 100 km at most.'))
   if (itemsOf(consignment).length > MAX_ITEMS)

@@ -1,14 +1,16 @@
 import { isDeepStrictEqual } from 'node:util'
-import { invoiceConsignment } from '@textile/core/consignment'
+import { invoiceConsignment, type Place } from '@textile/core/consignment'
 import { isHeldByPortal, type Invoice } from '@textile/core/invoice'
-import type { Letterhead } from '@textile/core/party'
+import { letterheadOf, type Letterhead } from '@textile/core/party'
 import { needsIrn } from '@textile/core/portal'
-import type { Books } from '../../books/books'
+import { and, eq } from 'drizzle-orm'
+import type { Access, Books } from '../../books/books'
 import { items, parties } from '../../books/master-tables'
 import { readRows, referenced } from '../../books/record-store'
 import { amendRecord } from '../../books/records'
 import { invoiceKind } from '../invoices/invoices-service'
 import { storeInvoice } from '../invoices/invoices-store'
+import { jobReceipts } from '../job-work/job-work-tables'
 import type { Consignor } from './papers'
 
 /** A firm that has moved to another state or GSTIN is not the one that was billed. */
@@ -49,9 +51,30 @@ export async function refreshInvoice(books: Books, invoice: Invoice): Promise<vo
   })
 }
 
+/** The process house, for goods that are sold straight from it. */
+export async function dispatchPlace(access: Access, { id }: Invoice): Promise<Place | null> {
+  const { db, companyId } = access
+  const [receipt] = await db
+    .select({ partyId: jobReceipts.partyId })
+    .from(jobReceipts)
+    .where(
+      and(
+        eq(jobReceipts.companyId, companyId),
+        eq(jobReceipts.saleId, id),
+        eq(jobReceipts.status, 'posted'),
+      ),
+    )
+  return receipt
+    ? letterheadOf(await referenced(access, parties, receipt.partyId, 'partyId'))
+    : null
+}
+
 export const invoiceConsignor: Consignor<Invoice> = {
   kind: invoiceKind,
-  consignment: (_access, invoice) => invoiceConsignment(invoice),
+  async consignment(access, invoice) {
+    const consignment = invoiceConsignment(invoice)
+    return consignment && { ...consignment, dispatchFrom: await dispatchPlace(access, invoice) }
+  },
   refresh: refreshInvoice,
   awaitsIrn: ({ company }, invoice) => !invoice.irn && needsIrn(company, invoice),
 }

@@ -14,12 +14,19 @@ import type { Consignor } from './papers'
 
 /** Older goods have long arrived, and an older bill is far past the portal's 30 days. */
 const EWAY_DAYS = 30
+/** Each challan takes a few reads to judge, and Home waits for them. */
+const CHALLANS_JUDGED = 30
 const IRN_LIST_DAYS = 90
 const SHOWN = 100
 
 type Listed = Desk[DeskList]
 
 const INVOICE_ROW = sql`'invoices' as path, id, number, date, party ->> 'name' as "partyName", total`
+
+/** Where invoice `i` sets out, if it is sold straight from a process house. */
+const MILL = sql`(select json_build_object('stateCode', p.state_code, 'city', p.city) from job_receipts r
+  join parties p on p.company_id = r.company_id and p.id = r.party_id
+  where r.company_id = i.company_id and r.sale_id = i.id and r.status = 'posted' limit 1)`
 
 async function listed({ db }: Access, query: SQL): Promise<Listed> {
   const found = await rows<DeskRow & { count: number }>(
@@ -55,7 +62,7 @@ async function invoicesLackingEway(
     sql`json_build_object('stateCode', ${firm} ->> 'stateCode', 'city', ${firm} ->> 'city')`
   const found = await rows<DeskRow & Pick<Haul, 'start' | 'end' | 'value' | 'hsns'>>(
     db,
-    sql`select ${INVOICE_ROW}, ${spot(sql`company`)} as start, ${spot(sql`coalesce(ship_to, party)`)} as end, goods.value, goods.hsns
+    sql`select ${INVOICE_ROW}, coalesce(${MILL}, ${spot(sql`company`)}) as start, ${spot(sql`coalesce(ship_to, party)`)} as end, goods.value, goods.hsns
       from invoices i join lateral (
         select sum(l.taxable + l.freight + l.cgst + l.sgst + l.igst) as value, json_build_array(min(l.hsn)) as hsns
         from invoice_lines l where l.company_id = i.company_id and l.invoice_id = i.id and not l.is_service and l.gst_rate > 0
@@ -86,7 +93,7 @@ async function challansLackingEway(
   const recent = await rows<{ id: string }>(
     db,
     sql`select id from ${kind.table} where company_id = ${companyId} and date >= ${since}
-      and status = 'posted' and ewb_no is null order by date desc limit ${SHOWN}`,
+      and status = 'posted' and ewb_no is null order by date desc, entered_at desc limit ${CHALLANS_JUDGED}`,
   )
   const lacking: DeskRow[] = []
   for (const document of await kind.read(

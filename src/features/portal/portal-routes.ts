@@ -17,6 +17,9 @@ import { notFound } from '@textile/core/refusal'
 import { z } from 'zod'
 import type { Api, MemberCall } from '../../http/api'
 import type { Feature } from '../feature'
+import { issueConsignment, receiptConsignment } from '../job-work/challan-consignment'
+import { issueKind } from '../job-work/issues-service'
+import { receiptKind } from '../job-work/receipts-service'
 import { cancelInvoice } from './cancel-service'
 import { outcomeOf, takeOneResult, takeResults } from './einvoice-results'
 import { generateIrn, irnForUpload, restoreRegistered } from './einvoice-service'
@@ -37,7 +40,10 @@ import { homeOf, readDesk } from './portal-desk'
 import { busyWatcher, checkWithPortal, disown, readStatus } from './portal-status'
 import { mishapInput } from './stand-in/stand-in'
 
-const CHALLANS: Consignor[] = []
+const CHALLANS: Consignor[] = [
+  { kind: issueKind, consignment: issueConsignment },
+  { kind: receiptKind, consignment: receiptConsignment },
+]
 const CONSIGNORS: Consignor[] = [invoiceConsignor, ...CHALLANS]
 
 const signIn = z.object({ credentials: optional(credentialsInput) })
