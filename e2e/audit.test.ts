@@ -149,7 +149,7 @@ test('Home leads to an overdue MSME bill, and the bill to its interest', async (
   await phone.shot('msme-bill')
   await phone.tap(/Interest so far/)
   await phone.see('1,05,000.00')
-  await phone.see('MSME interest, month by month')
+  await phone.see('MSME interest working')
   await phone.shot('msme-working')
   for (const type of ['msme-disallowance', 'msme-form-1', 'msme-tax-audit']) {
     await phone.open(`/reports/${type}`)

@@ -43,7 +43,7 @@ export function marksOf({ company, now }: Books, change: Change): Marks {
   const isNewlyDated = !before || before.status === 'draft' || (!!was && !!date && date < was)
   return {
     cancels: action === 'delete' || (isCancelled(after) && !isCancelled(before)),
-    backDated: !!date && date < dayOf(now) && isNewlyDated,
+    backDated: !!date && date < dayOf(now) && isNewlyDated && action !== 'restore',
     sensitive:
       RIGHTS.includes(entity) ||
       (!!after && GUARDED.some((key) => (before?.[key] ?? false) !== (after[key] ?? false))),

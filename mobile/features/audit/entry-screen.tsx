@@ -26,7 +26,20 @@ const FIELDS_AT_ONCE = 100
 
 type Side = 'before' | 'after'
 
-function FieldPair({ field, sides }: { field: FieldRow; sides: Side[] }): ReactElement {
+const TINTS = {
+  edit: { before: 'bg-danger-tint', after: 'bg-success-tint' },
+  conflict: { before: 'bg-success-tint', after: 'bg-warning-tint' },
+}
+
+function FieldPair({
+  field,
+  sides,
+  tints,
+}: {
+  field: FieldRow
+  sides: Side[]
+  tints: Record<Side, string>
+}): ReactElement {
   const isMarked = field.changed && sides.length > 1
   if (sides.length === 1)
     return (
@@ -46,7 +59,7 @@ function FieldPair({ field, sides }: { field: FieldRow; sides: Side[] }): ReactE
             key={side}
             className={clsx(
               'flex-1 rounded-control px-3 py-2',
-              !isMarked ? 'bg-panel' : side === 'before' ? 'bg-danger-tint' : 'bg-success-tint',
+              isMarked ? tints[side] : 'bg-panel',
             )}
           >
             <Text selectable strong={isMarked && side === 'after'}>
@@ -92,7 +105,12 @@ function Copies({ entry }: { entry: AuditDetail }): ReactElement | null {
             </View>
           )}
           {fields.slice(0, count).map((field, index) => (
-            <FieldPair key={index} field={field} sides={sides} />
+            <FieldPair
+              key={index}
+              field={field}
+              sides={sides}
+              tints={entry.action === 'conflict' ? TINTS.conflict : TINTS.edit}
+            />
           ))}
         </Card>
       ) : (

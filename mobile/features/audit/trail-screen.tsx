@@ -1,6 +1,7 @@
 import { actionName, AUDIT_VIEWS, entityName } from '@textile/core/audit'
 import { formatDay } from '@textile/core/dates'
 import { useLocalSearchParams } from 'expo-router'
+import { usePreventRemove } from 'expo-router/react-navigation'
 import { useState, type ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
 import { optionsOf } from '@/components/form/fields'
@@ -33,6 +34,7 @@ export function TrailScreen(): ReactElement {
   const [view, setView] = useState(params.view ?? 'all')
   const [filters, setFilters] = useState(() => draftOf(NO_FILTERS, params))
   const [isFiltering, setFiltering] = useState(false)
+  usePreventRemove(isFiltering, () => setFiltering(false))
   const summary = useSummary(filters)
   const companyId = filters.companyId || open.id
   const company = useCompanies().data?.rows.find(({ id }) => id === companyId)

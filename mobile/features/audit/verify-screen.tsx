@@ -17,6 +17,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Card, Fact } from '@/components/data/facts'
 import { PrintActions } from '@/components/document/print-actions'
+import { saveOrShare } from '@/components/document/save-or-share'
 import { TextField } from '@/components/form/fields'
 import { FormFault } from '@/components/layout/form-screen'
 import { Screen } from '@/components/layout/screen'
@@ -26,7 +27,6 @@ import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCompany } from '@/lib/company'
 import { useCompanyPath, useGet } from '@/lib/data'
-import { shareFile } from '@/lib/files'
 import { useEntryForm } from '@/lib/form'
 import { spoken, t } from '@/lib/i18n'
 import { api, session } from '@/lib/session'
@@ -129,9 +129,9 @@ function Downloads(): ReactElement {
       responseType: 'arraybuffer',
       timeoutMs: 300_000,
     })
-    await shareFile({
+    await saveOrShare({
       name: `Audit trail ${part.first}-${part.last} ${name}.jsonl`,
-      mimeType: 'text/plain',
+      mimeType: 'application/octet-stream',
       data: new Uint8Array(bytes),
     })
   }

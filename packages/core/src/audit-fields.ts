@@ -130,7 +130,7 @@ export function fieldValue(
   translate: Translate = inEnglish,
 ): string {
   const value = row[side]
-  if (value === null) return '—'
+  if (value === null) return translate(say('none'))
   return row.inOurWords ? translate(say(value)) : value
 }
 

@@ -95,7 +95,7 @@ test('a lock or rights changed by SQL are named', async () => {
     sql`update companies set locked_until = null where id = ${books.company.id}`,
   )
   expect((await verify(books)).said).toEqual([
-    'Company Tapi was changed outside the app after entry 1. Locked up to: 30 Apr 2026 → —',
+    'Company Tapi was changed outside the app after entry 1. Locked up to: 30 Apr 2026 → none',
     `The rights of ${stranger.email} were changed outside the app.`,
   ])
 })

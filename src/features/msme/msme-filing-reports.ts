@@ -45,9 +45,11 @@ const NOT_YET_DUE = money('notYetDue', label('Not yet due'))
 
 const disallowance: ReportDefinition = {
   type: 'msme-disallowance',
-  title: label('MSME income-tax disallowance'),
+  title: label('MSME disallowance'),
   group: 'msme',
-  about: label('Section 43B(h), now 37(2)(g): what the year cannot deduct until it is paid.'),
+  about: label(
+    'Income-tax section 43B(h), now 37(2)(g): what the year cannot deduct until it is paid.',
+  ),
   filters: ['asOf', 'partyId'],
   columns: [
     SUPPLIER,

@@ -159,7 +159,7 @@ const interestByBill: ReportDefinition = {
 
 const interestWorking: ReportDefinition = {
   type: 'msme-working',
-  title: label('MSME interest, month by month'),
+  title: label('MSME interest working'),
   group: 'msme',
   about: label('The working behind the interest: each balance, rate and monthly rest.'),
   filters: ['asOf', 'partyId'],
