@@ -118,6 +118,12 @@ export function useList<Row>(collection: string, query?: Query): UseInfiniteQuer
   })
 }
 
+/** Stores a list's first page for offline use, without showing it or keeping it fresh. */
+export function keepFirstPage(path: string, query: Query = {}): void {
+  if (online.get())
+    readThrough({ key: [path, query, null], fetch: () => get(path, query) }).catch(() => undefined)
+}
+
 async function fetchAll<Row>(path: string): Promise<Row[]> {
   const rows: Row[] = []
   for (let cursor: string | null = ''; cursor !== null;) {

@@ -1,18 +1,32 @@
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { useCompany } from '@/lib/company'
-import { useAll, useCompanyPath, useGet, useList } from '@/lib/data'
+import { keepFirstPage, useAll, useCompanyPath, useGet, useList, type Query } from '@/lib/data'
 
-function FormsAndTabs(): null {
+const OTHER_LISTS: [collection: string, query?: Query][] = [
+  ['orders', { kind: 'sale' }],
+  ['orders', { kind: 'purchase' }],
+  ['vouchers'],
+  ['stock-entries'],
+  ['job-issues'],
+  ['job-receipts'],
+]
+
+function FormsAndLists(): null {
   useAll('parties')
   useAll('items')
   useAll('accounts')
   useGet(useCompanyPath()('statutory-figures'), { limit: 1000 })
   useList('invoices', { kind: 'sale' })
   useList('invoices', { kind: 'purchase' })
+  const { id } = useCompany()
+  useEffect(() => {
+    for (const [collection, query] of OTHER_LISTS)
+      keepFirstPage(`/companies/${id}/${collection}`, query)
+  }, [id])
   return null
 }
 
-/** Fetches what the forms and the tabs need, so that they work offline before their first visit. */
+/** Fetches what the forms and the main lists need, so that they work offline before their first visit. */
 export function KeepForOffline(): ReactElement | null {
-  return useCompany().membership.role === 'broker' ? null : <FormsAndTabs />
+  return useCompany().membership.role === 'broker' ? null : <FormsAndLists />
 }

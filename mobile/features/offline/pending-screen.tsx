@@ -17,6 +17,15 @@ import { notify } from '@/lib/notify'
 import { myQueue, outbox } from '@/lib/outbox'
 import { useStore } from '@/lib/store'
 
+/** These have no edit screen, so a wrong entry is dropped and made again. */
+const NEVER_EDITED = [
+  'allocations',
+  'agency-invoices',
+  'brokerage-bills',
+  'commission-terms',
+  'statutory-figures',
+]
+
 function standing(entry: Entry, entries: Entry[]): { badge: BadgeProps; reason?: string } {
   const { setback } = entry
   if (setback) {
@@ -59,7 +68,7 @@ function Actions({ entry }: { entry: Entry }): ReactElement {
   const edit = (): void => router.push(`/${collection}/${recordId}/edit`)
   return (
     <ButtonRow>
-      {['create', 'edit'].includes(actionOf(entry)) && (
+      {['create', 'edit'].includes(actionOf(entry)) && !NEVER_EDITED.includes(collection) && (
         <Button
           grow
           look={setback ? 'filled' : 'outlined'}
@@ -78,7 +87,7 @@ export function PendingScreen(): ReactElement {
   const companies = useCompanies().data?.rows ?? []
   const rows = entries.map((entry) => {
     const { badge, reason } = standing(entry, entries)
-    const amount = entry.preview?.total ?? entry.body.amount
+    const amount = entry.preview?.total
     const company = companies.length > 1 && companies.find(({ id }) => id === entry.companyId)?.name
     return (
       <Row
