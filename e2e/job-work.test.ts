@@ -94,6 +94,10 @@ test('grey goes from its purchase through two mills and their bills to a sale', 
   await phone.see('₹32.28')
   await phone.shot('job-lot')
 
+  await phone.open('/reports/job-shrinkage')
+  await phone.see('Chhap Prints')
+  await phone.shot('job-shrinkage')
+
   await phone.page.goto(printedAt)
   await phone.pick('Sold straight from the mill', 'Rangoli Sarees')
   await phone.tap('Next')
