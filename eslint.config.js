@@ -123,7 +123,11 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         ...inText('/#[0-9a-fA-F]{6}\\b|rgba?\\(/', 'Take colours from theme/tokens.ts.'),
-        ...inText('/(^| )(leading-|tabular-nums)/', 'This class is wrong on a phone: use `style`.'),
+        {
+          selector:
+            'JSXAttribute[name.name="className"] Literal[value=/(^| )(leading-|tabular-nums)/]',
+          message: 'This class is wrong on a phone: use `style`.',
+        },
       ],
     },
   },

@@ -39,7 +39,7 @@ const billingArea: Area = {
       right: 'canAdd',
     },
     {
-      on: ['browse', 'sales', 'purchases', 'more'],
+      on: ['browse', 'more'],
       title: label('Parties'),
       icon: 'people-outline',
       href: '/parties',

@@ -34,7 +34,7 @@ export async function openPostgres(
     idleTimeoutMillis: 600_000,
     options: '-c jit=off',
   })
-  pool.on('error', (error) => log.warn(error, 'An idle database connection was lost'))
+  pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`))
   pool.on('connect', (client) => {
     // A connection lost inside a transaction fails its query; unheard, it would also end the process.
     client.on('error', () => undefined)
