@@ -287,3 +287,12 @@ scenario(
     )
   },
 )
+
+scenario('a restore that would change a locked period is refused', async (books) => {
+  const { user, at, company, buyer, cloth } = books
+  const backup = await books.backUp()
+  const bill = await books.sell(buyer, [[cloth, '10', '100']])
+  await user.put(`/companies/${company.id}`, { ...company, lockedUntil: '2026-05-15' })
+  expectRefusal(await user.send('POST', at(`backups/${backup.id}/restore`)), 422, 'periodLocked')
+  expect(await books.reread(bill)).toEqual(bill)
+})

@@ -1,10 +1,11 @@
 import { RESTORE_OUTCOMES, type RestoreOutcome, type RestoreSummary } from '@textile/core/backup'
 import { formatMoment } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
+import { exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
-import type { Books } from '../../books/books'
+import { assertUnlocked, openingDay, type Books } from '../../books/books'
 import { checkBooks } from '../../books/books-check'
 import type { RecordKind } from '../../books/records'
 import { readDues, refitBill, settlementsOf } from '../../books/settlements'
@@ -74,6 +75,20 @@ function outcomeOf({ now, inBackup, numbered }: Difference, after: Stored | null
   return inBackup ? 'reverted' : 'archived'
 }
 
+/** The period lock binds a restore too: the owner must unlock first, which is audited. */
+function assertOutsideLock(books: Books, kind: RecordKind, sides: (Stored | null)[]): void {
+  const [was, is] = sides.map((record) =>
+    Object.entries(record ?? {})
+      .filter(([key, figure]) => key.startsWith('opening') && !exact(figure).isZero())
+      .join(),
+  )
+  if (was !== is) assertUnlocked(books, openingDay(books.company))
+  for (const record of sides) {
+    const date = record && kind.describe(record).date
+    if (date) assertUnlocked(books, date)
+  }
+}
+
 type Listed = RestoreSummary['groups'][number]['records'][number] & { outcome: RestoreOutcome }
 
 /** Moves each changed record's version forward, so that a phone with an older copy gets a 409, and audits it. */
@@ -102,6 +117,7 @@ async function recordChanges(
     const shown = after ?? before
     if (after) versions.push({ id, version })
     if (!shown || !(isChanged || kept.has(difference))) continue
+    if (isChanged) assertOutsideLock(books, kind, [before, after])
     const description = kind.describe(shown)
     if (isChanged)
       await books.audit({

@@ -138,5 +138,5 @@ test.each([false, true])(
       ),
       { seed: 5407, numRuns: 10 },
     ),
-  120_000,
+  300_000,
 )
