@@ -54,36 +54,32 @@ function tilesOf(home: Home): Tile[] {
   ]
 }
 
-function Figures(): ReactElement {
-  const query = useGet<Home>(useCompanyPath()('home'))
+function Alerts({ home }: { home: Home }): ReactElement {
   return (
-    <Loaded query={query}>
-      {(home) => (
-        <Stacked>
-          <Tiles tiles={tilesOf(home)} />
-          <Notice
-            icon="bus-outline"
-            tone={home.pendingEwayBills ? 'warning' : 'neutral'}
-            message={t('Pending e-way bills: {{count}}', { count: home.pendingEwayBills })}
-            onPress={() => router.push('/portal')}
-          />
-          {home.alerts.map(({ phrase, href }) => (
-            <Notice
-              key={phrase.text}
-              tone="warning"
-              message={spoken(phrase)}
-              onPress={() => router.push(href)}
-            />
-          ))}
-        </Stacked>
-      )}
-    </Loaded>
+    <Stacked>
+      <Notice
+        icon="bus-outline"
+        tone={home.pendingEwayBills ? 'warning' : 'neutral'}
+        message={t('Pending e-way bills: {{count}}', { count: home.pendingEwayBills })}
+        onPress={() => router.push('/portal')}
+      />
+      {home.alerts.map(({ phrase, href }) => (
+        <Notice
+          key={phrase.text}
+          tone="warning"
+          message={spoken(phrase)}
+          onPress={() => router.push(href)}
+        />
+      ))}
+    </Stacked>
   )
 }
 
 export function HomeScreen(): ReactElement {
   const company = useCompany()
-  const canView = useCan('canViewReports')
+  const seesFigures = useCan('canViewReports') && company.membership.role !== 'broker'
+  const path = useCompanyPath()('home')
+  const figures = useGet<Home>(seesFigures ? path : null)
   const [create, browse] = [useLinks('create'), useLinks('browse')]
   const heading = (
     <Pressable
@@ -114,7 +110,7 @@ export function HomeScreen(): ReactElement {
         </Text>
       }
     >
-      {canView && company.membership.role !== 'broker' && <Figures />}
+      {seesFigures && <Loaded query={figures}>{(home) => <Tiles tiles={tilesOf(home)} />}</Loaded>}
       {AREAS.flatMap((area) => area.homePanels ?? []).map((Panel, index) => (
         <Panel key={index} />
       ))}
@@ -123,6 +119,7 @@ export function HomeScreen(): ReactElement {
           <Shortcuts shortcuts={create} />
         </Section>
       )}
+      {figures.data && <Alerts home={figures.data} />}
       <Section icon="eye-outline" title={t('Look up')}>
         <Shortcuts shortcuts={browse} />
       </Section>

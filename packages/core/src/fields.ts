@@ -80,7 +80,6 @@ export const positiveAmount = decimal(2, { sign: 'positive' })
 export const signedAmount = decimal(2, { sign: 'any' })
 export const qty = decimal(3, {})
 export const positiveQty = decimal(3, { sign: 'positive' })
-export const signedQty = decimal(3, { sign: 'any' })
 export const rate = decimal(3, {})
 export const percent = decimal(3, { max: '100' })
 

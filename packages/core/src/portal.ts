@@ -24,7 +24,6 @@ export const MODES = {
   air: label('Air'),
   ship: label('Ship'),
 }
-export type Mode = keyof typeof MODES
 
 export const CANCEL_REASONS = {
   dataEntry: label('Data entry mistake'),
