@@ -1054,6 +1054,7 @@ CREATE INDEX "audit_view_cancelled" ON "audit_entries" USING btree ("company_id"
 CREATE INDEX "audit_view_backdated" ON "audit_entries" USING btree ("company_id","at","seq") WHERE back_dated;--> statement-breakpoint
 CREATE INDEX "audit_view_afterclose" ON "audit_entries" USING btree ("company_id","at","seq") WHERE touches <= closed_until;--> statement-breakpoint
 CREATE INDEX "audit_view_sensitive" ON "audit_entries" USING btree ("company_id","at","seq") WHERE sensitive;--> statement-breakpoint
+CREATE INDEX "document_numbers_company_id_document_id_index" ON "document_numbers" USING btree ("company_id","document_id");--> statement-breakpoint
 CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "accounts_id_index" ON "accounts" USING btree ("id");--> statement-breakpoint
 CREATE UNIQUE INDEX "items_id_index" ON "items" USING btree ("id");--> statement-breakpoint

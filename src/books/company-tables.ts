@@ -130,5 +130,8 @@ export const documentNumbers = pgTable(
     number: text().notNull(),
     documentId: uuid().notNull(),
   },
-  (t) => [primaryKey({ columns: [t.companyId, t.series, t.year, t.serial] })],
+  (t) => [
+    primaryKey({ columns: [t.companyId, t.series, t.year, t.serial] }),
+    index().on(t.companyId, t.documentId),
+  ],
 )

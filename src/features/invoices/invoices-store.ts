@@ -77,7 +77,8 @@ const listFilters = z.object({
 })
 
 const SHOWN: Record<string, SQL> = {
-  unpaid: sql`invoices.id in (select id from dues where dues.company_id = invoices.company_id and balance <> 0 and kind = 'bill')`,
+  unpaid: sql`exists (select from dues where dues.company_id = invoices.company_id and dues.id = invoices.id
+    and dues.balance <> 0 and dues.kind = 'bill')`,
   drafts: sql`invoices.status = 'draft'`,
   notes: sql`invoices.against_id is not null`,
   cancelled: sql`invoices.status = 'cancelled'`,
