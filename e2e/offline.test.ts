@@ -134,6 +134,84 @@ test("the next user of the phone neither sees nor sends the last one's entries",
   await expect.poll(() => invoicesOf(books)).toHaveLength(1)
 })
 
+test('an order, its bill, a receipt, a journal and a stock entry are all taken offline', async () => {
+  const books = await openBooks(server)
+  const buyer = await books.party('customer', '24', { name: 'Ambika Cloth' })
+  const phone = await newPhone(books)
+  await phone.see('Pending e-way bills: 0')
+  await goOffline(phone)
+  const saved = async (count) => {
+    await phone.tap('Save')
+    await phone.see(`${count} pending`)
+  }
+
+  await phone.open('/items/new')
+  await phone.fill({
+    'Item name': 'Georgette',
+    'HSN code': '540752',
+    'Opening quantity': '500',
+    Cost: '150',
+  })
+  await saved(1)
+  await phone.open('/orders/new')
+  await phone.pick('Customer', buyer.name)
+  await phone.tap('30 days')
+  await phone.tap('Next')
+  await phone.pick('Item', 'Georgette')
+  await phone.fill({ Quantity: '100', Rate: '200' })
+  await phone.tap('Next')
+  await saved(2)
+  await phone.open('/orders')
+  await phone.tapRow(buyer.name)
+  await phone.shot('offline-order')
+  await phone.tap('Convert to invoice')
+  await phone.tap('Next')
+  await saved(3)
+
+  await phone.open('/vouchers/new?kind=receipt')
+  await phone.pick('Received from', buyer.name)
+  await phone.fill({ Amount: '5000' })
+  await phone.shot('offline-receipt')
+  await saved(4)
+  await phone.open('/vouchers/new?kind=journal')
+  await phone.pick('Account', 'Claims allowed')
+  await phone.fill({ Debit: '700' })
+  await phone.tap('Party line')
+  await phone.pick('Party', buyer.name)
+  await phone.card('Line 2').fill({ Credit: '700' })
+  await saved(5)
+  await phone.open('/vouchers')
+  await phone.tapRow(buyer.name)
+  await phone.shot('offline-voucher')
+  await phone.tap('Go back')
+  await phone.tap(/₹700\.00/)
+  await phone.see('Claims allowed')
+  await phone.shot('offline-journal')
+
+  await phone.open('/stock')
+  await phone.tapRow('Georgette')
+  await phone.shot('offline-item')
+  await phone.tap('Adjust stock')
+  await phone.fill({ Quantity: '25', Reason: 'Short in the count' })
+  await saved(6)
+  await phone.open('/stock-entries')
+  await phone.tapRow('Georgette')
+  await phone.see('At average cost')
+  await phone.open(`/parties/${buyer.id}`)
+  await phone.see(buyer.gstin)
+  await phone.shot('offline-party')
+
+  await phone.open('/pending')
+  await goOnline(phone)
+  await phone.see('Everything has reached the books.')
+  const first = async (collection) => (await books.user.get(books.at(collection))).rows[0]
+  expect(await first('orders')).toMatchObject({ status: 'closed' })
+  expect(await first('items')).toMatchObject({ stockQty: '375.000' })
+  // 21,000 billed, less 5,000 received and 700 allowed.
+  expect(await books.user.get(books.at('home'))).toMatchObject({ receivables: '15300.00' })
+  await books.expectWhole()
+})
+
 test('pickers and lists search 5,000 parties and 5,000 items after a restart offline', async () => {
   const books = await openBooks(server, { allowNegativeStock: true })
   const samples = { parties: await books.party(), items: await books.item({ openingQty: '0' }) }

@@ -74,10 +74,21 @@ function useQueued(collection: string): Queued[] {
   )
 }
 
+/** The first page of the nearest list that holds all of this one: every party's, or every kind's. */
+async function widerPage(path: string, query: Query): Promise<Copy<Page<Fields>> | undefined> {
+  const { q: _words, show: _shown, ...unsearched } = query ?? {}
+  const { partyId: _party, ...everyParty } = unsearched
+  const { kind: _kind, ...everyKind } = everyParty
+  for (const wider of [unsearched, everyParty, everyKind]) {
+    const page = await readCopy<Page<Fields>>([path, wider, null])
+    if (page) return page
+  }
+  return undefined
+}
+
 /** With no connection, a search or filter runs over the whole list, or else over the first page. */
 async function searchCopies<Row>(path: string, query: Query): Promise<Copy<Page<Row>> | undefined> {
-  const { q: _words, show: _shown, ...wider } = query ?? {}
-  const page = await readCopy<Page<Fields>>([path, wider, null])
+  const page = await widerPage(path, query)
   const list =
     (await readCopy<Fields[]>([path, 'all'])) ?? (page && { ...page, data: page.data.rows })
   if (!list || !canFilter(query)) return undefined

@@ -40,7 +40,11 @@ export async function openBooks() {
     gstRate: '5',
     openingQty: '5000',
   })
-  return { email, get: async (path) => (await server.get(at(path))).data }
+  return {
+    email,
+    get: async (path) => (await server.get(at(path))).data,
+    add: (path, body) => post(at(path), body),
+  }
 }
 
 /** The whole app from its own routes. `renderRouter` would freeze the clock that the server needs. */

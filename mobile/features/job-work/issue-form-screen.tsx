@@ -9,6 +9,7 @@ import {
   type JobTerms,
   type LotStory,
 } from '@textile/core/job-work'
+import { exact, toQty } from '@textile/core/money'
 import { label } from '@textile/core/phrase'
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
@@ -274,7 +275,10 @@ function IssueForm({ before, values }: { before: JobIssue | null; values: object
     preview({ partyId, lines }) {
       const lots = lines.map((lot) => {
         const item = items.find(({ id }) => id === lot.itemId)
-        return { ...lot, itemName: item?.name, unit: item?.unit, pendingQty: lot.qty }
+        const saved = before?.lines.find(({ id }) => id === lot.id)
+        const returned = saved ? exact(saved.qty).minus(saved.pendingQty) : 0
+        const pendingQty = toQty(exact(lot.qty).minus(returned))
+        return { ...lot, itemName: item?.name, unit: item?.unit, pendingQty }
       })
       return {
         company,

@@ -1,10 +1,18 @@
 import { today } from '@textile/core/dates'
-import type { Unit } from '@textile/core/item'
+import type { Item, Unit } from '@textile/core/item'
 import { outcomeOf } from '@textile/core/job-outcome'
-import type { Grade, JobReceipt, LineOutcome, LotView } from '@textile/core/job-work'
+import type {
+  Grade,
+  JobReceipt,
+  LineOutcome,
+  LotView,
+  ReceiptLineInput,
+} from '@textile/core/job-work'
 import { exact, plain, sum, typed } from '@textile/core/money'
 import { BLANK_MEASURE } from '@/components/document/measure-fields'
 import { draftOf } from '@/lib/form'
+import { dotted } from '@/lib/i18n'
+import { newId } from '@/lib/new-id'
 import { BLANK_TRANSPORT } from '../invoices/invoice-draft'
 
 const FIGURE = /^(qty|rate|cut|fold|weightKg|consumptionPer100)$|(Qty|Pct|Rate)$/
@@ -124,6 +132,25 @@ export function liveOutcome(
       pieces: Number(typed(pieces)),
     })),
   })
+}
+
+/** A receipt's goods as they look while it waits for a connection. */
+export function queuedGoods(
+  entered: ReceiptLineInput[],
+  pending: LotView[],
+  items: Item[],
+): object {
+  const lots = pending.filter(({ id }) => entered.some(({ issueLineId }) => issueLineId === id))
+  const lines = entered.map((line) => {
+    const lot = lots.find(({ id }) => id === line.issueLineId)
+    if (!lot) return line
+    const outputs = line.outputs.map((output) => {
+      const item = items.find(({ id }) => id === output.itemId)
+      return { ...output, itemName: item?.name, unit: item?.unit ?? lot.unit }
+    })
+    return { ...line, id: line.id ?? newId(), outputs, ...outcomeOf(lot, { ...line, outputs }) }
+  })
+  return { lots, lines, itemNames: dotted(...new Set(lots.map(({ itemName }) => itemName))) }
 }
 
 /** The figures that follow from ticked takas, each with its finished length. A fold shortens the grey. */

@@ -17,13 +17,14 @@ import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
 import { Toggle } from '@/components/ui/toggle'
 import { useCompany } from '@/lib/company'
-import { useList, useParties } from '@/lib/data'
+import { useItems, useParties } from '@/lib/data'
 import { useRecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { BLANK_TRANSPORT } from '../invoices/invoice-draft'
 import { TransportFields } from '../invoices/transport-fields'
 import { lotBadges, measured, partyTitle, receiptTitle, useOwnGoods } from './challan-parts'
-import { lineFor, receiptDraft, receiptInputOf, type ReceiptDraft } from './job-drafts'
+import { usePendingLots } from './job-data'
+import { lineFor, queuedGoods, receiptDraft, receiptInputOf, type ReceiptDraft } from './job-drafts'
 import { ReceiptLineCard } from './receipt-line-card'
 
 function ReceiptForm({
@@ -36,6 +37,7 @@ function ReceiptForm({
   const asked = useLocalSearchParams<{ partyId?: string; lotId?: string }>()
   const [initial] = useState(() => receiptDraft(before ?? { partyId: asked.partyId }))
   const [{ data: parties = [] }, company] = [useParties(), useCompany()]
+  const { data: items = [] } = useItems()
   const partyOf = (partyId: string): { name: string } =>
     parties.find(({ id }) => id === partyId) ?? { name: '' }
   const form = useRecordForm<ReceiptDraft, JobReceiptInput, JobReceipt>({
@@ -45,13 +47,13 @@ function ReceiptForm({
     initial,
     toInput: receiptInputOf,
     title: ({ partyId }) => dotted(receiptTitle(ownGoods), partyOf(partyId).name),
-    preview: ({ partyId }) => ({
+    preview: ({ partyId, lines }): object => ({
       company,
       ownGoods,
       party: partyOf(partyId),
-      lots: [],
-      bills: [],
-      sale: null,
+      bills: before?.bills ?? [],
+      sale: before?.sale ?? null,
+      ...queuedGoods(lines, lots, items),
     }),
   })
   const partyId = useWatch({ control: form.control, name: 'partyId' })
@@ -60,11 +62,7 @@ function ReceiptForm({
     name: 'lines',
     keyName: 'key',
   })
-  const pending = useList<LotView>('job-lots', {
-    ownGoods: String(ownGoods),
-    partyId: partyId || undefined,
-    limit: 200,
-  })
+  const pending = usePendingLots(ownGoods, partyId || undefined)
   const kept = before?.lots ?? []
   const lots = [
     ...kept,

@@ -1,14 +1,17 @@
 import { useEffect, type ReactElement } from 'react'
 import { useCompany } from '@/lib/company'
 import { keepFirstPage, useAll, useCompanyPath, useGet, useList, type Query } from '@/lib/data'
+import { usePendingLots } from '../job-work/job-data'
 
 const OTHER_LISTS: [collection: string, query?: Query][] = [
   ['orders', { kind: 'sale' }],
   ['orders', { kind: 'purchase' }],
   ['vouchers'],
   ['stock-entries'],
-  ['job-issues'],
-  ['job-receipts'],
+  ['job-issues', { ownGoods: 'true' }],
+  ['job-issues', { ownGoods: 'false' }],
+  ['job-receipts', { ownGoods: 'true' }],
+  ['job-receipts', { ownGoods: 'false' }],
 ]
 
 function FormsAndLists(): null {
@@ -18,6 +21,8 @@ function FormsAndLists(): null {
   useGet(useCompanyPath()('statutory-figures'), { limit: 1000 })
   useList('invoices', { kind: 'sale' })
   useList('invoices', { kind: 'purchase' })
+  usePendingLots(true)
+  usePendingLots(false)
   const { id } = useCompany()
   useEffect(() => {
     for (const [collection, query] of OTHER_LISTS)
