@@ -22,11 +22,15 @@ const TONES: Record<string, Tone> = {
 
 const SENTENCES_SHOWN = 3
 
+/** An entry that reached the server this soon after the phone's time did not wait for a line. */
+const ONLINE_DELAY_MS = 60_000
+
 export const entryTitle = ({ entity, number }: Pick<AuditRow, 'entity' | 'number'>): string =>
   dotted(t(entityName(entity)), number)
 
 export function entryBadges({
   action,
+  at,
   deviceAt,
   daysBack,
   documentDate,
@@ -36,7 +40,8 @@ export function entryBadges({
   if (afterClose) badges.push({ label: t('After lock or filing'), tone: 'warning' })
   if (daysBack && documentDate)
     badges.push({ label: t('Back-dated to {{day}}', { day: formatDay(documentDate) }) })
-  if (deviceAt) badges.push({ label: t('Made offline') })
+  if (deviceAt && Date.parse(at) - Date.parse(deviceAt) > ONLINE_DELAY_MS)
+    badges.push({ label: t('Made offline') })
   return badges
 }
 

@@ -59,6 +59,9 @@ export function lotRow(lot: LotView): RowProps {
   }
 }
 
+/** Cloth seldom grows by more, so a larger figure is likely a slip of the finger. */
+const LIKELY_ELONGATION_PCT = 10
+
 /** Shrinkage against the allowance, and the charges. */
 export function Outcome({
   lot,
@@ -77,9 +80,10 @@ export function Outcome({
     ? t('Elongation {{qty}} ({{pct}}%)', values)
     : t('Shrinkage {{qty}} ({{pct}}%)', values)
   const isOver = exact(excessQty).gt(0)
+  const isSuspect = exact(shrinkagePct).lt(-LIKELY_ELONGATION_PCT)
   return (
     <Notice
-      tone={isOver ? 'warning' : 'success'}
+      tone={isOver || isSuspect ? 'warning' : 'success'}
       message={dotted(
         shrinkageQty === null ? t('Used {{qty}}', { qty: measured(clearedQty, lot.unit) }) : change,
         shrinkageQty !== null &&

@@ -1,6 +1,7 @@
 import { formatDay } from '@textile/core/dates'
 import type { Invoice } from '@textile/core/invoice'
 import {
+  CHARGE_BASIS_NAMES,
   GRADE_NAMES,
   type ChallanSummary,
   type JobIssue,
@@ -64,6 +65,7 @@ function IssueDetail({ issue }: { issue: JobIssue }): ReactElement {
               describeMeasure(lot),
               lot.millLotNo,
               t('Job rate {{rate}}', { rate: formatRate(lot.jobRate) }),
+              lot.chargeOn !== 'output' && t(CHARGE_BASIS_NAMES[lot.chargeOn]),
             )}
             figure={measured(lot.qty, lot.unit)}
             figureNote={t('{{qty}} pending', { qty: measured(lot.pendingQty, lot.unit) })}

@@ -35,7 +35,7 @@ const isLines = (value: unknown): value is Copy[] => Array.isArray(value) && val
 const nameOf = (key: string): string => FIELD_NAMES[key] ?? inWords(key.replace(/Id$/, ''))
 
 const FIGURE =
-  /amount|rate|qty|pct|total|taxable|gst$|balance|freight|discount|claim|tds|debit|credit|charges|roundOff|cut|fold|takas/i
+  /amount|rate|qty|pct|total|taxable|gst$|balance|freight|discount|claim|tds|debit|credit|charges|roundOff|cut|fold|takas|^(value|base)$/i
 
 function shown(key: string, value: unknown, names: Reading['names']): string | null {
   if (value === null || value === undefined) return null
