@@ -1,6 +1,6 @@
 import { holds, type Membership, type Right } from '@textile/core/access'
 import type { Company } from '@textile/core/company'
-import { addDays, formatDay, latestDay, type Day } from '@textile/core/dates'
+import { addDays, dayOf, formatDay, latestDay, yearEnd, type Day } from '@textile/core/dates'
 import { say } from '@textile/core/phrase'
 import { invalid, Refusal } from '@textile/core/refusal'
 import type { Db } from '../db/sql'
@@ -67,6 +67,9 @@ export function assertOpenDay(books: Books, date: Day, field = 'date'): void {
     const phrase = say('The books begin on {{day}}.', { day: formatDay(books.company.fyStart) })
     throw invalid('beforeBooks', phrase, field)
   }
+  // A slip in the year would open a series for a year that is far off.
+  if (date > yearEnd(addDays(dayOf(books.now), 365)))
+    throw invalid('farAhead', say('This date is too far ahead. Check the year.'), field)
   assertUnlocked(books, date, field)
 }
 

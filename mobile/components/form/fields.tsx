@@ -51,7 +51,11 @@ export function NumberInput({
   // Only the full keyboard has a minus on an iPhone.
   const signedPad = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'
   const change = (text: string): void => {
-    const figure = text.replace(/[₹,\s]/g, '')
+    const bare = text.replace(/[₹\s]/g, '')
+    // Only commas that group digits go. "42,5" stays, and is refused: it is not 425.
+    const figure = /^-?\d{1,3}(,\d{2,3})*,\d{3}(\.\d*)?$/.test(bare)
+      ? bare.replaceAll(',', '')
+      : bare
     setOwnText(figure)
     onChangeText?.(figure)
   }

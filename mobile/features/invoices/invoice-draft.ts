@@ -107,7 +107,7 @@ export type NoteReason = (typeof NOTE_REASONS)[number]
 
 /** A return keeps the bill's rate and asks for the quantity; a rate difference does the reverse. */
 export function noteLine(
-  { id, itemId, qty, rate, discountPct, design, shade }: InvoiceLine,
+  { id, itemId, qty, rate, discountPct, cut, fold, design, shade }: InvoiceLine,
   goodsReturned: boolean,
 ): LineDraft {
   return lineDraft({
@@ -115,7 +115,7 @@ export function noteLine(
     design,
     shade,
     againstLineId: id,
-    ...(goodsReturned ? { rate, discountPct } : { qty }),
+    ...(goodsReturned ? { rate, discountPct, cut, fold } : { qty }),
   })
 }
 

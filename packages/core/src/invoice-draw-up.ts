@@ -161,11 +161,14 @@ export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): Dra
       ...(copied[index] as (typeof copied)[number]),
       ...line,
     })),
+    ...(input.kind === 'sale' && { supplierNo: null, supplierDate: null }),
     brokerId: bill ? bill.brokerId : usualBroker,
     orderId: bill ? null : input.orderId,
     noCredit: (bill ?? input).noCredit,
     goodsReturned: input.type === 'creditNote' && input.goodsReturned,
-    against: bill?.number ? { number: bill.number, date: bill.date } : null,
+    against: bill?.number
+      ? { number: bill.supplierNo ?? bill.number, date: bill.supplierDate ?? bill.date }
+      : null,
     creditDays,
     dueDate: addDays(input.supplierDate ?? input.date, creditDays),
     cancelReason: null,

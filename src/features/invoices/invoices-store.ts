@@ -19,7 +19,7 @@ const balanceDue = sql<string>`coalesce((select balance from dues
 
 const against = sql<
   Invoice['against']
->`(select json_build_object('number', bill.number, 'date', bill.date)
+>`(select json_build_object('number', coalesce(bill.supplier_no, bill.number), 'date', coalesce(bill.supplier_date, bill.date))
   from invoices bill where bill.company_id = invoices.company_id and bill.id = invoices.against_id)`
 
 export async function readInvoices(db: Db, companyId: string, ids: string[]): Promise<Invoice[]> {

@@ -140,6 +140,16 @@ describe('posting', () => {
     },
   )
 
+  scenario(
+    'a date beyond the next financial year is a slip',
+    async ({ party, item, sell, trySell }) => {
+      server.setClock('2027-01-06T06:00:00Z')
+      const [buyer, lines] = [await party(), [[await item(), '1', '100']]]
+      await sell(buyer, lines, { date: '2028-03-31' })
+      expectRefusal(await trySell(buyer, lines, { date: '2028-04-01' }), 422, 'farAhead', 'date')
+    },
+  )
+
   scenario('a bill holds 1,000 lines and no more', async ({ party, item, sell, trySell }) => {
     const [buyer, line] = [await party(), [await item(), '1', '100']]
     expect(await sell(buyer, Array(1000).fill(line))).toMatchObject({ total: '105000.00' })
@@ -251,11 +261,12 @@ describe('notes', () => {
     async ({ user, at, party, item, buy }) => {
       const [weaver, cloth] = [await party('supplier'), await item({ openingQty: '0' })]
       const bill = await buy(weaver, [[cloth, '100', '50']])
-      await buy(weaver, [[cloth, '100', '2']], {
+      const note = await buy(weaver, [[cloth, '100', '2']], {
         type: 'debitNote',
         againstId: bill.id,
         date: '2026-05-12',
       })
+      expect(note.against).toEqual({ number: bill.supplierNo, date: '2026-05-10' })
       await buy(weaver, [[cloth, '20', '52']], { ...returning(bill), date: '2026-05-15' })
       // 80 m at ₹52, and 5% on that.
       expect(await user.get(at('home'))).toMatchObject({

@@ -42,7 +42,7 @@ const COLLECTIONS = `parties*, invoices*, orders*, brokerage-bills*, statutory-f
   job-issues, job-receipts, job-bills`
 
 /** Each can have an e-way bill. */
-const CONSIGNMENTS = ['invoices']
+const CONSIGNMENTS = ['invoices', 'job-issues', 'job-receipts']
 
 const BROKERS_REPORTS = `agency-by-broker, commission, commission-payable, commission-settled, commission-to-earn,
   commission-unsettled, outstanding, outstanding-bills, pending-orders, tds`

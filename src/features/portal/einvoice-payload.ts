@@ -39,6 +39,17 @@ export function assertRegistrable(invoice: Invoice, today: Day): void {
   assertAddress(company, 'company')
   assertAddress(party.registration === 'overseas' ? { ...party, pin: '999999' } : party, 'party')
   if (shipTo) assertAddress(shipTo, 'shipTo')
+  // The IRN locks the address, so without the port these goods could never get their e-way bill.
+  else if (
+    invoice.type === 'invoice' &&
+    party.registration === 'overseas' &&
+    lines.some(({ isService }) => !isService)
+  )
+    throw invalid(
+      'portalNeeds',
+      say('An e-way bill runs within India. Put the port on the bill as its ship-to address.'),
+      'shipTo',
+    )
   lines.forEach(({ hsn, itemName: name, isService }, index) => {
     const field = `lines.${index}.hsn`
     if (hsn.length < 6) {

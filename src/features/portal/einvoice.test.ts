@@ -67,6 +67,13 @@ scenario('notes, SEZ, export, reverse charge and ship-to each get an IRN', async
     type: 'creditNote',
     againstId: plain.id,
   })
+  const portless = await sell(abroad)
+  expectRefusal(
+    await books.user.send('GET', `/invoices/${portless.id}/einvoice/upload`),
+    422,
+    'portalNeeds',
+    'shipTo',
+  )
   const cases = [
     [
       plain,
@@ -93,7 +100,7 @@ scenario('notes, SEZ, export, reverse charge and ship-to each get an IRN', async
       { TranDtls: { SupTyp: 'SEZWOP' }, ValDtls: { TotInvVal: 20000 } },
     ],
     [
-      await sell(abroad, { withoutPayment: true }),
+      await sell(abroad, { withoutPayment: true, shipTo: { name: 'Port', ...firmIn('27') } }),
       { TranDtls: { SupTyp: 'EXPWOP' }, BuyerDtls: { Gstin: 'URP', Pos: '96', Pin: 999999 } },
     ],
     [
