@@ -97,14 +97,17 @@ function announce({ title, setback }: Entry, reply: Fields | null): void {
 function open(owner: string): NonNullable<typeof current> {
   const isMine = (): boolean => session.get()?.user.id === owner
   let refreshing: ReturnType<typeof setTimeout> | undefined
-  const queue = new Queue({
+  const queue: Queue = new Queue({
     owner,
     storage,
     newKey: newId,
     canSend: () => isMine() && online.get(),
     async send(entry) {
       if (!isMine()) throw new Unreachable()
-      const { method, path, body, key, enteredAt } = entry
+      const { method, path, body, key } = entry
+      // The trail marks an entry that carries the phone's time as made offline.
+      const waited = queue.entries().some((each) => each.key === key)
+      const enteredAt = waited ? entry.enteredAt : undefined
       const reply = (await ask<Fields | null>({ method, path, body, key, enteredAt })) ?? {}
       if (isMine()) {
         showReply(entry, reply)

@@ -44,6 +44,12 @@ export async function openBooks() {
     email,
     get: async (path) => (await server.get(at(path))).data,
     add: (path, body) => post(at(path), body),
+    /** The audit entry of the newest record in a collection. */
+    async lastAudit(collection) {
+      const [{ id }] = (await server.get(at(collection))).data.rows
+      const params = { companyId: company.id, entityId: id }
+      return (await server.get('/reports/audit-trail', { params })).data.rows[0]
+    },
   }
 }
 

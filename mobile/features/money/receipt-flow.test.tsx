@@ -16,6 +16,7 @@ test('an advance is received by cheque, and its receipt is shared', async () => 
   await fill({ Amount: '12,500.50', 'Cheque number': '004512' })
   await tap('Save')
   await see('₹12,500.50 on account')
+  expect(await books.lastAudit('vouchers')).toMatchObject({ deviceAt: null })
 
   await tap('Share on WhatsApp')
   await waitFor(() => expect(sharing.shareAsync).toHaveBeenCalledTimes(1))

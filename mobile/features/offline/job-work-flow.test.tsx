@@ -71,4 +71,5 @@ test('a receipt from the mill and a challan are taken offline, opened while queu
     expect((await books.get('job-lots')).rows).toMatchObject([{ pendingQty: '150.000' }]),
   )
   expect((await books.get('items?q=Dyed')).rows).toMatchObject([{ stockQty: '280.000' }])
+  expect((await books.lastAudit('job-receipts')).deviceAt).toEqual(expect.any(String))
 })
