@@ -186,7 +186,7 @@ test('earned is settled plus unsettled, and any split of the year adds up to the
         await trade.note(bill, String(1 + (size % 9)), '41.37', { date })
       if (act === 'edit' && stands)
         await user.put(`/invoices/${bill.id}`, withLine(bill, { rate: `4${size % 10}.5` }))
-      // A bill with a note is refused, which is as good a step as any.
+      // A bill with a note is refused, which is a step too.
       if (act === 'cancel') await user.send('DELETE', `/invoices/${bill.id}`, {})
       if (act === 'bounce' && cheques.length)
         await user.post(`/vouchers/${cheques.pop().id}/bounce`, { date })
