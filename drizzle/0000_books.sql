@@ -129,6 +129,7 @@ CREATE TABLE "parties" (
 	"address" text,
 	"city" text,
 	"pin" text,
+	"country" text,
 	"credit_days" integer NOT NULL,
 	"broker_id" uuid,
 	"commission_pct" numeric(15, 3),

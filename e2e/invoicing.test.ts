@@ -185,3 +185,19 @@ test('a bill by pieces, cut and fold has part of its goods returned', async () =
   expect(await books.user.get(books.at('home'))).toMatchObject({ receivables: '45780.00' })
   expect(await books.user.get(`/items/${cloth.id}`)).toMatchObject({ stockQty: '120.000' })
 })
+
+test('swiping a row offers its actions, and does not open it', async () => {
+  const books = await openBooks(server)
+  const spare = await books.party()
+  const phone = await newPhone(books, { path: '/parties' })
+  const { x, y, width } = await phone.control(new RegExp(spare.name)).boundingBox()
+  const { mouse } = phone.page
+  await mouse.move(x + width - 30, y + 30)
+  await mouse.down()
+  await mouse.move(x + 60, y + 30, { steps: 20 })
+  await mouse.up()
+  await phone.shot('party-swiped')
+  await phone.page.getByText('Delete', { exact: true }).click()
+  await phone.tap('Delete it')
+  await phone.see('No parties yet.')
+})

@@ -32,6 +32,7 @@ export const parties = pgTable(
     address: text(),
     city: text(),
     pin: text(),
+    country: text(),
     creditDays: integer().notNull(),
     brokerId: uuid(),
     commissionPct: measure(),

@@ -1,5 +1,6 @@
 import { today } from '@textile/core/dates'
 import { PARTY_TYPE_NAMES, partyInput, type Party, type PartyInput } from '@textile/core/party'
+import { OVERSEAS } from '@textile/core/states'
 import type { ReactElement } from 'react'
 import {
   ChoiceField,
@@ -33,6 +34,7 @@ const BLANK = {
   address: '',
   city: '',
   pin: '',
+  country: '',
   creditDays: '',
   brokerId: '',
   commissionPct: '',
@@ -186,7 +188,7 @@ function PartyForm({ party }: { party: Party | null }): ReactElement {
       registration: draft.gstin && draft.registration !== 'overseas' ? draft.registration : null,
     }),
   })
-  const [gstin, type] = form.watch(['gstin', 'type'])
+  const [gstin, type, state] = form.watch(['gstin', 'type', 'stateCode'])
   const registrations = [
     { value: 'regular', label: t('Regular') },
     { value: 'composition', label: t('Composition') },
@@ -223,6 +225,7 @@ function PartyForm({ party }: { party: Party | null }): ReactElement {
           />
         )}
         <StateField form={form} name="stateCode" label={t('State')} />
+        {state === OVERSEAS && <TextField form={form} name="country" label={t('Country')} />}
         <TextField form={form} name="address" label={t('Address')} />
         <FieldRow>
           <TextField grow form={form} name="city" label={t('City')} />

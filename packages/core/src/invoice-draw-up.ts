@@ -87,6 +87,7 @@ function lineCopy(
 export const partyCopy = (party: PartyInput): Invoice['party'] => ({
   ...letterheadOf(party),
   registration: party.registration,
+  ...(party.registration === 'overseas' && party.country && { country: party.country }),
 })
 
 type Terms = Pick<

@@ -169,7 +169,7 @@ export interface Invoice
   creditDays: number
   dueDate: Day
   placeOfSupply: string
-  party: Letterhead & { registration: Registration }
+  party: Letterhead & { registration: Registration; country?: string }
   company: Letterhead
   /** A note's bill as the other party knows it: for a purchase, by the supplier's number and date. */
   against: { number: string; date: Day } | null

@@ -50,6 +50,8 @@ export const partyInput = z
     address: field.optional(field.text(200)),
     city: field.optional(field.text(50)),
     pin: field.optional(field.pin),
+    /** Of an overseas party: an export invoice must name it. */
+    country: field.optional(field.text(50)),
     creditDays: field.orElse(field.count(999), 0),
     brokerId: field.optional(field.id),
     commissionPct: field.optional(field.percent),

@@ -1,3 +1,4 @@
+import { invoiceHtml } from '@textile/core/print/invoice-html'
 import { sql } from 'drizzle-orm'
 import { describe, expect } from 'vitest'
 import { rows } from '../../db/sql'
@@ -147,6 +148,19 @@ describe('posting', () => {
       const [buyer, lines] = [await party(), [[await item(), '1', '100']]]
       await sell(buyer, lines, { date: '2028-03-31' })
       expectRefusal(await trySell(buyer, lines, { date: '2028-04-01' }), 422, 'farAhead', 'date')
+    },
+  )
+
+  scenario(
+    'an export prints its country of destination',
+    async ({ company, party, item, sell }) => {
+      const buyer = await party('customer', '24', {
+        gstin: null,
+        stateCode: '96',
+        country: 'Sri Lanka',
+      })
+      const sale = await sell(buyer, [[await item(), '100', '200']])
+      expect(invoiceHtml(sale, company)).toMatch(/Country of destination.*Sri Lanka/s)
     },
   )
 

@@ -55,6 +55,7 @@ function documentFacts(invoice: Invoice, extras: InvoiceExtras): Content {
     ['Date', formatDay(invoice.date)],
     ['Against invoice', against && `${against.number}, ${formatDay(against.date)}`],
     ['Reason', noteReason(invoice)],
+    ['Country of destination', invoice.kind === 'sale' && invoice.party.country],
     ["Supplier's no.", supplierNo],
     ["Supplier's date", supplierDate && formatDay(supplierDate)],
     ['Due date', type !== 'creditNote' && due],
