@@ -9,6 +9,7 @@ import {
 } from '@textile/core/import'
 import { say } from '@textile/core/phrase'
 import { notFound, Refusal } from '@textile/core/refusal'
+import { sql } from 'drizzle-orm'
 import * as XLSX from 'xlsx'
 import { z } from 'zod'
 import type { Books } from '../../books/books'
@@ -66,6 +67,12 @@ function refusedAt(faults: RowRemark[]): Refusal {
   return new Refusal(422, 'importFaults', phrase, { field: 'file', details: faults })
 }
 
+/** Without statistics, a row is sought among all of its company's. Locked tables are another import's. */
+const ANALYZE = sql`analyze (skip_locked) parties, items, opening_bills, dues, ledger_lines, stock_levels`
+/** Each time the rows entered have doubled. */
+const isTimeToAnalyze = (entered: number): boolean =>
+  entered >= 256 && Number.isInteger(Math.log2(entered))
+
 /** Each record takes the path of one that was typed, so the same rules, postings and audit entries apply. */
 async function enterAll(
   books: Books,
@@ -74,7 +81,8 @@ async function enterAll(
 ): Promise<ImportPreview> {
   const { preview, additions } = await examine(books, request, table)
   if (preview.faultCount) throw refusedAt(preview.faults)
-  for (const { row, enter } of additions) {
+  for (const [index, { row, enter }] of additions.entries()) {
+    if (isTimeToAnalyze(index)) await books.db.execute(ANALYZE)
     await enter(books).catch((error: unknown) => {
       throw error instanceof Refusal
         ? refusedAt([{ row: row.number, phrase: error.phrase }])

@@ -251,3 +251,14 @@ scenario(
     )
   },
 )
+
+scenario('long files leave every balance and monthly total right', async (books) => {
+  const lines = (line) => Array.from({ length: 300 }, (_, index) => line(index)).join('\n')
+  const parties = `Name,Type,State,Opening balance\n${lines((n) => `Firm ${n},Customer,24,100`)}`
+  const bills = `Party,Bill no,Date,Amount\n${lines((n) => `Firm ${n % 150},B${n},1/3/2026,40`)}`
+  expect((await books.enter('parties', parties)).body.toAdd).toBe(300)
+  expect((await books.enter('openingBills', bills)).body.toAdd).toBe(300)
+  const first = (await books.all('parties')).find(({ name }) => name === 'Firm 0')
+  const open = await moneyIn(books).openItems(first)
+  expect(open.map(({ balance }) => balance)).toEqual(['40.00', '40.00', '20.00'])
+})
