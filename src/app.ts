@@ -133,6 +133,8 @@ export async function startServer(
   try {
     const { fetch } = await buildApp(services)
     const server = serve({ fetch, port: settings.PORT, hostname: settings.HOST }) as Server
+    // Node's five seconds close a line just as a slow phone or a proxy uses it again.
+    server.keepAliveTimeout = 10 * 60_000
     await once(server, 'listening')
     services.onClose(async () => {
       // Writes under way get a moment to finish; a client that holds its line open does not.

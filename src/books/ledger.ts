@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto'
 import { STANDARD_ACCOUNTS, type AccountKey } from '@textile/core/accounts'
-import { monthStart, type Day } from '@textile/core/dates'
+import type { Day } from '@textile/core/dates'
 import { exact, sum, toAmount, type Figure } from '@textile/core/money'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, insertion } from '../db/sql'
+import { anyOf, insertion, rows, type Db } from '../db/sql'
 import { accounts } from './master-tables'
 import { ledgerLines } from './posting-tables'
 
@@ -74,13 +74,27 @@ function addToMonths(lines: SQL, sign: 1 | -1): SQL {
     do update set debit = m.debit + excluded.debit, credit = m.credit + excluded.credit`
 }
 
-/** The writes that add balanced lines to the ledger and to its monthly totals. */
-export function postingLedger(
+/** What the monthly totals need of a ledger line. */
+export type Movement = Pick<typeof ledgerLines.$inferSelect, 'accountId' | 'date' | 'amount'>
+
+export function movingMonths(companyId: string, lines: Movement[], sign: 1 | -1): SQL | null {
+  if (!lines.length) return null
+  const given = lines.map(({ accountId, date, amount }) => ({
+    company_id: companyId,
+    account_id: accountId,
+    date,
+    amount,
+  }))
+  const asRows = sql`json_to_recordset(${JSON.stringify(given)}::json) as given(company_id uuid, account_id uuid, date date, amount numeric)`
+  return addToMonths(asRows, sign)
+}
+
+export function balancedRows(
   companyId: string,
   source: Source,
   lines: LedgerLine[],
   postingId = source.id,
-): (SQL | null)[] {
+): (typeof ledgerLines.$inferInsert)[] {
   const stored = lines
     .map((line, position) => ({
       ...sourceColumns(companyId, source),
@@ -95,26 +109,38 @@ export function postingLedger(
       amount: toAmount(line.amount),
     }))
     .filter((line) => !exact(line.amount).isZero())
-  if (!stored.length) return []
 
   for (const date of new Set(stored.map((line) => line.date))) {
     const difference = sum(stored.filter((line) => line.date === date).map((line) => line.amount))
     if (!difference.isZero())
       throw new Error(`${source.reference} is out of balance by ${difference.toFixed()}`)
   }
-  const given = stored.map(({ accountId, date, amount }) => ({
-    company_id: companyId,
-    account_id: accountId,
-    date: monthStart(date),
-    amount,
-  }))
-  const asRows = sql`json_to_recordset(${JSON.stringify(given)}::json) as given(company_id uuid, account_id uuid, date date, amount numeric)`
-  return [insertion(ledgerLines, stored), addToMonths(asRows, 1)]
+  return stored
 }
+
+/** The writes that add balanced lines to the ledger and to its monthly totals. */
+export function postingLedger(
+  companyId: string,
+  source: Source,
+  lines: LedgerLine[],
+  postingId = source.id,
+): (SQL | null)[] {
+  const stored = balancedRows(companyId, source, lines, postingId)
+  return [insertion(ledgerLines, stored), movingMonths(companyId, stored, 1)]
+}
+
+const deletion = (companyId: string, postingIds: string[]): SQL =>
+  sql`delete from ledger_lines where company_id = ${companyId} and posting_id = ${anyOf(postingIds)}`
 
 /** The statement that takes these postings out of the ledger and its monthly totals. */
 export function unpostingLedger(companyId: string, postingIds: string[]): SQL {
-  return sql`with gone as (
-      delete from ledger_lines where company_id = ${companyId} and posting_id = ${anyOf(postingIds)} returning *
-    ) ${addToMonths(sql`gone`, -1)}`
+  return sql`with gone as (${deletion(companyId, postingIds)} returning *) ${addToMonths(sql`gone`, -1)}`
+}
+
+/** Takes a posting out of the ledger alone. The caller owes the monthly totals what this gives. */
+export function takeOutLines(db: Db, companyId: string, postingId: string): Promise<Movement[]> {
+  return rows(
+    db,
+    sql`${deletion(companyId, [postingId])} returning account_id as "accountId", date, amount`,
+  )
 }

@@ -159,7 +159,7 @@ function Line({
       cells={cells}
     />
   )
-  if (!opens) return <View role="row">{row}</View>
+  if (!opens) return <View>{row}</View>
   return (
     <Pressable role="button" onPress={() => onOpen?.(line.cells)} className="active:opacity-50">
       {row}
@@ -190,7 +190,7 @@ function Heading({
   const arrow = sort === column.key ? 'arrow-up' : sort === `-${column.key}` && 'arrow-down'
   return (
     <Pressable
-      role={onSort ? 'button' : 'columnheader'}
+      role={onSort && 'button'}
       aria-label={onSort && t('Sort by {{column}}', { column: t(column.label) })}
       disabled={!onSort}
       onPress={() => onSort?.(column)}

@@ -14,7 +14,7 @@ export const IMPORT_KIND_NAMES: Record<ImportKind, string> = {
 
 export const MAX_IMPORT_MEGABYTES = 10
 /** The books are locked while a file is entered, so one file must not take many minutes. */
-export const MAX_IMPORT_ROWS = 10_000
+export const MAX_IMPORT_ROWS = 50_000
 
 export const importRequest = z.object({
   kind: z.enum(IMPORT_KINDS),

@@ -13,6 +13,7 @@ import { sql } from 'drizzle-orm'
 import * as XLSX from 'xlsx'
 import { z } from 'zod'
 import type { Books } from '../../books/books'
+import { postInBulk } from '../../books/post'
 import type { Api } from '../../http/api'
 import { myCompanies } from '../companies/companies-service'
 import type { Feature } from '../feature'
@@ -81,14 +82,16 @@ async function enterAll(
 ): Promise<ImportPreview> {
   const { preview, additions } = await examine(books, request, table)
   if (preview.faultCount) throw refusedAt(preview.faults)
-  for (const [index, { row, enter }] of additions.entries()) {
-    if (isTimeToAnalyze(index)) await books.db.execute(ANALYZE)
-    await enter(books).catch((error: unknown) => {
-      throw error instanceof Refusal
-        ? refusedAt([{ row: row.number, phrase: error.phrase }])
-        : error
-    })
-  }
+  await postInBulk(books, async () => {
+    for (const [index, { row, enter }] of additions.entries()) {
+      if (isTimeToAnalyze(index)) await books.db.execute(ANALYZE)
+      await enter(books).catch((error: unknown) => {
+        throw error instanceof Refusal
+          ? refusedAt([{ row: row.number, phrase: error.phrase }])
+          : error
+      })
+    }
+  })
   return preview
 }
 

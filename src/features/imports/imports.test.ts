@@ -240,7 +240,7 @@ scenario(
       'importFaults',
     )
     expectRefusal(
-      await enter('parties', `Name,Type\n${'A,Customer\n'.repeat(10_001)}`),
+      await enter('parties', `Name,Type\n${'A,Customer\n'.repeat(50_001)}`),
       413,
       'tooLarge',
     )
