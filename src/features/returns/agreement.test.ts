@@ -3,6 +3,7 @@ import { exact, sum } from '@textile/core/money'
 import fc from 'fast-check'
 import { expect, test } from 'vitest'
 import { standardAccountId } from '../../books/ledger'
+import { withBroker } from '../../testing/brokered-books'
 import { openBooks } from '../../testing/test-books'
 import { useServer } from '../../testing/test-server'
 
@@ -22,6 +23,9 @@ const KINDS = [
   'journal',
   'shrinkage',
   'jobWork',
+  'bounce',
+  'contra',
+  'brokerage',
 ]
 
 const figure = (max) =>
@@ -54,13 +58,17 @@ async function randomBooks(steps) {
     ['24', { registration: 'sez' }],
     ['24', { gstin: null, stateCode: '96', registration: 'overseas', pin: null }],
   ]
+  const { broker, settlement } = await withBroker(books)
   const parties = { sale: [], purchase: [] }
   for (const [state, more] of kinds) {
-    parties.sale.push(await party('customer', state, { openingBalance: '125.50', ...more }))
+    parties.sale.push(
+      await party('customer', state, { openingBalance: '125.50', brokerId: broker.id, ...more }),
+    )
     parties.purchase.push(await party('supplier', state, more))
   }
   const mill = await party('processHouse')
   const bills = []
+  const banked = []
   const done = new Set()
 
   for (const {
@@ -88,7 +96,7 @@ async function randomBooks(steps) {
             discount: '0.37',
             withoutPayment: second,
             noCredit: kind === 'purchase' && second && first,
-            reverseCharge: kind === 'purchase' && third,
+            reverseCharge: third && (kind === 'purchase' || pick % kinds.length < 2),
           },
         ),
       )
@@ -127,6 +135,19 @@ async function randomBooks(steps) {
             { accountId: standardAccountId(books.company.id, 'capital'), credit: amount },
           ],
         }),
+      bounce: () =>
+        banked.length > 0 &&
+        user.send('POST', `/vouchers/${banked.pop().id}/bounce`, { date: '2026-07-10' }),
+      contra: () =>
+        post('vouchers', {
+          kind: 'contra',
+          date,
+          lines: [
+            { accountId: standardAccountId(books.company.id, 'bank'), debit: amount },
+            { accountId: standardAccountId(books.company.id, 'cash'), credit: amount },
+          ],
+        }),
+      brokerage: async () => post('brokerage-bills', await settlement(later)),
       shrinkage: () =>
         post('stock-entries', {
           date,
@@ -141,7 +162,7 @@ async function randomBooks(steps) {
           process: 'Dyeing',
           lines: [{ itemId: items[0].id, qty: '1000', jobRate: '7.25', chargeOn: 'input' }],
         })
-        return post('job-receipts', {
+        const receipt = await user.post(at('job-receipts'), {
           partyId: mill.id,
           date: addDays(date, 20),
           challanNo: `C${issue.number.slice(9)}`,
@@ -153,12 +174,19 @@ async function randomBooks(steps) {
             },
           ],
         })
+        return post('job-bills', {
+          partyId: mill.id,
+          date: receipt.date,
+          supplierNo: receipt.challanNo,
+          lines: [{ receiptLineId: receipt.lines[0].id, rate: first ? '7.40' : undefined }],
+        })
       },
     }[kind]()
     // A step that breaks a rule of the books, such as cancelling a bill twice, is simply refused.
     if (reply) expect([200, 422], JSON.stringify(reply.body)).toContain(reply.status)
     if (reply?.status !== 200) continue
     done.add(kind)
+    if (kind === 'money' && !first) banked.push(reply.body)
     if (kind === 'sale' || kind === 'purchase') bills.push(reply.body)
   }
   return { ...books, done }
@@ -222,11 +250,16 @@ async function expectReturnsAgree(books, query, period) {
     added(sales, 'txval'),
     income,
   )
+  const reverseCharged = [...(tables.b2b ?? []), ...(tables.cdnr ?? [])]
+    .flatMap(({ inv, nt }) => inv ?? nt)
+    .filter(({ rchrg }) => rchrg === 'Y')
   for (const [key, head] of Object.entries(HEADS)) {
     const own = head.toLowerCase()
+    // GSTR-1 declares the tax on a reverse-charge sale, but it is the buyer who pays it.
+    const buyersPay = added(reverseCharged, key)
     expectSame(
-      added(tables, key),
-      added(hsn, key),
+      added(tables, key).minus(buyersPay),
+      added(hsn, key).minus(buyersPay),
       added(sales, key),
       setOff.output[own],
       debited(`output${head}`).neg(),
@@ -244,7 +277,7 @@ async function expectReturnsAgree(books, query, period) {
 test('over random books the statements balance, and the returns agree with the ledger', async () => {
   const done = new Set()
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { minLength: 45, maxLength: 45 }), async (steps) => {
+    fc.asyncProperty(fc.array(step, { minLength: 55, maxLength: 55 }), async (steps) => {
       const books = await randomBooks(steps)
       for (const kind of books.done) done.add(kind)
       await expectStatementsAgree(books)
