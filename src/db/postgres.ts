@@ -32,7 +32,8 @@ export async function openPostgres(
     connectionString: url,
     max: 16,
     idleTimeoutMillis: 600_000,
-    options: '-c jit=off',
+    // Dates and moments come back as text, which must not follow the database's own settings.
+    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
   })
   pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`))
   pool.on('connect', (client) => {
