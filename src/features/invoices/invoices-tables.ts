@@ -17,6 +17,23 @@ import { ofCompany, recordColumns, recordKeys, sameCompany } from '../../books/c
 import { accounts, items, parties } from '../../books/master-tables'
 import { amount, day, measure, moment } from '../../db/columns'
 
+/** Of any document on which goods travel: its transport and its e-way bill. */
+export const consignmentColumns = {
+  vehicleNo: text(),
+  distanceKm: integer(),
+  transporter: text(),
+  transporterId: text(),
+  lrNo: text(),
+  lrDate: day(),
+  bales: integer(),
+  station: text(),
+  ewbNo: text(),
+  ewbDate: moment(),
+  ewbValidUntil: moment(),
+  outcomeUnknown: boolean().notNull(),
+  portalTest: boolean().notNull(),
+}
+
 const taxed = {
   taxable: amount().notNull(),
   freight: amount().notNull(),
@@ -64,23 +81,11 @@ export const invoices = pgTable(
     haste: text(),
     remarks: text(),
     cancelReason: text(),
-    vehicleNo: text(),
-    distanceKm: integer(),
-    transporter: text(),
-    transporterId: text(),
-    lrNo: text(),
-    lrDate: day(),
-    bales: integer(),
-    station: text(),
+    ...consignmentColumns,
     irn: text(),
     ackNo: text(),
     ackDate: moment(),
     signedQr: text(),
-    outcomeUnknown: boolean().notNull(),
-    ewbNo: text(),
-    ewbDate: moment(),
-    ewbValidUntil: moment(),
-    portalTest: boolean().notNull(),
   },
   (t) => [
     ...recordKeys(t),

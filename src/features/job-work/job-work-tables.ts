@@ -16,7 +16,7 @@ import {
 import { ofCompany, recordColumns, recordKeys, sameCompany } from '../../books/company-tables'
 import { items, parties } from '../../books/master-tables'
 import { amount, day, measure, moment } from '../../db/columns'
-import { invoices } from '../invoices/invoices-tables'
+import { consignmentColumns, invoices } from '../invoices/invoices-tables'
 
 const document = {
   ...recordColumns,
@@ -35,19 +35,7 @@ const challan = {
   challanNo: text(),
   remarks: text(),
   cancelReason: text(),
-  vehicleNo: text(),
-  distanceKm: integer(),
-  transporter: text(),
-  transporterId: text(),
-  lrNo: text(),
-  lrDate: day(),
-  bales: integer(),
-  station: text(),
-  ewbNo: text(),
-  ewbDate: moment(),
-  ewbValidUntil: moment(),
-  outcomeUnknown: boolean().notNull(),
-  portalTest: boolean().notNull(),
+  ...consignmentColumns,
 }
 
 const goods = {
