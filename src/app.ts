@@ -76,11 +76,14 @@ export interface ServerOptions {
 
 async function buildApp(services: Services): Promise<Hono> {
   const hono = new Hono()
+  hono.use(secureHeaders({ crossOriginResourcePolicy: false, strictTransportSecurity: false }))
   // Tokens travel in a header and never in a cookie, so another origin gains nothing by asking.
-  hono.use(
-    secureHeaders({ crossOriginResourcePolicy: false, strictTransportSecurity: false }),
-    cors({ maxAge: 7200 }),
-  )
+  hono.options('*', cors({ maxAge: 7200 }))
+  // On other methods `cors` would turn every reply into a stream, which is slower to send.
+  hono.use(async (c, next) => {
+    await next()
+    c.res.headers.set('access-control-allow-origin', '*')
+  })
   hono.notFound((c) => c.json(notFound().body, 404))
   hono.onError((error, c) => {
     const { body, status } = asRefusal(error, services.log)

@@ -36,6 +36,8 @@ export interface Books extends Access {
   company: Company
   /** Records a change in the audit trail, and lets the watchers of its kind refuse or follow it. */
   audit(change: Change): Promise<void>
+  /** Lets statements that are already sent run on while the write proceeds. It commits only if they succeed. */
+  meanwhile(sent: Promise<unknown>): void
 }
 
 /** Runs inside every write that changes one kind of record: how a feature guards another's records. */

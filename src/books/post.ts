@@ -1,4 +1,4 @@
-import { insertion, together } from '../db/sql'
+import { atOnce, insertion, together } from '../db/sql'
 import type { Books } from './books'
 import { dueRows, replaceDues, type DeclaredDue } from './dues'
 import {
@@ -60,14 +60,16 @@ export async function post(
     replacing ? await unpostStock(books, source.id) : [],
   )
 
-  await together(
-    db,
-    insertion(ledgerLines, lines),
-    owed ? null : movingMonths(companyId, lines, 1),
-    ...stock.writes,
-    dueWrite,
+  await atOnce(
+    together(
+      db,
+      insertion(ledgerLines, lines),
+      owed ? null : movingMonths(companyId, lines, 1),
+      ...stock.writes,
+      dueWrite,
+    ),
+    assertStockCovers(books, stock.changes, moves),
   )
-  await assertStockCovers(books, stock.changes, moves)
 }
 
 /** A cancelled document posts nothing. */

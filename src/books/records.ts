@@ -77,17 +77,20 @@ export function idTaken(): Refusal {
   return new Refusal(409, 'idTaken', say('A record with this id exists already.'), { field: 'id' })
 }
 
+/** Postings are keyed by their source's id, so it must be new among records of every kind. */
+async function assertNewId({ db, companyId }: Books, table: PgTable, id: string): Promise<void> {
+  const used = sql`select from ${table} where id = ${id}
+    union all select from audit_entries where company_id = ${companyId} and entity_id = ${id} limit 1`
+  if (await firstRow(db, repeated(used))) throw idTaken()
+}
+
 export async function createRecord<Input, Item extends Stored>(
   books: Books,
   kind: RecordKind<Input, Item>,
   input: Input,
   id?: string | null,
 ): Promise<Item> {
-  // Postings are keyed by their source's id, so it must be new among records of every kind.
-  const used = sql`select from ${kind.table} where id = ${id}
-    union all select from audit_entries where company_id = ${books.companyId} and entity_id = ${id} limit 1`
-  if (id && (await firstRow(books.db, repeated(used)))) throw idTaken()
-
+  if (id) books.meanwhile(assertNewId(books, kind.table, id))
   const after = await kind.save(
     books,
     input,

@@ -85,7 +85,7 @@ const drawnFrom = (due: Due, parts: Parts): Exact =>
   due.kind === 'bill' ? settledBy(parts) : exact(parts.amount)
 
 /** The least that is left of a due on `date` or any later day: a bounce can reopen it in between. */
-function roomFrom(due: Due, history: Settlement[], date: Day): Exact {
+export function roomFrom(due: Due, history: Settlement[], date: Day): Exact {
   const own = history.filter((row) => row.billId === due.id || row.creditId === due.id)
   const days = [date, ...own.map((row) => row.date).filter((day) => day > date)]
   const used = days.map((day) =>

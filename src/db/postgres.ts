@@ -31,6 +31,7 @@ export async function openPostgres(
   const pool = new pg.Pool({
     connectionString: url,
     max: 16,
+    pipeline: true,
     idleTimeoutMillis: 600_000,
     // Dates and moments come back as text, which must not follow the database's own settings.
     options: '-c jit=off -c timezone=UTC -c datestyle=ISO',

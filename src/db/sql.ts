@@ -7,7 +7,8 @@ export type Db = PgDatabase<PgQueryResultHKT>
 
 /** Numerics and dates come back as text, counts as numbers. */
 export async function rows<Row>(db: Db, query: SQLWrapper): Promise<Row[]> {
-  return ((await db.execute(query)) as { rows: Row[] }).rows
+  // Drizzle would send it only when awaited, and `atOnce` needs statements to leave in the order asked.
+  return ((await db.execute(query).execute()) as { rows: Row[] }).rows
 }
 
 export async function firstRow<Row>(db: Db, query: SQLWrapper): Promise<Row | undefined> {
@@ -85,7 +86,18 @@ export async function together(db: Db, ...writes: (SQL | null)[]): Promise<void>
   const steps = writes
     .filter((write) => write !== null)
     .map((write, index) => sql`${sql.raw(`step${index}`)} as (${write})`)
-  if (steps.length) await db.execute(repeated(sql`with ${sql.join(steps, sql`, `)} select`))
+  if (steps.length) await rows(db, repeated(sql`with ${sql.join(steps, sql`, `)} select`))
+}
+
+/**
+ * Waits for statements that were sent without waiting for each other. A transaction still runs them in
+ * order. Unlike `Promise.all` it lets them all end first, so none can run on after a rollback.
+ */
+export async function atOnce<const Work extends unknown[]>(
+  ...work: Work
+): Promise<{ [Index in keyof Work]: Awaited<Work[Index]> }> {
+  await Promise.allSettled(work)
+  return Promise.all(work)
 }
 
 /** A pattern for `ilike` in which the user's % and _ are ordinary characters. */

@@ -3,12 +3,13 @@ import type { Right } from '@textile/core/access'
 import { optional, text } from '@textile/core/fields'
 import { say } from '@textile/core/phrase'
 import { Refusal } from '@textile/core/refusal'
-import type { Context, Hono } from 'hono'
+import type { Context, Hono, MiddlewareHandler } from 'hono'
 import { bodyLimit } from 'hono/body-limit'
 import { z } from 'zod'
 import { assertRight, forbidden, type Access, type Actor, type Books } from '../books/books'
 import type { RecordKind } from '../books/records'
 import { write, type Reply, type WriteRequest } from '../books/write'
+import { atOnce } from '../db/sql'
 import { parsed, readJson } from './errors'
 import { callerOf, memberOf, type Caller } from './guards'
 import type { Method, RouteDoc } from './openapi'
@@ -106,11 +107,15 @@ export class Api {
           of: route.of,
           idempotencyKey: c.req.header('idempotency-key'),
         }
-        const member = await memberOf(db, await this.sessionId(c), now(), target)
-        assertRight(member.membership, route.right)
-        if (member.membership.brokerPartyId && !route.brokers) throw forbidden()
+        const sessionId = await this.sessionId(c)
+        const admitted = memberOf(db, sessionId, now(), target).then((member) => {
+          assertRight(member.membership, route.right)
+          if (member.membership.brokerPartyId && !route.brokers) throw forbidden()
+          return member
+        })
+        const [member, call] = await atOnce(admitted, callOf(c, route))
         return handle({
-          ...(await callOf(c, route)),
+          ...call,
           access: { db, now: now(), ...member },
           write: async <Result>(work: (books: Books) => Promise<Result>) => {
             const reply = await write(
@@ -169,8 +174,9 @@ export class Api {
     handle: (c: Context) => Promise<unknown>,
   ): void {
     this.routes.push({ ...doc, summary, body, query })
+    const maxSize = megabytes * 1024 * 1024
     const limit = bodyLimit({
-      maxSize: megabytes * 1024 * 1024,
+      maxSize,
       onError: (c) => {
         // The rest of the body is never read, so this connection cannot carry another request.
         c.header('connection', 'close')
@@ -181,7 +187,12 @@ export class Api {
         )
       },
     })
-    this.hono.on(doc.method, doc.path, limit, async (c) => {
+    // `bodyLimit` opens a stream on every request. Node itself holds a body to its stated length.
+    const unlessSmall: MiddlewareHandler = (c, next) =>
+      !c.req.header('transfer-encoding') && Number(c.req.header('content-length') ?? 0) <= maxSize
+        ? next()
+        : limit(c, next)
+    this.hono.on(doc.method, doc.path, unlessSmall, async (c) => {
       const result = await handle(c)
       return result instanceof Response ? result : asResponse({ status: 200, body: result ?? null })
     })

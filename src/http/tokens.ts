@@ -1,10 +1,12 @@
 import { randomBytes } from 'node:crypto'
 import { sql } from 'drizzle-orm'
-import { jwtVerify, SignJWT } from 'jose'
+import { jwtVerify, SignJWT, type JWTPayload } from 'jose'
+
 import { onlyRow, type Db } from '../db/sql'
 import { signedOut } from './errors'
 
 const TOKEN_SECONDS = 15 * 60
+const TOKENS_REMEMBERED = 1000
 
 export interface SessionTokens {
   secret: string
@@ -32,6 +34,14 @@ export async function sessionTokens(db: Db, now: () => Date): Promise<SessionTok
     false,
     ['sign', 'verify'],
   )
+  // A phone sends the same token for 15 minutes, and its signature needs checking only once.
+  const verified = new Map<string, JWTPayload>()
+  async function verify(token: string): Promise<JWTPayload> {
+    const { payload } = await jwtVerify(token, key, { algorithms: ['HS256'], currentDate: now() })
+    if (verified.size >= TOKENS_REMEMBERED) verified.clear()
+    verified.set(token, payload)
+    return payload
+  }
   return {
     secret,
     sign: (sessionId) =>
@@ -42,12 +52,9 @@ export async function sessionTokens(db: Db, now: () => Date): Promise<SessionTok
         .sign(key),
     async sessionId(authorization = '') {
       const token = authorization.replace(/^Bearer /i, '')
-      const verified = await jwtVerify(token, key, {
-        algorithms: ['HS256'],
-        currentDate: now(),
-      }).catch(() => null)
-      if (!verified?.payload.sub) throw signedOut()
-      return verified.payload.sub
+      const { sub, exp = 0 } = verified.get(token) ?? (await verify(token).catch(() => null)) ?? {}
+      if (!sub || exp * 1000 <= now().getTime()) throw signedOut()
+      return sub
     },
   }
 }

@@ -7,7 +7,7 @@ export type Exact = Decimal
 export type Figure = string | number | Decimal
 
 export function exact(value: Figure | null | undefined): Exact {
-  return new Exact(value ?? 0)
+  return value instanceof Exact ? value : new Exact(value ?? 0)
 }
 
 export function sum(values: Iterable<Figure | null | undefined>): Exact {

@@ -22,6 +22,7 @@ import { post, unpost } from '../../books/post'
 import { readRows, referenced, withIds } from '../../books/record-store'
 import { readRecord, type RecordKind } from '../../books/records'
 import { readDues, settle } from '../../books/settlements'
+import { atOnce } from '../../db/sql'
 import { assertBroker } from '../parties/parties-service'
 import { ownFigures } from '../statutory/statutory-service'
 import { invoicePostings } from './invoice-postings'
@@ -86,12 +87,14 @@ async function drawUp(
   before: Invoice | null,
   bill: Invoice | null,
 ): Promise<Invoice> {
-  const party = await referenced(books, parties, input.partyId, 'partyId')
-  const used = await readRows(
-    books.db,
-    items,
-    books.companyId,
-    input.lines.map((line) => line.itemId),
+  const [party, used] = await atOnce(
+    referenced(books, parties, input.partyId, 'partyId'),
+    readRows(
+      books.db,
+      items,
+      books.companyId,
+      input.lines.map((line) => line.itemId),
+    ),
   )
   const itemsById = new Map(used.map((item) => [item.id, item]))
   const isBanded = [...used, ...(before?.lines ?? [])].some(({ priceBand }) => priceBand)
@@ -120,6 +123,16 @@ async function settleNote(books: Books, note: Invoice, bill: Invoice): Promise<v
     await settle(books, { billId: bill.id, creditId: note.id, date: note.date, amount: note.total })
 }
 
+async function openNumber(
+  books: Books,
+  input: InvoiceInput,
+  { id }: Stored,
+  before: Invoice | null,
+): Promise<string> {
+  assertOpenDay(books, input.date)
+  return numberFor(books, seriesOf(input), { id, date: input.date }, before)
+}
+
 async function save(
   books: Books,
   input: InvoiceInput,
@@ -140,29 +153,36 @@ async function save(
     }
   }
   const bill = await billBehind(books, input)
-  const invoice = await drawUp(books, input, stamp, before, bill)
+  const [invoice, number] = await atOnce(
+    drawUp(books, input, stamp, before, bill),
+    input.status === 'draft' ? null : openNumber(books, input, stamp, before),
+  )
   assertWithinLimit(invoice)
   if (invoice.status === 'draft') {
     await storeInvoice(books.db, invoice)
     return invoice
   }
 
-  assertOpenDay(books, invoice.date)
   if (invoice.kind === 'purchase') await assertSupplierBill(books, invoice)
   if (bill) await assertNoteFits(books, invoice, bill)
   else if (before) assertNotesStillFit(invoice, before, await liveNotes(books, before.id))
 
-  invoice.number = await numberFor(books, seriesOf(invoice), invoice, before)
-  await storeInvoice(books.db, invoice)
-  await post(books, sourceOf(invoice), invoicePostings(invoice), {
-    replacing: before?.status === 'posted',
-  })
+  invoice.number = number
+  const posted = atOnce(
+    storeInvoice(books.db, invoice),
+    post(books, sourceOf(invoice), invoicePostings(invoice), {
+      replacing: before?.status === 'posted',
+    }),
+  )
+  // Nothing can have settled a new bill yet, so the commonest write need not wait, nor read it back.
+  if (!before && !bill) {
+    books.meanwhile(posted)
+    return { ...invoice, balanceDue: invoice.total }
+  }
+  await posted
   if (bill && invoice.type === 'creditNote' && exact(invoice.total).gt(0))
     await settleNote(books, invoice, bill)
-  // Nothing can have settled a new bill yet, which spares the commonest write a read.
-  return before || bill
-    ? readRecord(books, invoiceKind, invoice.id)
-    : { ...invoice, balanceDue: invoice.total }
+  return readRecord(books, invoiceKind, invoice.id)
 }
 
 /** Cancels by the books' own rules. The caller answers for the portal's side. */

@@ -3,18 +3,14 @@ import type { Invoice } from '@textile/core/invoice'
 import { exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
-import { eq } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 import type { Watcher } from '../../books/books'
-import type { Db } from '../../db/sql'
+import { selectRows, type Db } from '../../db/sql'
 import { gstReturns } from './returns-tables'
 
 /** The company's filed returns, oldest first. */
 export function filedPeriods(db: Db, companyId: string): Promise<Filing[]> {
-  return db
-    .select()
-    .from(gstReturns)
-    .where(eq(gstReturns.companyId, companyId))
-    .orderBy(gstReturns.to, gstReturns.form)
+  return selectRows(db, gstReturns, sql`where company_id = ${companyId} order by "to", form`)
 }
 
 /** The filed return that holds a bill or note. GSTR-1 holds sales; GSTR-3B, purchases too. */
@@ -66,12 +62,11 @@ function declared(invoice: Invoice | null): string | null {
 export const filedPeriodGuard: Watcher<Invoice> = {
   entity: 'invoice',
   async changed({ db, companyId }, before, after) {
-    if (declared(before) === declared(after)) return
     const filed = await filedPeriods(db, companyId)
     const [filing] = [before, after].flatMap(
       (invoice) => (invoice?.status === 'posted' && filingThatHolds(filed, invoice)) || [],
     )
-    if (!filing) return
+    if (!filing || declared(before) === declared(after)) return
     const phrase = say(
       '{{form}} for {{period}} is filed, so its bills cannot change. Use a later date, or make a note.',
       {
