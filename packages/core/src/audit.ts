@@ -52,6 +52,7 @@ const ACTION_NAMES: Record<string, string> = {
   file: label('Return filed'),
   allocate: label('Set against bills'),
   bounce: label('Cheque bounced'),
+  unbounce: label('Bounce taken back'),
   einvoice: label('IRN generated'),
   irnCancel: label('IRN cancelled'),
   ewayBill: label('E-way bill generated'),

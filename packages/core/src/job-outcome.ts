@@ -1,6 +1,14 @@
 import { addDays, addMonths, type Day } from './dates'
 import type { Unit } from './item'
-import type { Grade, GoodsCopy, JobReceipt, JobTerms, LineOutcome, LotView } from './job-work'
+import type {
+  Grade,
+  GoodsCopy,
+  JobReceipt,
+  JobTerms,
+  LineOutcome,
+  LotView,
+  ReceiptLine,
+} from './job-work'
 import { exact, fixed, most, shares, sum, toAmount, toQty, type Figure } from './money'
 
 export interface Returned {
@@ -47,6 +55,24 @@ export function outcomeOf(lot: JobTerms & { unit: Unit }, line: Returned): LineO
     chargedUnit,
     charges: toAmount(exact(chargedQty).times(lot.jobRate)),
   }
+}
+
+const measuresOf = ({ clearedQty, weightKg, outputs }: Returned): string =>
+  [clearedQty, weightKg, ...outputs.flatMap(({ qty, pieces }) => [qty, pieces])]
+    .map((figure) => exact(figure).toFixed())
+    .concat(outputs.map(({ unit }) => unit))
+    .join()
+
+/** A saved line keeps its rate, charges and excess until its own quantities change, whatever the lot now says. */
+export function workedLine(
+  lot: JobTerms & { id: string; unit: Unit },
+  line: Returned,
+  saved: ReceiptLine | undefined,
+): LineOutcome & { jobRate: string } {
+  const now = { ...outcomeOf(lot, line), jobRate: lot.jobRate }
+  if (saved?.issueLineId !== lot.id || measuresOf(saved) !== measuresOf(line)) return now
+  const { jobRate, chargedQty, chargedUnit, charges, excessQty } = saved
+  return { ...now, jobRate, chargedQty, chargedUnit, charges, excessQty }
 }
 
 /** Section 143: inputs come back within a year, which runs from the day after they were sent. */

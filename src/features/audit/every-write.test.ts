@@ -153,6 +153,8 @@ async function walkMoney({ user, at, sell, buy, party, item }) {
     allocations: [{ invoiceId: bill.id, amount: '100' }],
   })
   await user.post(at('allocations/undo'), { creditId: receipt.id, billId: bill.id })
+  for (const step of ['bounce', 'bounce/undo'])
+    await user.post(`/vouchers/${receipt.id}/${step}`, { date: bill.date })
   await user.post(at('accounts'), { name: 'Looms', group: 'fixedAssets' })
   await user.post(at('opening-bills'), {
     partyId: mill.id,

@@ -1,6 +1,6 @@
 import { formatDay, yearEnd, yearStart } from '@textile/core/dates'
-import type { Invoice, InvoiceInput } from '@textile/core/invoice'
-import { exact, formatQty, formatRupees, sum } from '@textile/core/money'
+import type { Invoice, InvoiceInput, InvoiceLine } from '@textile/core/invoice'
+import { exact, formatQty, formatRate, formatRupees, sum, type Exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
@@ -74,6 +74,20 @@ function valueLeft(bill: Invoice, notes: Invoice[]): string {
   ).toFixed()
 }
 
+const netRate = ({ rate, discountPct }: InvoiceLine): Exact =>
+  exact(rate).times(exact(100).minus(discountPct)).div(100)
+
+/** What a unit of a bill's line was charged at: after its discount, and with what debit notes added. */
+function billedRate(bill: Invoice, notes: Invoice[], billLineId: string | null): Exact {
+  const raises = notes.filter(({ type }) => type === 'debitNote').flatMap(({ lines }) => lines)
+  return sum(
+    [
+      ...bill.lines.filter(({ id }) => id === billLineId),
+      ...raises.filter(({ againstLineId }) => againstLineId === billLineId),
+    ].map(netRate),
+  )
+}
+
 /** Returns in parts each round on their own, so together they may pass the bill by some paise. */
 const ROUNDING_ROOM = -1
 
@@ -88,6 +102,16 @@ export async function assertNoteFits(books: Books, note: Invoice, bill: Invoice)
         unit: line.unit,
       })
       throw invalid('overReturned', phrase, `lines.${index}.qty`)
+    }
+    const rate = billedRate(bill, notes, line.againstLineId)
+    if (note.goodsReturned && netRate(line).gt(rate)) {
+      const phrase = say(
+        'Goods go back at no more than their billed rate, {{rate}} after discount.',
+        {
+          rate: formatRate(rate),
+        },
+      )
+      throw invalid('aboveBilledRate', phrase, `lines.${index}.rate`)
     }
   })
   const left = exact(valueLeft(bill, notes))
@@ -137,13 +161,17 @@ export function assertNotesStillFit(bill: Invoice, before: Invoice, notes: Invoi
     }
     if (taxTerms(bill) !== taxTerms(before)) refuse('partyId')
     if (note.date < bill.date) refuse('date')
-    for (const { againstLineId, itemId, gstRate } of note.lines) {
+    for (const noted of note.lines) {
+      const { againstLineId, itemId, gstRate } = noted
       const index = bill.lines.findIndex(
         (line) => line.id === againstLineId && line.itemId === itemId && line.gstRate === gstRate,
       )
       if (index < 0) refuse('lines')
       if (exact(returnedQty(notes, againstLineId)).gt(bill.lines[index]?.qty ?? 0))
         refuse(`lines.${index}.qty`)
+      const rate = billedRate(bill, notes, againstLineId)
+      const isLowered = rate.lt(billedRate(before, notes, againstLineId))
+      if (note.goodsReturned && isLowered && netRate(noted).gt(rate)) refuse(`lines.${index}.rate`)
     }
     if (exact(valueLeft(bill, notes)).lt(ROUNDING_ROOM)) refuse('lines.0.rate')
   }

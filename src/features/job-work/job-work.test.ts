@@ -433,3 +433,30 @@ test('lots add up, and processing changes value only by charges and stated losse
     { seed: 143, numRuns: 6, endOnFailure: true },
   )
 }, 180_000)
+
+scenario(
+  "an edited receipt's unchanged lines keep their rate when the lot's has changed",
+  async (books) => {
+    const { user } = books
+    const { issue, receive, dyed } = await mills(books)
+    const sent = await issue({ qty: '1000', allowedShrinkagePct: '5' })
+    const line = {
+      issueLineId: sent.lines[0].id,
+      clearedQty: '400',
+      outputs: [{ itemId: dyed.id, qty: '360', grade: 'fresh' }],
+    }
+    const receipt = await receive(sent, {}, { lines: [line, line] })
+    await user.put(
+      `/job-issues/${sent.id}`,
+      withLine(sent, { jobRate: '12', chargeOn: 'input', allowedShrinkagePct: '10' }),
+    )
+    const edited = await user.put(`/job-receipts/${receipt.id}`, {
+      ...withLine(receipt, { clearedQty: '390' }),
+      challanNo: 'M-2',
+    })
+    expect(edited.lines).toMatchObject([
+      { jobRate: '12.000', charges: '4680.00', excessQty: '0.000' },
+      { jobRate: '10.000', charges: '3600.00', excessQty: '20.000' },
+    ])
+  },
+)

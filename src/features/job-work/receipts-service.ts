@@ -1,7 +1,7 @@
 import type { Day } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
 import { invoiceInput, type Invoice } from '@textile/core/invoice'
-import { outcomeOf, returnedGoods } from '@textile/core/job-outcome'
+import { returnedGoods, workedLine } from '@textile/core/job-outcome'
 import {
   jobReceiptInput,
   type JobReceipt,
@@ -145,13 +145,9 @@ async function drawUpLines(
       ...copyOf(output.itemId, `${at}.outputs.${position}.itemId`),
       pieces: output.takas.length || output.pieces,
     }))
-    const line = {
-      ...typed,
-      ...outcomeOf(lot, { ...typed, outputs }),
-      id: idFor(typed.id),
-      jobRate: lot.jobRate,
-      outputs,
-    }
+    const id = idFor(typed.id)
+    const saved = before?.lines.find((each) => each.id === id)
+    const line = { ...typed, ...workedLine(lot, { ...typed, outputs }, saved), id, outputs }
     assertLineWhole(line, lot, at)
     const qty = takeFromLot(
       line,

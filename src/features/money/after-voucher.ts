@@ -2,18 +2,27 @@ import { formatDay, type Day } from '@textile/core/dates'
 import { exact, formatRupees, sum } from '@textile/core/money'
 import { say, type Phrase } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
-import type { laterAllocationInput, OpenItem } from '@textile/core/settlement'
+import { settledBy, type laterAllocationInput, type OpenItem } from '@textile/core/settlement'
 import type { Voucher } from '@textile/core/voucher'
 import { sql } from 'drizzle-orm'
 import type { z } from 'zod'
 import { assertOpenDay, assertUnlocked, type Books } from '../../books/books'
 import { dueRows } from '../../books/dues'
-import { postingLedger } from '../../books/ledger'
+import { postingLedger, unpostingLedger } from '../../books/ledger'
 import { dues } from '../../books/posting-tables'
-import { notInBooks } from '../../books/record-store'
+import { notInBooks, withIds } from '../../books/record-store'
 import { amendRecord, readRecord } from '../../books/records'
-import { forgetSettlements, reopen, settle, settlementsOf } from '../../books/settlements'
-import { insertion, together } from '../../db/sql'
+import {
+  forgetSettlements,
+  readDues,
+  reopen,
+  roomFrom,
+  settle,
+  settlementsOf,
+  standingAllocations,
+  type Settlement,
+} from '../../books/settlements'
+import { anyOf, insertion, rows, together } from '../../db/sql'
 import { allocate } from './allocate'
 import { itemsWhere, settlementSteps } from './open-items'
 import { bounceId, sourceOf, voucherPostings } from './voucher-postings'
@@ -62,6 +71,93 @@ export function bounce(
       assertOpenDay(books, date)
       await postBounce(books, voucher, date)
       await patchVoucher(books.db, { ...stamp, bouncedOn: date, notices: [] })
+      return readRecord(books, voucherKind, id)
+    },
+  })
+}
+
+/** The bill that a voucher pays in a settlement, or the credit that a refund takes up. */
+const otherSide = ({ refund }: Voucher, row: Settlement): string =>
+  refund ? row.creditId : row.billId
+
+/** What the voucher had settled before its bounce must still be free from that day on. */
+async function assertNotSettledSince(
+  books: Books,
+  voucher: Voucher,
+  held: Settlement[],
+  day: Day,
+): Promise<void> {
+  const ids = held.map((row) => otherSide(voucher, row))
+  const history = await settlementsOf(books, ids)
+  for (const due of await readDues(books, ids)) {
+    const own = held.filter((row) => otherSide(voucher, row) === due.id)
+    if (
+      roomFrom(due, history, day).gte(
+        sum(own.map((row) => (voucher.refund ? row.amount : settledBy(row)))),
+      )
+    )
+      continue
+    throw invalid(
+      'settledSince',
+      say(
+        '{{bill}} has been settled again since the bounce. Put that money back on account first.',
+        { bill: due.reference },
+      ),
+    )
+  }
+}
+
+/** Takes a bounce out of the books, and gives the voucher its bills again. */
+async function unpostBounce(books: Books, voucher: Voucher, day: Day): Promise<void> {
+  const { db, companyId } = books
+  const id = bounceId(voucher.id)
+  const history = await settlementsOf(books, [voucher.id])
+  // A settlement between two bounced vouchers stays undone.
+  const bounced = await rows<{ id: string }>(
+    db,
+    sql`select id from vouchers where company_id = ${companyId} and bounced_on is not null
+      and id = ${anyOf(history.map((row) => otherSide(voucher, row)))}`,
+  )
+  const own = history.filter(
+    (row) => !bounced.some((other) => other.id === otherSide(voucher, row)),
+  )
+  await assertNotSettledSince(
+    books,
+    voucher,
+    own.filter((row) => row.date < day),
+    day,
+  )
+
+  const since = own.filter((row) => row.date >= day)
+  await forgetSettlements(books, since)
+  await db.execute(unpostingLedger(companyId, [id]))
+  await db.delete(dues).where(withIds(dues, companyId, [id]))
+  // Allocations of the bounce's day or later are made again. A release that adds only corrected a bounce.
+  const later = since.filter(
+    (row) =>
+      otherSide(voucher, row) !== id &&
+      (row.reason === 'allocation' || (row.reason === 'release' && settledBy(row).lt(0))),
+  )
+  for (const allocation of standingAllocations(later)) await settle(books, allocation)
+}
+
+/** For a voucher that was marked as bounced by mistake. */
+export function undoBounce(
+  books: Books,
+  id: string,
+  reason: string | null,
+): Promise<Voucher | null> {
+  return amendRecord(books, voucherKind, id, {
+    action: 'unbounce',
+    reason,
+    despiteLock: true,
+    async apply(voucher, stamp) {
+      const { bouncedOn, number } = voucher
+      assertStanding({ ...voucher, bouncedOn: null })
+      if (!bouncedOn) throw invalid('notBounced', say('{{number}} has not bounced.', { number }))
+      assertUnlocked(books, bouncedOn)
+      await unpostBounce(books, voucher, bouncedOn)
+      await patchVoucher(books.db, { ...stamp, bouncedOn: null, notices: [] })
       return readRecord(books, voucherKind, id)
     },
   })

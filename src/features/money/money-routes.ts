@@ -5,7 +5,7 @@ import { z } from 'zod'
 import type { Api } from '../../http/api'
 import type { Feature } from '../feature'
 import { accountKind } from './accounts-service'
-import { allocateLater, bounce, unallocate } from './after-voucher'
+import { allocateLater, bounce, unallocate, undoBounce } from './after-voucher'
 import { moneyChecks } from './money-checks'
 import { moneyReports } from './money-reports'
 import { openItems, settlementSteps } from './open-items'
@@ -67,6 +67,18 @@ function routes(api: Api): void {
       body: bounceInput,
     },
     (books, { id, body }) => bounce(books, id, body.date, body.reason),
+  )
+
+  api.write(
+    'post',
+    '/vouchers/:id/bounce/undo',
+    {
+      summary: 'Take back a bounce that was recorded by mistake',
+      right: 'canEdit',
+      of: voucherKind,
+      body: bounceInput.pick({ reason: true }),
+    },
+    (books, { id, body }) => undoBounce(books, id, body.reason),
   )
 }
 

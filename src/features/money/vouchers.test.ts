@@ -188,6 +188,46 @@ scenario('a bounce reopens bills from its day, though the receipt is locked', as
 })
 
 scenario(
+  'a bounce that was marked by mistake is taken back, and leaves no trace in the ledger',
+  async (books) => {
+    const { user, at, sell, receive, bounce, owed, lock, balanceOf, buyer, cloth, bill } = books
+    const later = await sell(buyer, [[cloth, '10', '200']], { date: '2026-07-10' })
+    const receipt = await receive(buyer, '25000', [
+      [bill, '20500', { discount: '500' }],
+      [later, '2100'],
+    ])
+    const undo = () => user.send('POST', `/vouchers/${receipt.id}/bounce/undo`, {})
+    expectRefusal(await undo(), 422, 'notBounced')
+    await bounce(receipt, '2026-07-02')
+    await lock('2026-07-02')
+    expectRefusal(await undo(), 422, 'periodLocked')
+
+    await user.put(at('lock'), { lockedUntil: '2026-06-30' })
+    expect((await undo()).body).toEqual({ ...receipt, version: 3 })
+    expect(await owed('2026-07-02')).toMatchObject({ outstanding: '0.00', onAccount: '4500.00' })
+    expect(await owed('2026-07-10')).toMatchObject({ outstanding: '0.00', onAccount: '2400.00' })
+    expect([await balanceOf('bank'), await balanceOf('discountAllowed')]).toEqual([
+      '25000.00',
+      '500.00',
+    ])
+    const steps = await user.get(at(`settlements?sourceId=${receipt.id}`))
+    expect(steps.rows.map(({ reason }) => reason)).toEqual(['allocation', 'allocation'])
+  },
+)
+
+scenario('a bounce is not taken back while its bill is paid by other money', async (books) => {
+  const { user, at, receive, bounce, owed, buyer, bill } = books
+  const cheque = await receive(buyer, '21000', [[bill, '21000']])
+  await bounce(cheque, '2026-06-28')
+  const cash = await receive(buyer, '5000', [[bill, '5000']], { date: '2026-07-01', mode: 'cash' })
+  const undo = `/vouchers/${cheque.id}/bounce/undo`
+  expectRefusal(await user.send('POST', undo, {}), 422, 'settledSince')
+  await user.post(at('allocations/undo'), { creditId: cash.id, billId: bill.id })
+  await user.post(undo, {})
+  expect(await owed('2026-07-01')).toMatchObject({ outstanding: '0.00', onAccount: '5000.00' })
+})
+
+scenario(
   'cash taken before the bounce was dated still settles the bill',
   async ({ receive, bounce, owed, buyer, bill }) => {
     await bounce(await receive(buyer, '21000', [[bill, '21000']]), '2026-06-28')

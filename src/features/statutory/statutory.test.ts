@@ -64,7 +64,8 @@ scenario('the rate follows the PAN', async (books) => {
 
 scenario('a deduction follows its bill', async (books) => {
   const { bill, id } = await (await contractor(books))('40000')
-  await books.user.put(`/invoices/${bill.id}`, withLine(bill, { rate: '50000' }))
+  const edited = await books.user.put(`/invoices/${bill.id}`, withLine(bill, { rate: '50000' }))
+  expect(edited.balanceDue).toBe('51500.00')
   expect((await books.user.get(`/tds-deductions/${id}`)).tds).toBe('1000.00')
   expect((await books.reread(bill)).balanceDue).toBe('51500.00')
   await books.user.delete(`/invoices/${bill.id}`, {})

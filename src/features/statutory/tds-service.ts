@@ -169,7 +169,10 @@ export const tdsFollowsBill: Watcher<Invoice> = {
     if (!deduction) return
     const { id, version, invoiceId, section, waived, amount, date, partyId } = deduction
     if (after.status === 'cancelled') await removeRecord(books, tdsKind, id, after.cancelReason)
-    else if (amount !== valueOf(after) || date !== after.date || partyId !== after.partyId)
+    else if (amount !== valueOf(after) || date !== after.date || partyId !== after.partyId) {
       await updateRecord(books, tdsKind, id, { invoiceId, section, waived }, version)
+      // The bill was read for its reply and its audit entry before the new deduction settled it.
+      after.balanceDue = (await readDues(books, [after.id]))[0]?.balance ?? '0.00'
+    }
   },
 }
