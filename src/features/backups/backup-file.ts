@@ -2,8 +2,7 @@ import { createHash } from 'node:crypto'
 import { createReadStream, createWriteStream } from 'node:fs'
 import { mkdir, rename, rm, stat } from 'node:fs/promises'
 import { dirname } from 'node:path'
-import { createInterface } from 'node:readline'
-import { PassThrough } from 'node:stream'
+import { PassThrough, Readable } from 'node:stream'
 import { pipeline } from 'node:stream/promises'
 import { createGunzip, createGzip } from 'node:zlib'
 import { say } from '@textile/core/phrase'
@@ -29,6 +28,8 @@ import {
 const FORMAT = 'textile-erp backup'
 const VERSION = 1
 const ROWS_AT_ONCE = 1000
+/** In characters. Far above the longest row: an audit entry with a document before and after. */
+const LONGEST_LINE = 32 * 1024 * 1024
 
 const header = z.object({
   format: z.literal(FORMAT),
@@ -46,7 +47,7 @@ async function* contents(tx: Db, companyId: string, createdAt: string): AsyncGen
   for (const table of tables) {
     yield `#${table.name}\n`
     await tx.execute(sql`declare backup_rows no scroll cursor for
-      select translate(to_json(t.*)::text, chr(10) || chr(13), '  ') as line from ${named(table.name)} t where ${ofTheCompany(table, 't', companyId)}`)
+      select replace(replace(to_json(t.*)::text, chr(10), ' '), chr(13), ' ') as line from ${named(table.name)} t where ${ofTheCompany(table, 't', companyId)}`)
     for (let more = true; more;) {
       const page = await rows<{ line: string }>(
         tx,
@@ -79,8 +80,9 @@ export async function writeBackupFile(
   await mkdir(dirname(file), { recursive: true, mode: 0o700 })
   try {
     await pipeline(
-      sealed(contents(tx, companyId, createdAt)),
-      createGzip(),
+      // Reading ahead keeps the database at work while a page is packed.
+      Readable.from(sealed(contents(tx, companyId, createdAt)), { highWaterMark: 2 }),
+      createGzip({ level: 4, chunkSize: 1 << 18 }),
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     )
     await rename(unfinished, file)
@@ -98,32 +100,46 @@ const tooNew = (): Refusal =>
 
 /** The lines before the checksum. It throws at the end unless they match it. */
 async function* linesOf(file: string): AsyncGenerator<string> {
-  const text = new PassThrough()
+  const text = new PassThrough({ encoding: 'utf8' })
   const hash = createHash('sha256')
   let last: string | undefined
+  let unfinished = ''
   // A failure here destroys `text`, and so reaches the loop.
   pipeline(createReadStream(file), createGunzip(), text).catch(() => undefined)
   try {
-    for await (const line of createInterface({ input: text })) {
-      if (last !== undefined) {
-        hash.update(`${last}\n`)
-        yield last
+    for await (const chunk of text as AsyncIterable<string>) {
+      const lines = chunk.split('\n')
+      lines[0] = unfinished + lines[0]
+      unfinished = lines.pop() ?? ''
+      if (unfinished.length > LONGEST_LINE) throw damaged()
+      for (const line of lines) {
+        if (last !== undefined) {
+          hash.update(`${last}\n`)
+          yield last
+        }
+        last = line
       }
-      last = line
     }
   } catch {
     throw damaged()
   } finally {
     text.destroy()
   }
-  if (last !== `=${hash.digest('hex')}`) throw damaged()
+  if (unfinished || last !== `=${hash.digest('hex')}`) throw damaged()
+}
+
+function headerIn(line: string): BackupHeader {
+  try {
+    return header.parse(JSON.parse(line))
+  } catch {
+    throw damaged()
+  }
 }
 
 /** Reads the whole file, so that a damaged one is refused before any of it is used. */
 export async function verifiedHeader(file: string): Promise<BackupHeader> {
-  let first: string | undefined
-  for await (const line of linesOf(file)) first ??= line
-  const found = header.safeParse(JSON.parse(first ?? '{}')).data
+  let found: BackupHeader | undefined
+  for await (const line of linesOf(file)) found ??= headerIn(line)
   if (!found) throw damaged()
   if (found.version > VERSION) throw tooNew()
   return found
