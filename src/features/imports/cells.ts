@@ -12,6 +12,9 @@ export class BadCell extends Error {
   }
 }
 
+/** Longer than any field allows, so a cell that is cut is still refused. */
+const LONGEST_CELL = 1000
+
 /** Without the spaces, marks of direction and stand-ins for nothing that spreadsheets collect. */
 export function tidy(cell: string): string {
   const text = cell
@@ -19,6 +22,7 @@ export function tidy(cell: string): string {
     .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim()
+    .slice(0, LONGEST_CELL)
     .replace(/^="(.*)"$/, '$1')
   return /^(-+|–|—|n\/?a|nil|null)$/i.test(text) ? '' : text
 }

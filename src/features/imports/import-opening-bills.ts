@@ -6,9 +6,9 @@ import { openingBillInput, type OpeningBillInput } from '@textile/core/settlemen
 import { eq } from 'drizzle-orm'
 import { forbidden } from '../../books/books'
 import { parties } from '../../books/master-tables'
-import { createRecord, updateRecord } from '../../books/records'
+import { updateRecord } from '../../books/records'
 import { aboveOpening } from '../parties/opening-balance'
-import { notOpening, openingBillKind } from '../parties/opening-bills'
+import { addOpeningBills, notOpening } from '../parties/opening-bills'
 import { partyKind } from '../parties/parties-service'
 import { openingBills } from '../parties/parties-tables'
 import { readDay } from './cells'
@@ -99,15 +99,15 @@ function additionsFor(
       figure: drCr(debitOf(bill)),
     },
     async enter(books) {
-      if (opens && index === 0)
-        await updateRecord(
-          books,
-          partyKind,
-          party.id,
-          { ...party, openingBalance: toAmount(totalOf(all)) },
-          party.version,
-        )
-      await createRecord(books, openingBillKind, bill.input)
+      // The party's first bill brings the others with it.
+      if (index > 0) return
+      const opened = opens ? { ...party, openingBalance: toAmount(totalOf(all)) } : party
+      if (opens) await updateRecord(books, partyKind, party.id, opened, party.version)
+      await addOpeningBills(
+        books,
+        opened,
+        inOrder.map(({ input }) => input),
+      )
     },
   }))
 }

@@ -10,7 +10,6 @@ import {
 import { say } from '@textile/core/phrase'
 import { notFound, Refusal } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
-import * as XLSX from 'xlsx'
 import { z } from 'zod'
 import type { Books } from '../../books/books'
 import { postInBulk } from '../../books/post'
@@ -95,7 +94,8 @@ async function enterAll(
   return preview
 }
 
-function template(kind: ImportKind): Response {
+async function template(kind: ImportKind): Promise<Response> {
+  const XLSX = await import('xlsx')
   const headings = Object.values(IMPORTERS[kind].fields).flatMap(({ title, rare }) =>
     rare ? [] : [title],
   )
@@ -113,7 +113,7 @@ function template(kind: ImportKind): Response {
   })
 }
 
-const tableOf = (request: ImportRequest): Table =>
+const tableOf = (request: ImportRequest): Promise<Table> =>
   readTable(request, IMPORTERS[request.kind].fields)
 
 function routes(api: Api): void {
@@ -135,7 +135,7 @@ function routes(api: Api): void {
     async ({ access, body }) => {
       const [company] = await myCompanies(access.db, access.actor.id, access.companyId)
       if (!company) throw notFound()
-      return (await examine({ ...access, company }, body, tableOf(body))).preview
+      return (await examine({ ...access, company }, body, await tableOf(body))).preview
     },
   )
 
@@ -143,9 +143,9 @@ function routes(api: Api): void {
     'post',
     '/companies/:id/imports',
     { ...upload, summary: 'Import every row of a file, or none' },
-    ({ c, access, body }) => {
+    async ({ c, access, body }) => {
       // Read before the books are locked.
-      const table = tableOf(body)
+      const table = await tableOf(body)
       return api.commit(
         c,
         { companyId: access.companyId, actor: access.actor, right: upload.right },

@@ -17,7 +17,7 @@ const HEADER_WITHIN = 30
 /** A heading may carry its unit or a remark in brackets: "Rate (₹)". */
 const spellings = (heading: string): string[] => [
   squashed(heading),
-  squashed(heading.replace(/\(.*?\)|\[.*?\]/g, '')),
+  squashed(heading.replace(/\([^()]*\)|\[[^[\]]*\]/g, '')),
 ]
 
 /** For each field, the columns that bear its likeliest heading. */
@@ -59,8 +59,11 @@ export interface Table extends Pick<ImportPreview, 'sheets' | 'sheet' | 'heading
   faults: RowRemark[]
 }
 
-export function readTable(request: ImportRequest, fields: Fields): Table {
-  const sheets = readSheets(Buffer.from(request.file, 'base64'))
+export async function readTable(request: ImportRequest, fields: Fields): Promise<Table> {
+  const sheets = await readSheets(
+    Buffer.from(request.file, 'base64'),
+    (readings) => findHeader(readings, fields).sheet,
+  )
   const { sheet, at, header } = findHeader(
     sheets.filter(({ name }) => !request.sheet || name === request.sheet),
     fields,
