@@ -1,7 +1,7 @@
 import type { z } from 'zod'
 import { inEnglish, say, type Phrase } from './phrase'
 
-export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 502 | 504
+export type RefusalStatus = 400 | 401 | 403 | 404 | 409 | 413 | 422 | 429 | 500 | 502 | 503 | 504
 
 export interface RefusalBody {
   error: string

@@ -43,7 +43,11 @@ function routes(api: Api): void {
   /** The point is spent before the attempt, so that guesses sent at once are counted too. */
   async function guessing<Result>(email: string, attempt: () => Promise<Result>): Promise<Result> {
     await spend(signIns, email, say('Ten sign-ins failed. Wait 15 minutes and try again.'))
-    const result = await attempt()
+    const result = await attempt().catch(async (error: unknown) => {
+      // An outage must not lock out the user who kept trying.
+      if (!(error instanceof Refusal && error.code === 'wrongPassword')) await signIns.reward(email)
+      throw error
+    })
     await signIns.delete(email)
     return result
   }

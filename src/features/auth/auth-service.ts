@@ -5,9 +5,10 @@ import { drizzleAdapter } from 'better-auth/adapters/drizzle'
 import { isAPIError } from 'better-auth/api'
 import { betterAuth } from 'better-auth/minimal'
 import { bearer } from 'better-auth/plugins/bearer'
+import { eq } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Db } from '../../db/sql'
-import { signedOut } from '../../http/errors'
+import { databaseAway, signedOut } from '../../http/errors'
 import type { SessionTokens } from '../../http/tokens'
 import { authAccounts, authSessions, authUsers, authVerifications } from './auth-tables'
 
@@ -20,6 +21,11 @@ export interface Accounts {
   signOut(refreshToken: string): Promise<void>
 }
 
+/** Better Auth hides a database's error behind one of its own. */
+function rethrow(error: unknown): never {
+  throw isAPIError(error) && error.body?.code?.startsWith('FAILED_TO_') ? databaseAway() : error
+}
+
 /** Better Auth's session is our refresh token; the short session token only names it. */
 export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
   const { api } = betterAuth({
@@ -28,6 +34,8 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
     baseURL: 'http://localhost',
     database: drizzleAdapter(db, {
       provider: 'pg',
+      // Else a crash could leave a user without a password, and the address taken.
+      transaction: true,
       schema: {
         user: authUsers,
         session: authSessions,
@@ -42,11 +50,12 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
     telemetry: { enabled: false },
     logger: { disabled: true },
   })
-  const carrying = (refreshToken: string): Headers =>
-    new Headers({ authorization: `Bearer ${refreshToken}` })
+  const carrying = (refreshToken: string): { headers: Headers } => ({
+    headers: new Headers({ authorization: `Bearer ${refreshToken}` }),
+  })
 
   async function refresh(refreshToken: string): Promise<Session> {
-    const found = await api.getSession({ headers: carrying(refreshToken) })
+    const found = await api.getSession(carrying(refreshToken)).catch(rethrow)
     if (!found) throw signedOut()
     const { id, email, name, createdAt } = found.user
     const user = { id, email, displayName: name, createdAt: createdAt.toISOString() }
@@ -59,7 +68,8 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
     refusal: Refusal,
   ): Promise<Session> {
     const { headers } = await attempt.catch((error: unknown) => {
-      throw isAPIError(error) && code.test(error.body?.code ?? '') ? refusal : error
+      if (isAPIError(error) && code.test(error.body?.code ?? '')) throw refusal
+      return rethrow(error)
     })
     return refresh(headers.get('set-auth-token') ?? '')
   }
@@ -84,7 +94,9 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
         }),
       ),
     async signOut(refreshToken) {
-      await api.signOut({ headers: carrying(refreshToken) })
+      // Better Auth's own sign-out reports success even if the session could not be deleted.
+      const found = await api.getSession(carrying(refreshToken)).catch(rethrow)
+      if (found) await db.delete(authSessions).where(eq(authSessions.id, found.session.id))
     },
   }
 }

@@ -49,15 +49,18 @@ function assertSigned(token: string, { signingKeys }: Portal): void {
 
 /** Finds the signed QRs in any text, since the website's downloads have no documented layout. */
 function readResults(text: string, portal: Portal): Result[] {
-  const tokens = [...new Set(text.split(/[^\w.-]+/).filter((word) => word.startsWith('eyJ')))]
-  if (tokens.length > 2 * MAX_RESULTS)
-    throw refuse('tooMany', say('Take in at most {{max}} results at a time.', { max: MAX_RESULTS }))
-  const signed = tokens.map((token) => ({
+  const tokens = new Set<string>()
+  for (const [token] of text.matchAll(/(?<![\w.-])eyJ[\w.-]*/g))
+    if (tokens.add(token).size > 2 * MAX_RESULTS)
+      throw refuse(
+        'tooMany',
+        say('Take in at most {{max}} results at a time.', { max: MAX_RESULTS }),
+      )
+  const signed = [...tokens].map((token) => ({
     token,
     data: orNull(() => JSON.parse(String(decodeJwt(token).data))),
   }))
-  const replies = (text.match(/\{[^{}]*\}/g) ?? [])
-    .filter((flat) => flat.includes('"SignedQRCode"'))
+  const replies = (text.match(/\{(?=[^{}]*"SignedQRCode")[^{}]*\}/g) ?? [])
     .slice(0, 2 * MAX_RESULTS)
     .map((flat) => orNull(() => JSON.parse(flat)))
 
