@@ -6,6 +6,7 @@ export interface Closing {
   date: Day
   qty: string
   pieces: number
+  received: string
   average: string
   qtyAtJobWork: string
   valueAtJobWork: string
@@ -17,6 +18,8 @@ export interface ValuedMove {
   date: Day
   qty: string
   pieces: number
+  /** The inward part of `qty`. */
+  received: string
   cost: string | null
   lotId: string | null
   lotQty: string | null
@@ -29,7 +32,7 @@ export interface ValuedMove {
 
 const RATE_PLACES = 15
 
-const opensLot = (move: ValuedMove): boolean => exact(move.lotQty).gt(0)
+const opensLot = (move: ValuedMove): boolean => move.lotQty !== null && exact(move.lotQty).gt(0)
 
 function groupsOf(moves: ValuedMove[], key: 'date' | 'itemId'): Map<string, ValuedMove[]> {
   const groups = new Map<string, ValuedMove[]>()
@@ -62,7 +65,14 @@ export function valueMoves(
   const lotRates = new Map<string | null, string>()
 
   function stockOf(itemId: string): Closing {
-    const nothing = { qty: '0', pieces: 0, average: '0', qtyAtJobWork: '0', valueAtJobWork: '0' }
+    const nothing = {
+      qty: '0',
+      pieces: 0,
+      received: '0',
+      average: '0',
+      qtyAtJobWork: '0',
+      valueAtJobWork: '0',
+    }
     const stock = stocks.get(itemId) ?? { itemId, date: '', ...nothing }
     stocks.set(itemId, stock)
     return stock
@@ -115,6 +125,7 @@ export function valueMoves(
     for (const move of own) {
       if (move.cost === null && !opensLot(move)) stock.qty = toQty(exact(stock.qty).plus(move.qty))
       stock.pieces += move.pieces
+      stock.received = exact(stock.received).plus(move.received).toFixed()
       if (move.lotQty === null) continue
       stock.qtyAtJobWork = toQty(exact(stock.qtyAtJobWork).plus(move.lotQty))
       stock.valueAtJobWork = exact(lotRates.get(move.lotId) ?? move.lotRate)

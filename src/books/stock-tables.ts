@@ -68,6 +68,8 @@ export const stockDays = pgTable(
     date: day().notNull(),
     qty: measure().notNull(),
     pieces: integer().notNull(),
+    /** All that has come in since the books began. Less `qty`, it is all that has gone out. */
+    received: numeric().notNull(),
     average: numeric().notNull(),
     qtyAtJobWork: measure().notNull(),
     /** Unrounded, so that a finished lot leaves exactly nothing. */

@@ -1,12 +1,13 @@
-import type { Day } from '@textile/core/dates'
+import { latestDay, type Day } from '@textile/core/dates'
 import { toAmount } from '@textile/core/money'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, firstRow, insertion, onlyRow, rows, together, type Db } from '../db/sql'
+import { anyOf, atOnce, insertion, onlyRow, repeated, rows, together, type Db } from '../db/sql'
 import { valueMoves, type Closing, type ValuedMove } from './stock-average'
 import { stockDays } from './stock-tables'
 import { lockCompany } from './write'
 
-const ITEMS_AT_ONCE = 100
+/** Keeps memory bounded when years are stale, as after a restore. */
+const ITEM_DAYS_AT_ONCE = 10_000
 
 /** Cloth that was made from a stale lot is stale too, through any number of mills. */
 async function spreadStaleness(tx: Db, companyId: string): Promise<void> {
@@ -22,28 +23,32 @@ async function spreadStaleness(tx: Db, companyId: string): Promise<void> {
   while ((await rows(tx, spread)).length);
 }
 
-async function rebuild(tx: Db, companyId: string, itemIds: string[]): Promise<void> {
-  const stale = sql`l.company_id = ${companyId} and l.item_id = ${anyOf(itemIds)}`
-  await tx.execute(sql`delete from stock_days d using stock_levels l
-    where ${stale} and d.company_id = ${companyId} and d.item_id = l.item_id and d.date >= l.stale_from`)
-  const checkpoints = await rows<Closing>(
-    tx,
-    sql`select d.* from stock_levels l, lateral (
-        select item_id as "itemId", date, qty, pieces, average,
-          qty_at_job_work as "qtyAtJobWork", value_at_job_work as "valueAtJobWork"
-        from stock_days where company_id = l.company_id and item_id = l.item_id order by date desc limit 1) d
-      where ${stale}`,
-  )
-  const moves = await rows<ValuedMove>(
-    tx,
-    sql`select m.*, ${lotRate(sql`l.company_id`, sql`m."lotId"`)} as "lotRate",
-        ${lotRate(sql`l.company_id`, sql`m."drawsOn"`)} as "drawnRate"
-      from stock_levels l, lateral (
-        select item_id as "itemId", date, lot_id as "lotId", draws_on as "drawsOn", sum(qty) as qty,
-          sum(pieces)::int as pieces, sum(cost) as cost, sum(lot_qty) as "lotQty", sum(drawn_qty) as "drawnQty"
-        from stock_moves where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from
-        group by 1, 2, 3, 4, cost is null, lot_qty > 0) m
-      where ${stale} order by m.date, m."lotId"`,
+/** Values the stale days before `until`. Items that job work links give each other their costs, so all go together. */
+async function rebuild(tx: Db, companyId: string, until: Day): Promise<void> {
+  const stale = sql`l.company_id = ${companyId} and l.stale_from < ${until}`
+  const [checkpoints, moves] = await atOnce(
+    rows<Closing>(
+      tx,
+      sql`with outdated as (delete from stock_days where ctid = any(array(select d.ctid from stock_levels l, lateral (
+          select ctid from stock_days where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from offset 0) d
+          where ${stale})))
+        select d.* from stock_levels l, lateral (
+          select item_id as "itemId", date, qty, pieces, received, average,
+            qty_at_job_work as "qtyAtJobWork", value_at_job_work as "valueAtJobWork"
+          from stock_days where company_id = l.company_id and item_id = l.item_id and date < l.stale_from order by date desc limit 1) d
+        where ${stale}`,
+    ),
+    rows<ValuedMove>(
+      tx,
+      sql`select m.*, ${lotRate(sql`l.company_id`, sql`m."lotId"`)} as "lotRate",
+          ${lotRate(sql`l.company_id`, sql`m."drawsOn"`)} as "drawnRate"
+        from stock_levels l, lateral (
+          select item_id as "itemId", date, lot_id as "lotId", draws_on as "drawsOn", sum(qty) as qty, sum(greatest(qty, 0)) as received,
+            sum(pieces)::int as pieces, sum(cost) as cost, sum(lot_qty) as "lotQty", sum(drawn_qty) as "drawnQty"
+          from stock_moves where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from and date < ${until}
+          group by 1, 2, 3, 4, cost is null, lot_qty > 0) m
+        where ${stale} order by m.date, m."lotId"`,
+    ),
   )
   const { closings, lotRates } = valueMoves(checkpoints, moves)
   const rated = JSON.stringify([...lotRates].map(([id, rate]) => ({ id, rate })))
@@ -53,31 +58,36 @@ async function rebuild(tx: Db, companyId: string, itemIds: string[]): Promise<vo
       stockDays,
       closings.map((closing) => ({ companyId, ...closing })),
     ),
-    sql`update stock_moves set lot_rate = lot.rate from json_to_recordset(${rated}::json) as lot(id uuid, rate numeric)
-      where company_id = ${companyId} and lot_id = lot.id and lot_qty > 0`,
-    sql`update stock_levels l set stale_from = null where ${stale}`,
+    lotRates.size
+      ? sql`update stock_moves set lot_rate = lot.rate from json_to_recordset(${rated}::json) as lot(id uuid, rate numeric)
+        where company_id = ${companyId} and lot_id = lot.id and lot_qty > 0`
+      : null,
+    sql`update stock_levels l set stale_from = (select min(date) from stock_moves
+      where company_id = l.company_id and item_id = l.item_id and date >= ${until}) where ${stale}`,
   )
 }
 
+/** The day before which the next batch of stale values ends, or null if none is stale up to `upTo`. */
+async function nextBatchEnd(db: Db, companyId: string, upTo: Day): Promise<Day | null> {
+  const { until } = await onlyRow<{ until: Day | null }>(
+    db,
+    repeated(sql`select min(stale_from) + (1 + ${ITEM_DAYS_AT_ONCE}::int / greatest(count(*), 1))::int as until from stock_levels
+      where company_id = ${companyId} and stale_from <= ${upTo}`),
+  )
+  return until
+}
+
 /** Rebuilds stale values from each item's last good checkpoint. Call it before `stockAsOf` or `lotRate`. */
-export async function refreshStockValues(db: Db, companyId: string): Promise<void> {
-  const stale = sql`from stock_levels l where company_id = ${companyId} and stale_from is not null`
-  if (!(await firstRow(db, sql`select 1 ${stale} limit 1`))) return
+export async function refreshStockValues(
+  db: Db,
+  companyId: string,
+  upTo: Day = 'infinity',
+): Promise<void> {
+  if (!(await nextBatchEnd(db, companyId, upTo))) return
   await db.transaction(async (tx) => {
-    await lockCompany(tx, companyId)
-    await spreadStaleness(tx, companyId)
-    const items = await rows<{ id: string; linked: boolean }>(
-      tx,
-      sql`select item_id as id, exists (select from stock_moves where company_id = l.company_id and item_id = l.item_id
-        and date >= l.stale_from and (lot_id is not null or draws_on is not null)) as linked ${stale}`,
-    )
-    const idsOf = (linked: boolean): string[] =>
-      items.filter((item) => item.linked === linked).map(({ id }) => id)
-    // Items that job work links give each other their costs, so they are valued together.
-    const [linked, single] = [idsOf(true), idsOf(false)]
-    if (linked.length) await rebuild(tx, companyId, linked)
-    for (let at = 0; at < single.length; at += ITEMS_AT_ONCE)
-      await rebuild(tx, companyId, single.slice(at, at + ITEMS_AT_ONCE))
+    await atOnce(lockCompany(tx, companyId), spreadStaleness(tx, companyId))
+    for (let until; (until = await nextBatchEnd(tx, companyId, 'infinity'));)
+      await rebuild(tx, companyId, until)
   })
 }
 
@@ -89,20 +99,29 @@ export function lotRate(companyId: SQL, lotId: SQL): SQL {
 
 /**
  * A subquery of each item's closing on a day:
- * `company_id, item_id, qty, pieces, average, qty_at_job_work, value` (of the godown and job work).
+ * `company_id, item_id, date, qty, pieces, received, average, qty_at_job_work, value` (of the godown and job work).
  */
 export function stockAsOf(companyIds: string[], day: Day): SQL {
-  return sql`(select l.company_id, l.item_id, d.qty, d.pieces, d.average, d.qty_at_job_work, d.value
+  return sql`(select l.company_id, l.item_id, d.date, d.qty, d.pieces, d.received, d.average, d.qty_at_job_work, d.value
     from stock_levels l, lateral (select * from stock_days
       where company_id = l.company_id and item_id = l.item_id and date <= ${day} order by date desc limit 1) d
     where l.company_id = ${anyOf(companyIds)})`
 }
 
-export async function stockValue(db: Db, companyId: string, day: Day): Promise<string> {
-  await refreshStockValues(db, companyId)
-  const { value } = await onlyRow<{ value: string | null }>(
-    db,
-    sql`select sum(value) as value from ${stockAsOf([companyId], day)} stock`,
+/** The value of all stock at the end of each of these days. */
+export async function stockValues(
+  db: Db,
+  companyId: string,
+  days: [Day, ...Day[]],
+): Promise<string[]> {
+  await refreshStockValues(db, companyId, latestDay(...days))
+  const different = [...new Set(days)]
+  const sums = different.map(
+    (day) => sql`(select sum(value) from ${stockAsOf([companyId], day)} stock)`,
   )
-  return toAmount(value ?? 0)
+  const { values } = await onlyRow<{ values: (string | null)[] }>(
+    db,
+    sql`select array[${sql.join(sums, sql`, `)}]::text[] as values`,
+  )
+  return days.map((day) => toAmount(values[different.indexOf(day)] ?? 0))
 }

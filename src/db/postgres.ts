@@ -33,11 +33,21 @@ export async function openPostgres(
     max: 16,
     pipeline: true,
     idleTimeoutMillis: 600_000,
+    connectionTimeoutMillis: 30_000,
     // Dates and moments come back as text, which must not follow the database's own settings.
-    options: '-c jit=off -c timezone=UTC -c datestyle=ISO',
+    options: '-c jit=off -c work_mem=16MB -c timezone=UTC -c datestyle=ISO',
   })
   pool.on('error', (error) => log.warn(`An idle database connection was lost: ${error.message}`))
+  const taken = new Set<pg.PoolClient>()
+  pool
+    .on('acquire', (client) => taken.add(client))
+    .on('release', (_error, client) => taken.delete(client))
   pool.on('connect', (client) => {
+    // Drizzle never gives back a connection that is lost at `begin`, and the pool would run dry.
+    client.once('end', () => {
+      if (taken.has(client)) client.release(true)
+      client.release = () => undefined
+    })
     // A connection lost inside a transaction fails its query; unheard, it would also end the process.
     client.on('error', () => undefined)
     prepareRepeated(client)

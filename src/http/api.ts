@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 import type { Right } from '@textile/core/access'
+import { isDay } from '@textile/core/dates'
 import { optional, text } from '@textile/core/fields'
 import { say } from '@textile/core/phrase'
 import { Refusal } from '@textile/core/refusal'
@@ -49,7 +50,10 @@ export interface MemberCall<Body, Query> extends Call<Body, Query> {
 const writeHeaders = z.object({
   'idempotency-key': optional(text(200)),
   'entered-at': optional(
-    z.iso.datetime({ offset: true }).transform((at) => new Date(at).toISOString()),
+    z.iso
+      .datetime({ offset: true })
+      .refine((at) => isDay(at.slice(0, 10)))
+      .transform((at) => new Date(at).toISOString()),
   ),
 })
 

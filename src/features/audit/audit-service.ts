@@ -63,7 +63,7 @@ export async function reportRows(db: Db, page: AuditEntry[]): Promise<ReportRow[
       record: entityName(row.entity),
       done: actionName(row.action),
       // A spreadsheet's cell holds 32,767 characters.
-      what: sentences.join('; ').replace(/(?<=^.{30000}).+/su, '…') || null,
+      what: sentences.join('; ').replace(/^(.{30000}).+/su, '$1…') || null,
       href: entryHref(row),
     }
   })

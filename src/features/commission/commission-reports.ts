@@ -125,6 +125,7 @@ const commission: ReportDefinition = {
     return by === 'party' ? [PARTY, ...sums, BROKER] : [BROKER, ...sums]
   },
   order: ['broker', 'place'],
+  lengthy: ({ choices }) => choices.by === 'bill',
   rows(scope) {
     const {
       from,

@@ -19,48 +19,51 @@ export function oneBroker(companyId: string, brokerId: string): Earners {
   }
 }
 
-const termsAs = (alias: string, match: string): SQL =>
-  sql.raw(`left join lateral (
-    select * from commission_terms t where t.company_id = b.company_id and ${match} and t.kind = b.kind and t."from" <= b.date
-    order by t."from" desc limit 1
-  ) ${alias} on true`)
+/** A column of the bill behind the document `d`: its own, unless it is a note. */
+const ofBill = (column: string): SQL =>
+  sql.raw(
+    `(case when d.against_id is null then d.${column} else (select ${column} from invoices where id = d.against_id) end)`,
+  )
+
+/** Joins the terms that were in force on the day of `d`'s bill. */
+const termsAs = (earners: Earners, name: string, which: string, match: string): SQL => {
+  const alias = sql.raw(name)
+  return sql`left join (
+      select *, daterange("from", lead("from") over (partition by company_id, broker_id, party_id, kind order by "from")) as days
+      from commission_terms t where ${earners.company('t')} and ${sql.raw(which)}
+    ) ${alias} on ${alias}.company_id = d.company_id and ${sql.raw(match)} and ${alias}.kind = d.kind and ${alias}.days @> ${ofBill('date')}`
+}
 
 const byOrigin = (
   ...values: [bill: string, pair: string, party: string, broker: string, none: string]
 ): SQL =>
-  sql.raw(`case when b.commission_pct is not null then ${values[0]} when pair.rate is not null then ${values[1]}
-    when own.rate is not null then ${values[2]} when usual.rate is not null then ${values[3]} else ${values[4]} end`)
+  sql`case when ${ofBill('commission_pct')} is not null then ${sql.raw(`${values[0]} when pair.rate is not null then ${values[1]}
+    when own.rate is not null then ${values[2]} when usual.rate is not null then ${values[3]} else ${values[4]} end`)}`
 
 /**
  * Posted bills and notes `d` that meet `where`, each with `r`: the rate and basis of its bill's day.
  * Once any of a bill's commission is settled it keeps that basis, so no change pays it twice.
- *
- * Every step is a lateral look-up by index. The planner cannot guess how many bills are on a basis,
- * and given ordinary joins it picks loops that take minutes on a year's bills.
  */
 export function ratedDocuments(earners: Earners, where: SQL): SQL {
+  const billId = sql`coalesce(d.against_id, d.id)`
+  const rate = sql`coalesce(${ofBill('commission_pct')}, pair.rate, own.rate, usual.rate)`
   return sql`(
       select * from invoices d
       where ${earners.company('d')} and d.status = 'posted' and d.broker_id is not null ${earners.who('d')} and ${where}
-    ) d cross join lateral (
-      select b.company_id, b.id as bill_id, b.number as bill_number, b.party_id, b.broker_id,
-        coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) as rate,
+    ) d
+    ${termsAs(earners, 'pair', 'broker_id is not null and party_id is not null', 'pair.broker_id = d.broker_id and pair.party_id = d.party_id')}
+    ${termsAs(earners, 'own', 'broker_id is null', 'own.party_id = d.party_id')}
+    ${termsAs(earners, 'usual', 'party_id is null', 'usual.broker_id = d.broker_id')}
+    join lateral (
+      select d.company_id, ${billId} as bill_id, ${ofBill('number')} as bill_number, d.party_id, d.broker_id, ${rate} as rate,
         ${byOrigin(`'percent'`, 'pair.method', 'own.method', 'usual.method', `'percent'`)} as method,
         ${byOrigin(`'bill'`, `'pair'`, `'party'`, `'broker'`, `'none'`)} as origin,
         ${byOrigin('null', 'pair."from"', 'own."from"', 'usual."from"', 'null')} as rate_from,
-        coalesce(
-          ${earners.basis ?? null}::text,
-          (select basis from brokerage_lines l where l.company_id = b.company_id and l.broker_id = b.broker_id and l.bill_id = b.id limit 1),
-          pair.basis, own.basis, usual.basis, (select commission_basis from companies where id = b.company_id)
-        ) as basis
-      from invoices b
-      ${termsAs('pair', 't.broker_id = b.broker_id and t.party_id = b.party_id')}
-      ${termsAs('own', 't.broker_id is null and t.party_id = b.party_id')}
-      ${termsAs('usual', 't.broker_id = b.broker_id and t.party_id is null')}
-      where b.id = coalesce(d.against_id, d.id)
-        and (b.kind = 'sale' or coalesce(b.commission_pct, pair.rate, own.rate, usual.rate) is not null)
-      limit 1
-    ) r`
+        case when not ${isInUse(earners, 'receipts')} then 'sales' when not ${isInUse(earners, 'sales')} then 'receipts' else coalesce(
+          (select basis from brokerage_lines l where l.company_id = d.company_id and l.broker_id = d.broker_id and l.bill_id = ${billId} limit 1),
+          pair.basis, own.basis, usual.basis, (select commission_basis from companies where id = d.company_id)
+        ) end as basis
+    ) r on d.kind = 'sale' or r.rate is not null`
 }
 
 /** Most firms use one basis only, and are spared the pass over their bills for the other. */
@@ -86,7 +89,7 @@ export const baseOfPaid = (paid: SQL): SQL =>
   sql`round(${MEASURE} * ${paid} / d.total, case r.method when 'percent' then 2 else 3 end)`
 
 /** Of a row with `base`, `rate` and `method`. */
-export const COMMISSION = sql`round(base * coalesce(rate, 0) / case method when 'percent' then 100 else 1 end, 2)`
+export const COMMISSION = sql`round(base * coalesce(rate, 0) * case method when 'percent' then 0.01 else 1 end, 2)`
 
 const noteEvent = (alias: string): SQL =>
   sql`case when ${sql.raw(alias)}.goods_returned then 'return' else 'rateDifference' end`

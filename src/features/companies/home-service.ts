@@ -5,7 +5,7 @@ import type { Side } from '@textile/core/party'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Access } from '../../books/books'
 import { standardAccountId } from '../../books/ledger'
-import { stockValue } from '../../books/stock-value'
+import { stockValues } from '../../books/stock-value'
 import { onlyRow } from '../../db/sql'
 import type { Feature } from '../feature'
 
@@ -17,13 +17,13 @@ export async function readHome(access: Access, features: Feature[]): Promise<Hom
   ): SQL => sql`(select coalesce(sum(debit - credit), 0) from account_months
     where company_id = ${companyId} and account_id = ${standardAccountId(companyId, side)})`
 
-  const [figures, stock, ...parts] = await Promise.all([
+  const [figures, [stock = ''], ...parts] = await Promise.all([
     onlyRow<Record<Side | 'sales', string>>(
       db,
       sql`select ${balance('receivable')} as receivable, ${balance('payable')} as payable, coalesce(sum(total), 0) as sales
         from invoices where company_id = ${companyId} and kind = 'sale' and date = ${today} and type = 'invoice' and status = 'posted'`,
     ),
-    stockValue(db, companyId, today),
+    stockValues(db, companyId, [today]),
     ...features.map((feature) => feature.home?.(access)),
   ])
   const home: Home = {

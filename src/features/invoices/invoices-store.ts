@@ -8,11 +8,12 @@ import {
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Access } from '../../books/books'
+import { namedLike } from '../../books/document-search'
 import { cursorOf, pageOf, withIds } from '../../books/record-store'
 import type { ListQuery } from '../../books/records'
 import { anyOf, containing, insertion, together, type Db } from '../../db/sql'
 import { parsed } from '../../http/errors'
-import { invoiceLines, invoices } from './invoices-tables'
+import { INVOICE_WORDS, invoiceLines, invoices } from './invoices-tables'
 
 const balanceDue = sql<string>`coalesce((select balance from dues
   where dues.company_id = invoices.company_id and dues.id = invoices.id), 0.00)`
@@ -105,7 +106,7 @@ export async function listInvoices(
     outcomeUnknown,
     enteredAt,
   } = invoices
-  const pattern = containing(query.q ?? '')
+
   const filters = [
     eq(invoices.companyId, companyId),
     kind && eq(invoices.kind, kind),
@@ -115,8 +116,8 @@ export async function listInvoices(
     orderId && eq(invoices.orderId, orderId),
     membership.brokerPartyId && eq(invoices.brokerId, membership.brokerPartyId),
     query.q &&
-      sql`(${number} ilike ${pattern} or ${supplierNo} ilike ${pattern}
-        or ${invoices.partyId} in (select id from parties where company_id = ${companyId} and name ilike ${pattern}))`,
+      sql`(${INVOICE_WORDS} ilike ${containing(query.q)}
+        or ${await namedLike(db, companyId, 'parties', invoices.partyId, query.q)})`,
     after && sql`(${date}, ${enteredAt}, ${id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
   ]
   const found = await db

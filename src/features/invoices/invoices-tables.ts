@@ -14,6 +14,7 @@ import {
   numeric,
 } from 'drizzle-orm/pg-core'
 import { ofCompany, recordColumns, recordKeys, sameCompany } from '../../books/company-tables'
+import { wordsIndex, wordsOf } from '../../books/document-search'
 import { accounts, items, parties } from '../../books/master-tables'
 import { amount, day, measure, moment } from '../../db/columns'
 
@@ -41,6 +42,8 @@ const taxed = {
   sgst: amount().notNull(),
   igst: amount().notNull(),
 }
+
+export const INVOICE_WORDS = wordsOf('number', 'supplier_no')
 
 export const invoices = pgTable(
   'invoices',
@@ -91,6 +94,26 @@ export const invoices = pgTable(
     ...recordKeys(t),
     index('invoices_by_date').on(t.companyId, t.kind, t.date, t.enteredAt, t.id),
     index('invoices_by_party').on(t.companyId, t.partyId, t.date),
+    wordsIndex('invoices_by_words', INVOICE_WORDS),
+    index('invoices_not_posted')
+      .on(t.companyId, t.status, t.kind, t.date)
+      .where(sql`${t.status} <> 'posted'`),
+    // Holds all that commission needs of a bill, so that a year's report never opens the wide rows.
+    index('invoices_brokered')
+      .on(
+        t.companyId,
+        t.date,
+        t.id,
+        t.brokerId,
+        t.partyId,
+        t.kind,
+        t.type,
+        t.againstId,
+        t.goodsReturned,
+        t.commissionPct,
+        t.taxable,
+      )
+      .where(sql`${t.brokerId} is not null and ${t.status} = 'posted'`),
     index('invoices_by_bill')
       .on(t.companyId, t.againstId)
       .where(sql`${t.againstId} is not null`),

@@ -13,8 +13,11 @@ import {
   uuid,
 } from 'drizzle-orm/pg-core'
 import { ofCompany, recordColumns, recordKeys, sameCompany } from '../../books/company-tables'
+import { wordsIndex, wordsOf } from '../../books/document-search'
 import { accounts, parties } from '../../books/master-tables'
 import { amount, day, moment } from '../../db/columns'
+
+export const VOUCHER_WORDS = wordsOf('number', 'instrument_no', 'narration')
 
 /** A voucher's allocations are its rows in `settlements`. */
 export const vouchers = pgTable(
@@ -42,6 +45,10 @@ export const vouchers = pgTable(
     ...recordKeys(t),
     index('vouchers_by_date').on(t.companyId, t.date, t.enteredAt, t.id),
     index('vouchers_by_party').on(t.companyId, t.partyId, t.date),
+    index('vouchers_by_account')
+      .on(t.companyId, t.forAccountId)
+      .where(sql`${t.forAccountId} is not null`),
+    wordsIndex('vouchers_by_words', VOUCHER_WORDS),
     sameCompany('vouchers_party', t, t.partyId, parties),
     sameCompany('vouchers_account', t, t.accountId, accounts),
     sameCompany('vouchers_for_account', t, t.forAccountId, accounts),

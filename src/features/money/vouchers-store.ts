@@ -10,12 +10,13 @@ import {
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Access } from '../../books/books'
+import { namedLike } from '../../books/document-search'
 import { cursorOf, pageOf, storeRow, withIds } from '../../books/record-store'
 import type { ListQuery } from '../../books/records'
 import { settlementsOf, standingAllocations } from '../../books/settlements'
 import { anyOf, containing, insertion, together, type Db } from '../../db/sql'
 import { parsed } from '../../http/errors'
-import { voucherLines, vouchers } from './money-tables'
+import { VOUCHER_WORDS, voucherLines, vouchers } from './money-tables'
 import { itemsWhere } from './open-items'
 
 export type VoucherHeader = typeof vouchers.$inferSelect
@@ -141,15 +142,15 @@ export async function listVouchers(
   const { kind, partyId } = parsed(listFilters, query)
   const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
   const { date, enteredAt, id } = vouchers
-  const pattern = containing(query.q ?? '')
+
   const filters = [
     eq(vouchers.companyId, companyId),
     kind && eq(vouchers.kind, kind),
     partyId && eq(vouchers.partyId, partyId),
     query.q &&
-      sql`(concat_ws(' ', ${vouchers.number}, ${vouchers.instrumentNo}, ${vouchers.narration}) ilike ${pattern}
-        or ${vouchers.partyId} in (select id from parties where company_id = ${companyId} and name ilike ${pattern})
-        or ${vouchers.forAccountId} in (select id from accounts where company_id = ${companyId} and name ilike ${pattern}))`,
+      sql`(${VOUCHER_WORDS} ilike ${containing(query.q)}
+        or ${await namedLike(db, companyId, 'parties', vouchers.partyId, query.q)}
+        or ${await namedLike(db, companyId, 'accounts', vouchers.forAccountId, query.q)})`,
     after && sql`(${date}, ${enteredAt}, ${id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
   ]
   const found = await db

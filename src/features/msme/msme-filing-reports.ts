@@ -339,7 +339,7 @@ const ageing: ReportDefinition = {
           amount - (select coalesce(sum(settled), 0) from settlements s
             where s.company_id = b.company_id and s.bill_id = b.id and s.date <= ${scope.to}) as unpaid
         from (select *, case when covered then legal_due else due_date end as due from (${BILLS_WITH_TERMS}) every) b
-        where ${inScope('b', scope)} and date <= ${scope.to} and ${mayBeOpenAfter(scope.to)}
+        where ${inScope('b', scope)} and date <= ${scope.to} and ${mayBeOpenAfter(scope.companyIds, scope.to)}
       ) bills where unpaid <> 0 group by company_id, place`
   },
   notes: async () => [

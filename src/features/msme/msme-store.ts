@@ -74,9 +74,10 @@ export interface BillQuery {
 }
 
 /** A cheap first cut: a bill with no balance and no later settlement was settled by then. */
-export function mayBeOpenAfter(day: Day): SQL {
-  return sql`(b.balance <> 0 or b.date > ${day} or exists (
-    select from settlements s where s.company_id = b.company_id and s.bill_id = b.id and s.date > ${day}))`
+export function mayBeOpenAfter(companyIds: string[], day: Day): SQL {
+  const ours = sql`company_id = ${anyOf(companyIds)}`
+  return sql`b.id in (select id from dues where ${ours} and side = 'payable' and balance <> 0
+    union all select bill_id from settlements where ${ours} and date > ${day})`
 }
 
 /**
@@ -91,7 +92,7 @@ export function readBills(query: BillQuery): Promise<Bill[]> {
     partyId && sql`b.party_id = ${partyId}`,
     billId && sql`b.id = ${billId}`,
     openAfter &&
-      sql`${mayBeOpenAfter(openAfter)} and (coalesce(paid.total, 0) < b.amount or paid.last > ${openAfter})`,
+      sql`${mayBeOpenAfter(companyIds, openAfter)} and (coalesce(paid.total, 0) < b.amount or paid.last > ${openAfter})`,
     query.lateOnly &&
       sql`b.legal_due < ${to} and (coalesce(paid.total, 0) < b.amount or paid.last > b.legal_due)`,
   ].filter((filter) => typeof filter === 'object' && filter !== null)

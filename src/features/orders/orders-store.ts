@@ -7,12 +7,13 @@ import { letterheadOf } from '@textile/core/party'
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Access } from '../../books/books'
+import { namedLike } from '../../books/document-search'
 import { items, parties } from '../../books/master-tables'
 import { cursorOf, pageOf, withIds } from '../../books/record-store'
 import type { ListQuery } from '../../books/records'
 import { anyOf, containing, type Db } from '../../db/sql'
 import { parsed } from '../../http/errors'
-import { orderLines, orders } from './orders-tables'
+import { ORDER_WORDS, orderLines, orders } from './orders-tables'
 
 const itsParty = and(eq(parties.companyId, orders.companyId), eq(parties.id, orders.partyId))
 
@@ -78,7 +79,7 @@ export async function listOrders(
     closed: eq(status, 'closed'),
     cancelled: eq(status, 'cancelled'),
   }
-  const pattern = containing(query.q ?? '')
+
   const filters = [
     eq(orders.companyId, companyId),
     wanted.kind && eq(kind, wanted.kind),
@@ -86,7 +87,8 @@ export async function listOrders(
     wanted.partyId && eq(partyId, wanted.partyId),
     membership.brokerPartyId && eq(orders.brokerId, membership.brokerPartyId),
     query.q &&
-      sql`(${number} ilike ${pattern} or ${orders.reference} ilike ${pattern} or ${parties.name} ilike ${pattern})`,
+      sql`(${ORDER_WORDS} ilike ${containing(query.q)}
+        or ${await namedLike(db, companyId, 'parties', partyId, query.q)})`,
     after && sql`(${date}, ${enteredAt}, ${id}) < (${after[0]}, ${after[1]}, ${after[2]})`,
   ]
   const found = await db

@@ -3,8 +3,11 @@ import type { OrderStatus } from '@textile/core/order'
 import { sql } from 'drizzle-orm'
 import { check, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core'
 import { ofCompany, recordColumns, recordKeys, sameCompany } from '../../books/company-tables'
+import { wordsIndex, wordsOf } from '../../books/document-search'
 import { items, parties } from '../../books/master-tables'
 import { amount, day, measure, moment } from '../../db/columns'
+
+export const ORDER_WORDS = wordsOf('number', 'reference')
 
 export const orders = pgTable(
   'orders',
@@ -29,6 +32,7 @@ export const orders = pgTable(
     ...recordKeys(t),
     index('orders_by_date').on(t.companyId, t.kind, t.date, t.enteredAt, t.id),
     index('orders_by_party').on(t.companyId, t.partyId, t.date),
+    wordsIndex('orders_by_words', ORDER_WORDS),
     index('orders_pending')
       .on(t.companyId, t.kind, t.dueDate)
       .where(sql`${t.status} in ('open', 'partlyBilled')`),

@@ -41,6 +41,8 @@ export interface ReportDefinition extends Omit<ReportListing, 'choices'> {
    * perhaps `href` and ids. Give a query where the database can aggregate, else the rows themselves.
    */
   rows(scope: ReportScope): SQL | Promise<SQL | ReportRow[]>
+  /** It has a row for each document, so its page and its totals are cheaper worked out apart. */
+  lengthy?: boolean | ((scope: ReportScope) => boolean)
   /** Fills in, for one page, columns too costly to work out for every row. Needs `fixedOrder`. */
   complete?(scope: ReportScope, page: ReportRow[]): Promise<ReportRow[]>
   /** Figures that are no sum of a column, such as net profit. They are added to the totals. */

@@ -19,7 +19,7 @@ export function mountReports(api: Api, definitions: ReportDefinition[]): void {
 
   // JSON leaves out a definition's functions, and so what remains is its listing.
   api.user('get', '/reports', { summary: 'List the reports' }, () => ({
-    rows: definitions.map(({ columns, order, choices = [], ...listing }) => ({
+    rows: definitions.map(({ columns, order, lengthy, choices = [], ...listing }) => ({
       ...listing,
       choices,
     })),

@@ -106,14 +106,22 @@ async function runQuery(
   ].filter((key) => typeof key === 'string')
   const order = keys.flatMap((key) => orderBy(key, columns))
   const totalled = columns.filter(isTotalled)
-  const sums = (over: SQL): SQL =>
-    sql`array[${sql.join([sql`count(*) over ${over}`, ...totalled.map(({ key }) => sql`sum(${sql.identifier(key)}) over ${over}`)], sql`, `)}]::numeric[]::text[]`
+  const sums = sql`array[${sql.join([sql`count(*)`, ...totalled.map(({ key }) => sql`sum(${sql.identifier(key)})`)], sql`, `)}]::numeric[]::text[]`
+  const { lengthy } = definition
+  const isApart = typeof lengthy === 'function' ? lengthy(scope) : lengthy
+  const groupKey = group && sql`coalesce(${sql.identifier(group.key)}::text, '')`
 
   const found = await rows<ReportRow & { _all: string[]; _group: string[] }>(
     scope.db,
-    sql`select *, ${sums(sql`()`)} as _all, ${group ? sums(sql`(partition by ${sql.identifier(group.key)})`) : sql`null`} as _group
-      from (select report.*, companies.name as company from (${source}) report join companies on companies.id = report."companyId") named
-      order by ${sql.join(order, sql`, `)} limit ${query.limit} offset ${offset}`,
+    sql`with named as ${sql.raw(isApart ? 'not materialized' : 'materialized')} (
+        select report.*, companies.name as company from (${source}) report left join companies on companies.id = report."companyId")
+      select *, (select ${sums} from named) as _all, ${
+        groupKey
+          ? sql`(select jsonb_object_agg(key, sums) from (select ${groupKey} as key, ${sums} as sums from named group by 1) groups) -> ${groupKey}`
+          : sql`null`
+      } as _group
+      from (select * from named order by ${sql.join(order, sql`, `)} limit ${query.limit} offset ${offset}) page
+      order by ${sql.join(order, sql`, `)}`,
   )
   const totalsOf = (figures: string[] = []): Report['totals'] =>
     Object.fromEntries(

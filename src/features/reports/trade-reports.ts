@@ -92,6 +92,7 @@ function register(
       { key: 'lrNo', label: label('LR number'), type: 'text', optional: true },
     ],
     order: ['date', 'number'],
+    lengthy: true,
     rows: (
       scope,
     ) => sql`select i.company_id as "companyId", '/invoices/' || i.id as href, i.number, i.date,
@@ -101,7 +102,7 @@ function register(
         i.irn, i.ewb_no as "ewbNo", i.supplier_no as "supplierNo", i.supplier_date as "supplierDate",
         ${SIGN} * (i.taxable + i.freight) as taxable, ${SIGN} * i.cgst as cgst, ${SIGN} * i.sgst as sgst,
         ${SIGN} * i.igst as igst, ${SIGN} * i.round_off as "roundOff", ${SIGN} * i.total as total
-      from invoices i join parties p on p.company_id = i.company_id and p.id = i.party_id
+      from invoices i left join parties p on p.company_id = i.company_id and p.id = i.party_id
       left join parties b on b.company_id = i.company_id and b.id = i.broker_id
       where ${postedIn(scope, kind)} ${
         scope.itemId

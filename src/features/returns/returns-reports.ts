@@ -217,7 +217,7 @@ const gstr3b: ReportDefinition = {
   groupedBy: 'table',
   columns: [
     { key: 'line', label: label('Particulars'), type: 'label' },
-    ...[...TAX_COLUMNS, TAXABLE].map((column) => ({ ...column, total: false })),
+    ...[TAXABLE, ...TAX_COLUMNS].map((column) => ({ ...column, total: false })),
     { key: 'state', label: label('Place of supply'), type: 'text' },
     TABLE,
   ],

@@ -3,8 +3,8 @@ import { addDays, latestDay, type Day } from '@textile/core/dates'
 import { exact, sum, type Exact } from '@textile/core/money'
 import { sql } from 'drizzle-orm'
 import { openingDay } from '../../books/books'
-import { stockValue } from '../../books/stock-value'
-import { onlyRow, rows, type Db } from '../../db/sql'
+import { stockValues } from '../../books/stock-value'
+import { atOnce, onlyRow, rows, type Db } from '../../db/sql'
 import { isNominal, turnoverBefore } from './balances'
 
 export interface AccountFigures {
@@ -21,6 +21,7 @@ export interface AccountFigures {
 
 /** One company's figures for a period. Every statement is a view of these. */
 export interface Figures {
+  companyId: string
   accounts: AccountFigures[]
   /** The profit of the years before, which no entry ever closes. */
   broughtForward: Exact
@@ -36,29 +37,38 @@ export interface Span {
 
 type Turnovers = Record<'beforeYear' | 'before' | 'debit' | 'credit', string>
 
-export async function figuresOf(db: Db, companyId: string, span: Span): Promise<Figures> {
-  const found = await rows<Pick<AccountFigures, 'id' | 'key' | 'name' | 'group'> & Turnovers>(
-    db,
-    sql`select a.id, a.key, a.name, a.group, y.debit - y.credit as "beforeYear", f.debit - f.credit as before,
-        t.debit - f.debit as debit, t.credit - f.credit as credit
-      from accounts a, lateral ${turnoverBefore(span.yearStart)} y, lateral ${turnoverBefore(span.from)} f,
-        lateral ${turnoverBefore(addDays(span.to, 1))} t
-      where a.company_id = ${companyId} order by lower(a.name), a.id`,
-  )
+async function stockOf(db: Db, companyId: string, span: Span): Promise<Figures['stock']> {
   const began = openingDay(
     await onlyRow<{ fyStart: Day }>(
       db,
       sql`select fy_start as "fyStart" from companies where id = ${companyId}`,
     ),
   )
-  const heldAfter = async (day: Day): Promise<Exact> =>
-    exact(await stockValue(db, companyId, latestDay(day, began)))
-  const stock = {
-    first: await heldAfter(began),
-    yearStart: await heldAfter(addDays(span.yearStart, -1)),
-    opening: await heldAfter(addDays(span.from, -1)),
-    closing: await heldAfter(span.to),
+  const days = [addDays(span.yearStart, -1), addDays(span.from, -1), span.to]
+  const [first, yearStart, opening, closing] = await stockValues(db, companyId, [
+    began,
+    ...days.map((day) => latestDay(day, began)),
+  ])
+  return {
+    first: exact(first),
+    yearStart: exact(yearStart),
+    opening: exact(opening),
+    closing: exact(closing),
   }
+}
+
+export async function figuresOf(db: Db, companyId: string, span: Span): Promise<Figures> {
+  const [found, stock] = await atOnce(
+    rows<Pick<AccountFigures, 'id' | 'key' | 'name' | 'group'> & Turnovers>(
+      db,
+      sql`select a.id, a.key, a.name, a.group, y.debit - y.credit as "beforeYear", f.debit - f.credit as before,
+        t.debit - f.debit as debit, t.credit - f.credit as credit
+      from accounts a, lateral ${turnoverBefore(span.yearStart)} y, lateral ${turnoverBefore(span.from)} f,
+        lateral ${turnoverBefore(addDays(span.to, 1))} t
+      where a.company_id = ${companyId} order by lower(a.name), a.id`,
+    ),
+    stockOf(db, companyId, span),
+  )
   const stockGained = stock.yearStart.minus(stock.first)
 
   const groups = Object.keys(ACCOUNT_GROUPS)
@@ -79,7 +89,7 @@ export async function figuresOf(db: Db, companyId: string, span: Span): Promise<
   const closedYears = sum(
     found.filter(({ group }) => isNominal(group)).map(({ beforeYear }) => beforeYear),
   )
-  return { accounts, broughtForward: stockGained.minus(closedYears), stock }
+  return { companyId, accounts, broughtForward: stockGained.minus(closedYears), stock }
 }
 
 export const isTrading = (group: AccountGroup): boolean => 'trading' in ACCOUNT_GROUPS[group]

@@ -38,20 +38,29 @@ type Link = (type: string, filters?: Record<string, string>) => string
 
 const periodOf = ({ from, to }: ReportScope): Span => ({ yearStart: yearStart(from), from, to })
 
+const figuresRead = new WeakMap<ReportScope, Promise<Figures[]>>()
+
+/** Read once for a request, so that a statement's rows and its totals agree. */
+function figuresIn(scope: ReportScope, span: Span): Promise<Figures[]> {
+  const figures =
+    figuresRead.get(scope) ??
+    Promise.all(scope.companyIds.map((companyId) => figuresOf(scope.db, companyId, span)))
+  figuresRead.set(scope, figures)
+  return figures
+}
+
 /** A statement's rows for each company in turn, in the order given. */
 async function statement(
   scope: ReportScope,
   span: Span,
   rowsOf: (figures: Figures, link: Link) => ReportRow[],
 ): Promise<ReportRow[]> {
-  const all: ReportRow[] = []
-  for (const companyId of scope.companyIds) {
+  return (await figuresIn(scope, span)).flatMap((figures) => {
+    const { companyId } = figures
     const link: Link = (type, filters) =>
       `/reports/${type}?${new URLSearchParams({ companyId, from: span.from, to: span.to, ...filters })}`
-    const own = rowsOf(await figuresOf(scope.db, companyId, span), link)
-    all.push(...own.map((row, position) => ({ ...row, companyId, position })))
-  }
-  return all
+    return rowsOf(figures, link).map((row, position) => ({ ...row, companyId, position }))
+  })
 }
 
 function accountRow({ id, key, name, group }: AccountFigures, link: Link): ReportRow {
@@ -173,9 +182,7 @@ export const profitAndLoss: ReportDefinition = {
       ]
     }),
   async totals(scope) {
-    const profits = []
-    for (const companyId of scope.companyIds)
-      profits.push(profitOf(await figuresOf(scope.db, companyId, periodOf(scope))))
+    const profits = (await figuresIn(scope, periodOf(scope))).map(profitOf)
     return {
       grossProfit: toAmount(sum(profits.map(({ gross }) => gross))),
       netProfit: toAmount(sum(profits.map(({ net }) => net))),

@@ -11,7 +11,7 @@ import {
 
 /** Each item's stock at the end of the as-of day. */
 export async function closingStock({ db, companyIds, to }: ReportScope): Promise<SQL> {
-  for (const companyId of companyIds) await refreshStockValues(db, companyId)
+  for (const companyId of companyIds) await refreshStockValues(db, companyId, to)
   return stockAsOf(companyIds, to)
 }
 
@@ -48,13 +48,11 @@ const stockSummary: ReportDefinition = {
       '/reports/stock-ledger?itemId=' || s.item_id || ${`&from=${scope.from}&to=${scope.to}`}::text as href,
       s.qty, s.pieces, s.average, s.value, s.qty_at_job_work as "qtyAtJobWork",
       coalesce(o.qty, 0) as "openingQty", coalesce(o.value, 0) as "openingValue",
-      coalesce(moved.inward, 0) as "inQty", coalesce(moved.outward, 0) as "outQty"
+      s.received - coalesce(o.received, 0) as "inQty", s.received - s.qty - coalesce(o.received - o.qty, 0) as "outQty"
     from ${await closingStock(scope)} s
     join items i on i.company_id = s.company_id and i.id = s.item_id
     left join ${openingStock(scope)} o on o.company_id = s.company_id and o.item_id = s.item_id
-    left join (select company_id, item_id, sum(greatest(qty, 0)) as inward, sum(greatest(-qty, 0)) as outward
-      ${movesInPeriod(scope)} group by 1, 2) moved on moved.company_id = s.company_id and moved.item_id = s.item_id
-    where (s.qty <> 0 or s.qty_at_job_work <> 0 or s.value <> 0 or o.value <> 0 or moved.item_id is not null) ${filteredBy('s.item_id', scope.itemId)}`,
+    where (s.qty <> 0 or s.qty_at_job_work <> 0 or s.value <> 0 or o.value <> 0 or s.date >= ${scope.from}) ${filteredBy('s.item_id', scope.itemId)}`,
 }
 
 const MOVEMENT = sql`case
