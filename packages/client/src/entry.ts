@@ -62,12 +62,12 @@ export function merged(earlier: Entry, later: Write): Write | null {
   if (earlier.sent) return null
   const [first, second] = [actionOf(earlier), actionOf(later)]
   const { method, path } = earlier
-  const { version: _later, ...fields } = later.body
+  const { version, ...fields } = later.body
   if (first === 'create')
     return second === 'edit'
       ? { ...later, method, path, body: { ...fields, id: later.recordId } }
       : null
-  const body = { ...fields, version: earlier.body.version }
+  const body = { ...fields, version: earlier.body.version ?? version }
   if (first === 'edit' && second === 'edit') return { ...later, path, body }
   // A refused change is mended by its own repeat, and made pointless by a removal.
   const replaces = earlier.setback && (later.path === path || second === 'remove')

@@ -313,3 +313,17 @@ test('through any cuts and restarts, each bill is posted once with its last edit
     numRuns: 25,
   })
 })
+
+scenario('a removal that replaces a refused step still loses to a later version', async (books) => {
+  const { user, at } = books
+  const fields = { kind: 'receipt', mode: 'cash', date: '2026-05-10', amount: '100' }
+  const receipt = await user.post(at('vouchers'), { ...fields, partyId: (await books.party()).id })
+  const [phone, path] = [phoneOf(books), `/vouchers/${receipt.id}`]
+  await phone.write('POST', `${path}/bounce`, 'vouchers', receipt.id, { date: receipt.date })
+  await phone.reconnect()
+  expect(phone.setbacks()).toEqual(['refused'])
+
+  await user.put(path, { ...receipt, amount: '200' })
+  const removal = phone.write('DELETE', path, 'vouchers', receipt.id, { version: receipt.version })
+  await expect(removal).rejects.toMatchObject({ code: 'changedElsewhere' })
+})

@@ -58,7 +58,7 @@ function withGovernment(table: TableShape, alias: string, companyId: string): SQ
   return sql.join([sql`false`, ...signs.filter((sign) => sign !== false)], sql` or `)
 }
 
-/** Every change moves a record's version on, so equal versions mean equal records. */
+/** Every change but the "outcome unknown" flag moves a record's version on. */
 export async function findDifferences(
   books: Books,
   kinds: RecordKind[],
@@ -79,7 +79,8 @@ export async function findDifferences(
             ${has(table, 'number') ? sql`b.number is not null` : sql`b.id is not null`} as was_numbered,
             coalesce(${withGovernment(table, 't', companyId)} or ${withGovernment(table, 'b', companyId)}, false) as held
           from (select * from ${kind.table} where company_id = ${companyId}) t full join ${staged(table.name)} b on b.id = t.id
-          where t.version is distinct from b.version) d
+          where t.version is distinct from b.version
+            ${has(table, 'outcome_unknown') ? sql`or t.outcome_unknown <> b.outcome_unknown` : sql``}) d
         left join document_numbers n on n.company_id = ${companyId} and n.document_id = d.id,
         lateral (select count(*) as entries, coalesce(min(seq), 0) as "firstSeq" from audit_entries
           where company_id = ${companyId} and entity_id = d.id) trail`,

@@ -5,6 +5,22 @@ import { columnsOf, has, listOf, named, staged, type TableShape } from './catalo
 
 type Side = 'live' | 'backup'
 
+/** The ids that a record's rows go by, those that they mention, and those of which they use up a part. */
+export type RecordIds = Record<'own' | 'mentions' | 'drawsOn', string[]>
+
+/** A lot, a receipt line or a bill has only so much to give. Settlements are left out: they are cut to fit. */
+const DRAWS = [
+  'issue_line_id',
+  'from_lot_id',
+  'from_receipt_line_id',
+  'receipt_line_id',
+  'against_id',
+  'bill_id',
+]
+
+const tableOn = (side: Side, { name }: TableShape): SQL =>
+  side === 'live' ? named(name) : staged(name)
+
 /** Which rows make up each record: its own, those that hang from it, and its postings. */
 export class RecordRows {
   private readonly recordTables: Set<string>
@@ -18,25 +34,31 @@ export class RecordRows {
     this.recordTables = new Set(kinds.map(({ table }) => getTableName(table)))
   }
 
-  /** The ids that these records' rows go by, and the ids that they mention, as the books stand now. */
-  async idsIn(recordIds: string[]): Promise<Map<string, { own: string[]; mentions: string[] }>> {
-    const found = new Map(recordIds.map((id) => [id, { own: [id], mentions: [] as string[] }]))
-    for (const table of this.tables) {
-      const record = this.recordOf(table, 'live', 't')
+  async idsIn(recordIds: string[], side: Side): Promise<Map<string, RecordIds>> {
+    const found = new Map<string, RecordIds>(
+      recordIds.map((id) => [id, { own: [id], mentions: [], drawsOn: [] }]),
+    )
+    for (const table of recordIds.length ? this.tables : []) {
+      const record = this.recordOf(table, side, 't')
       if (!record) continue
       // Every id counts, since not every reference has a foreign key.
       const references = table.columns
         .filter(({ name, type }) => type === 'uuid' && name !== 'company_id' && name !== 'id')
         .map(({ name }) => name)
-      const parts = await rows<{ record: string; id: string | null; mentions: (string | null)[] }>(
-        this.db,
-        sql`select ${record} as record, ${has(table, 'id') ? sql`t.id` : sql`null`} as id, to_json(array[${listOf(references, 't')}]::uuid[]) as mentions
-          from ${named(table.name)} t where t.company_id = ${this.companyId} and ${record} = ${anyOf(recordIds)}`,
+      const draws = references.filter(
+        (name) => DRAWS.includes(name) && table.name !== 'settlements',
       )
-      for (const { record: recordId, id, mentions } of parts) {
-        if (id) found.get(recordId)?.own.push(id)
-        found.get(recordId)?.mentions.push(...mentions.filter((each) => each !== null))
-      }
+      const listed = (columns: string[]): SQL =>
+        sql`to_json(array_remove(array[${listOf(columns, 't')}]::uuid[], null))`
+      const parts = await rows<RecordIds & { record: string }>(
+        this.db,
+        sql`select ${record} as record, ${listed(has(table, 'id') ? ['id'] : [])} as own,
+            ${listed(references)} as mentions, ${listed(draws)} as "drawsOn"
+          from ${tableOn(side, table)} t where t.company_id = ${this.companyId} and ${record} = ${anyOf(recordIds)}`,
+      )
+      for (const part of parts)
+        for (const key of ['own', 'mentions', 'drawsOn'] as const)
+          found.get(part.record)?.[key].push(...part[key])
     }
     return found
   }
@@ -82,7 +104,7 @@ export class RecordRows {
     const record = this.recordOf(parent, side, above)
     return (
       record &&
-      sql`(select ${record} from ${side === 'live' ? named(parent.name) : staged(parent.name)} ${named(above)}
+      sql`(select ${record} from ${tableOn(side, parent)} ${named(above)}
         where ${listOf(['company_id'], above)} = ${column('company_id')} and ${listOf(['id'], above)} = ${column(link.columns[1])})`
     )
   }

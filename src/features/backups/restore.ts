@@ -62,9 +62,10 @@ async function mendSettlements(db: Db, keptIds: string[]): Promise<string[]> {
   return bills.map(({ id }) => id)
 }
 
+/** An order's status follows its bills, except that being cancelled is its own doing. */
 function ownFields(kind: Pick<RecordKind, 'derived'>, record: Stored | null): string {
   return JSON.stringify(record, (key, value: unknown) =>
-    key === 'version' || kind.derived?.includes(key) ? undefined : value,
+    key === 'version' || (kind.derived?.includes(key) && value !== 'cancelled') ? undefined : value,
   )
 }
 

@@ -5,35 +5,57 @@ import { nextStamp } from '../../books/records'
 import { anyOf } from '../../db/sql'
 import { has, named, staged } from './catalogue'
 import type { Difference } from './differences'
-import type { RecordRows } from './record-rows'
+import type { RecordIds, RecordRows } from './record-rows'
 
 const CANCEL_REASON = 'Undone by a restore'
 
 const isMaster = ({ table }: Difference): boolean => has(table, 'archived')
+const isDraft = ({ table, numbered }: Difference): boolean => table.name === 'invoices' && !numbered
 const idsOf = (differences: Iterable<Difference>): string[] => [...differences].map(({ id }) => id)
 
-/** For each differing record, the other differing records that it refers to. */
-async function referencesAmong(
+type Ids = Map<string, RecordIds>
+type Links = (from: Difference) => Difference[]
+
+/** From the ids that `from` gives for a record, to the records for which `to` gives one of them. */
+function linking(
   differences: Difference[],
-  parts: RecordRows,
-): Promise<Map<Difference, Difference[]>> {
-  const ids = await parts.idsIn(idsOf(differences))
-  const owners = new Map(
-    differences.flatMap((each) => (ids.get(each.id)?.own ?? []).map((id) => [id, each] as const)),
+  from: (record: Difference) => string[] | undefined,
+  to: (record: Difference) => string[] | undefined,
+): Links {
+  const byId = new Map<string, Difference[]>()
+  for (const each of differences)
+    for (const id of new Set(to(each))) (byId.get(id) ?? byId.set(id, []).get(id))?.push(each)
+  return (record) => [...new Set(from(record))].flatMap((id) => byId.get(id) ?? [])
+}
+
+/** The other differing records that each refers to. */
+const referencesAmong = (differences: Difference[], now: Ids): Links =>
+  linking(
+    differences,
+    ({ id }) => now.get(id)?.mentions,
+    ({ id }) => now.get(id)?.own,
   )
-  return new Map(
-    differences.map((each) => [
-      each,
-      (ids.get(each.id)?.mentions ?? []).flatMap((id) => owners.get(id) ?? []),
-    ]),
+
+/** What must stay as it is now if a record does. */
+function tiesAmong(differences: Difference[], now: Ids, backup: Ids): Links {
+  // What has no number of its own, such as a TDS deduction or an opening bill, goes with what it is about.
+  const followers = linking(
+    differences.filter((each) => !each.numbered && !isMaster(each) && !isDraft(each)),
+    ({ id }) => now.get(id)?.own,
+    (each) => (each.now ? now : backup).get(each.id)?.mentions,
   )
+  // What was cancelled or lowered since does not come back to a lot or a bill that may have no room left.
+  const rivals = linking(
+    differences,
+    ({ id }) => [now.get(id)?.own ?? [], now.get(id)?.drawsOn ?? []].flat(),
+    ({ id }) => backup.get(id)?.drawsOn,
+  )
+  const links = [referencesAmong(differences, now), followers, rivals]
+  return (record) => links.flatMap((link) => link(record))
 }
 
 /** A set grows as it is walked, so this ends with all that `next` can reach. */
-function spread(
-  start: Iterable<Difference>,
-  next: (from: Difference) => Difference[],
-): Set<Difference> {
+function spread(start: Iterable<Difference>, next: Links): Set<Difference> {
   const reached = new Set(start)
   for (const each of reached) for (const other of next(each)) reached.add(other)
   return reached
@@ -85,30 +107,27 @@ export async function graftWhatStays(
   differences: Difference[],
   parts: RecordRows,
 ): Promise<Set<Difference>> {
-  const refersTo = await referencesAmong(differences, parts)
-  // What has no number of its own, such as a TDS deduction or an opening bill, goes with what it is about.
-  const followers = new Map<Difference, Difference[]>(differences.map((each) => [each, []]))
-  for (const [each, targets] of refersTo) {
-    if (!each.numbered && !isMaster(each) && each.now?.status !== 'draft')
-      for (const target of targets) followers.get(target)?.push(each)
-  }
-  const withTheirOwn = (start: Iterable<Difference>): Set<Difference> =>
-    spread(start, (each) => [...(refersTo.get(each) ?? []), ...(followers.get(each) ?? [])])
+  const idsNow = (): Promise<Ids> => parts.idsIn(idsOf(differences), 'live')
+  const inBackup = idsOf(differences.filter((each) => each.inBackup))
+  const ties = tiesAmong(differences, await idsNow(), await parts.idsIn(inBackup, 'backup'))
 
-  const held = withTheirOwn(differences.filter((each) => each.held))
+  const held = spread(
+    differences.filter((each) => each.held),
+    ties,
+  )
   const newer = differences
     .filter(
       (each) => !held.has(each) && !isMaster(each) && (each.numbered === 'since' || !each.inBackup),
     )
     .sort((a, b) => b.firstSeq - a.firstSeq)
   const stuck = (await cancelAll(books, newer)).filter(({ numbered }) => numbered)
-  const kept = withTheirOwn([...held, ...stuck])
+  const kept = spread([...held, ...stuck], ties)
 
   const cancelled = newer.filter((each) => each.numbered && !kept.has(each))
   // Asked again, since a cancelled document has let go of its settlements and much else.
-  const stillRefersTo = await referencesAmong(differences, parts)
+  const stillRefersTo = referencesAmong(differences, await idsNow())
   const leftovers = spread(cancelled, (each) =>
-    (stillRefersTo.get(each) ?? []).filter((other) => !other.inBackup && !kept.has(other)),
+    stillRefersTo(each).filter((other) => !other.inBackup && !kept.has(other)),
   )
   await parts.graft(idsOf(kept), { postings: true })
   await parts.graft(idsOf(leftovers), { postings: false })

@@ -4,7 +4,7 @@ import { agencyBalance, agencyEarned } from './model/agency'
 import { abs, aprilOf, daysFrom, milli, most, paise, shift } from './model/arithmetic'
 import { sumsOf, total } from './model/arithmetic'
 import { FIRST_DAY } from './model/book'
-import { earnings } from './model/commission'
+import { earnings, unsettled } from './model/commission'
 import { balanceOn, ledgerOf } from './model/dues'
 import { lotsOf, pendingOf, usesOf } from './model/job-work'
 import { stockOn } from './model/stock'
@@ -128,7 +128,14 @@ async function compareLedgers({ book, chance, ledger, report, from, to }) {
   }
 }
 
-async function compareCommission({ book, report, from, to }) {
+async function compareCommission({ book, owner, report, from, to }) {
+  for (const { id } of book.all('parties').filter(({ body }) => body.type === 'broker')) {
+    const { byBill } = await owner.get(`/parties/${id}/unsettled-commission?to=${to}`)
+    expect(
+      sumsOf(Object.entries(byBill).map(([billId, sum]) => [billId, paise(sum)])),
+      'unsettled',
+    ).toEqual(sumsOf(unsettled(book, id, to).map(({ billId, amount }) => [billId, amount])))
+  }
   for (const basis of [undefined, 'sales', 'receipts']) {
     const { rows } = await report('commission', { basis: basis ?? 'agreed' })
     const lines = earnings(book, basis).filter(between(from, to))
@@ -174,7 +181,7 @@ const COMPARISONS = [
 
 /** The reports as of today, and for a period that ended on some past day. */
 export async function compareReports(office) {
-  const { book, chance, clock } = office
+  const { book, owner, chance, clock } = office
   const [ledger, past] = [ledgerOf(book), most(shift(chance.day(), -3), FIRST_DAY)]
   for (const [from, to] of [
     [aprilOf(clock.today), clock.today],
@@ -183,7 +190,8 @@ export async function compareReports(office) {
     const report = (type, query = {}) =>
       office.pages(`/reports/${type}`, { companyId: book.company.id, from, to, ...query })
     office.trail.push({ comparing: { from, to } })
-    for (const compare of COMPARISONS) await compare({ book, chance, ledger, report, from, to })
+    for (const compare of COMPARISONS)
+      await compare({ book, owner, chance, ledger, report, from, to })
     await compareGstr1(office, to.slice(0, 7))
   }
   await compareHome(office, ledger)

@@ -18,6 +18,8 @@ export class Phone {
   /** While offline: the book as the phone last saw it, with its own entries. */
   view = null
   isLineBad = true
+  /** After a loss the line stays down until the user's next step. */
+  isDown = false
   /** By record: what the user last entered, and what the server last took. */
   entered = new Map()
   taken = new Map()
@@ -41,7 +43,7 @@ export class Phone {
       owner: this.user.user.id,
       storage: this.storage,
       newKey: this.office.chance.id,
-      canSend: () => !this.view && !this.failure,
+      canSend: () => !this.view && !this.isDown && !this.failure,
       onAnswered: (entry, reply) => reply || this.entered.delete(entry.recordId),
       send: (entry) => this.send(entry),
     })
@@ -50,9 +52,9 @@ export class Phone {
   async send(entry) {
     const { office } = this
     const drops = (what) => {
-      const isDropped = this.isLineBad && office.chance.odds(15)
-      if (isDropped) office.tally.count(`lose ${what}`, 'done')
-      return isDropped
+      this.isDown = this.isLineBad && office.chance.odds(15)
+      if (this.isDown) office.tally.count(`lose ${what}`, 'done')
+      return this.isDown
     }
     if (drops('request')) throw new Unreachable()
     const line = () =>
@@ -71,8 +73,11 @@ export class Phone {
     return reply.body
   }
 
+  /** The queue goes on sending after a form has its answer, and nothing else may run meanwhile. */
   async settled(work) {
     const result = await work
+    await this.queue.flush()
+    this.isDown = false
     if (this.failure) throw this.failure
     return result
   }

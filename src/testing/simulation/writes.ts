@@ -112,7 +112,7 @@ export const WRITES = {
   'allocate later': [5, allocation('allocations', laterAllocation)],
   'undo allocation': [2, allocation('allocations/undo', wrongAllocation)],
   ...lifeOf('stock entry', 'stock-entries', 3, 2, 1),
-  ...lifeOf('job issue', 'job-issues', 5, 3, 1),
+  ...lifeOf('job issue', 'job-issues', 5, 3, 2),
   'add transfer between mills': [2, add('job-issues', 'mill')],
   "add customer's goods": [1, add('job-issues', 'customer')],
   ...lifeOf('job receipt', 'job-receipts', 7, 3, 2),

@@ -7,51 +7,69 @@ const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g
 export const isMaster = ({ path }) => MASTERS.includes(path)
 const isWithGovernment = (record) => record?.wasHeld || record?.outcomeUnknown
 
+const stampOf = (record) => `${record?.version} ${!!record?.outcomeUnknown}`
+
 /** The ids of records that are not as the backup has them. */
 export const changedSince = (backup, now) =>
   [...new Set([...now.records.keys(), ...backup.records.keys()])].filter(
-    (id) => now.get(id)?.version !== backup.get(id)?.version,
+    (id) => stampOf(now.get(id)) !== stampOf(backup.get(id)),
   )
 
 /** The records that one names, directly or by a line. Money goes with the bills that it settles. */
 function namedBy(book, record, owners) {
-  const { brokerId, invoiceId, partyId, lines = [], body } = record
+  const { brokerId, invoiceId, partyId, lines = [], moves = [], body } = record
   // A voucher's allocations may have changed since it was typed, and a cancelled job bill lets go of its work.
   const outdated = { vouchers: 'allocations', 'job-bills': !lines.length && 'lines' }[record.path]
   const earnedOn = lines.map(({ key, billId }) => [key, billId])
   const text = JSON.stringify([
+    moves.map(({ itemId }) => itemId),
     ...[brokerId, invoiceId, partyId, earnedOn, { ...body, [outdated]: null }],
     book.allocations.filter(({ credit }) => credit === record.id).map(({ bill }) => bill),
   ])
   return (text.match(UUID) ?? []).map((id) => owners.get(id) ?? id)
 }
 
-/** What the government holds stays, with the records it refers to and what hangs on those. */
+const idsOf = ({ id, path, lines }) =>
+  ['job-issues', 'job-receipts'].includes(path) ? [id, ...lines.map((line) => line.id)] : [id]
+
+/** The lots, receipt lines and bills of which a record uses up a part. */
+function drawnOn({ path, body, lines = [] }) {
+  const drawing = path === 'agency-payments' ? body.allocations : lines
+  const sourceOf = (line) =>
+    path === 'job-bills' ? line.id : (line.issueLineId ?? line.fromLotId ?? line.billId)
+  return [body.againstId, ...drawing.map(sourceOf)].filter(Boolean)
+}
+
+/** What the government holds stays, with the records it refers to and what hangs on those, there or deleted. */
 export function whatStays(backup, now, alsoKept = []) {
-  const changed = changedSince(backup, now).flatMap((id) => now.get(id) ?? [])
-  const owners = new Map(
-    now
-      .all()
-      .filter(({ path }) => ['job-issues', 'job-receipts'].includes(path))
-      .flatMap(({ id, lines }) => lines.map((line) => [line.id, id])),
-  )
+  const changed = changedSince(backup, now).map((id) => now.get(id) ?? backup.get(id))
+  const owners = new Map(now.all().flatMap((each) => idsOf(each).map((id) => [id, each.id])))
   const names = new Map(changed.map((record) => [record, namedBy(now, record, owners)]))
   const hangs = (record) => !record.number && !isMaster(record) && record.status !== 'draft'
   const kept = new Set(
-    changed.filter((each) => isWithGovernment(each) || alsoKept.includes(each.id)),
+    changed.filter(
+      ({ id }) =>
+        [now, backup].some((book) => isWithGovernment(book.get(id))) || alsoKept.includes(id),
+    ),
   )
   for (const record of kept) {
+    const isThere = !!now.get(record.id)
+    const used = isThere ? [...idsOf(record), ...drawnOn(record)] : [record.id]
     for (const other of changed) {
+      const was = backup.get(other.id)
+      const isRival = was && drawnOn(was).some((id) => used.includes(id))
       const follows = hangs(other) && names.get(other).includes(record.id)
-      if (follows || names.get(record).includes(other.id)) kept.add(other)
+      if (follows || isRival || (isThere && names.get(record).includes(other.id))) kept.add(other)
     }
   }
   return new Set([...kept].map(({ id }) => id))
 }
 
+/** It loses its opening figures and its rates of commission. */
 function retired(master) {
-  const { openingBalance: _balance, openingQty: _qty, openingRate: _rate, ...body } = master.body
-  return { ...withoutPostings(master), body: { ...body, archived: true }, rates: [] }
+  const fields = Object.entries(master.body).filter(([key]) => !/^(opening|commission)/.test(key))
+  const body = { ...Object.fromEntries(fields), archived: true }
+  return { ...withoutPostings(master), body, rates: [] }
 }
 
 /** What one record becomes. A newer master stays, archived, only if `isLeft`. */
