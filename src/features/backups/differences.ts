@@ -58,7 +58,22 @@ function withGovernment(table: TableShape, alias: string, companyId: string): SQ
   return sql.join([sql`false`, ...signs.filter((sign) => sign !== false)], sql` or `)
 }
 
-/** Every change but the "outcome unknown" flag moves a record's version on. */
+/** Whether the row `t` differs from the backup's `b`. Every change moves the version on, but for two. */
+function differs(table: TableShape, companyId: string): SQL {
+  const signs = [
+    sql`t.version is distinct from b.version`,
+    has(table, 'outcome_unknown') && sql`t.outcome_unknown <> b.outcome_unknown`,
+    // What is left of a party's opening balance changes with its opening bills.
+    table.name === 'parties' &&
+      sql`t.id in (select coalesce(o.party_id, was.party_id) from (select * from opening_bills where company_id = ${companyId}) o
+        full join ${staged('opening_bills')} was on was.id = o.id where o.version is distinct from was.version)`,
+  ]
+  return sql.join(
+    signs.filter((sign) => sign !== false),
+    sql` or `,
+  )
+}
+
 export async function findDifferences(
   books: Books,
   kinds: RecordKind[],
@@ -79,8 +94,7 @@ export async function findDifferences(
             ${has(table, 'number') ? sql`b.number is not null` : sql`b.id is not null`} as was_numbered,
             coalesce(${withGovernment(table, 't', companyId)} or ${withGovernment(table, 'b', companyId)}, false) as held
           from (select * from ${kind.table} where company_id = ${companyId}) t full join ${staged(table.name)} b on b.id = t.id
-          where t.version is distinct from b.version
-            ${has(table, 'outcome_unknown') ? sql`or t.outcome_unknown <> b.outcome_unknown` : sql``}) d
+          where ${differs(table, companyId)}) d
         left join document_numbers n on n.company_id = ${companyId} and n.document_id = d.id,
         lateral (select count(*) as entries, coalesce(min(seq), 0) as "firstSeq" from audit_entries
           where company_id = ${companyId} and entity_id = d.id) trail`,

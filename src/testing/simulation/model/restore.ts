@@ -9,11 +9,14 @@ const isWithGovernment = (record) => record?.wasHeld || record?.outcomeUnknown
 
 const stampOf = (record) => `${record?.version} ${!!record?.outcomeUnknown}`
 
-/** The ids of records that are not as the backup has them. */
-export const changedSince = (backup, now) =>
-  [...new Set([...now.records.keys(), ...backup.records.keys()])].filter(
-    (id) => stampOf(now.get(id)) !== stampOf(backup.get(id)),
+/** The ids of records that are not as the backup has them. A party changes with its opening bills. */
+export function changedSince(backup, now) {
+  const changed = [...now.all(), ...backup.all()].filter(
+    ({ id }) => stampOf(now.get(id)) !== stampOf(backup.get(id)),
   )
+  const resplit = changed.filter(({ path }) => path === 'opening-bills')
+  return [...new Set([...changed.map(({ id }) => id), ...resplit.map(({ body }) => body.partyId)])]
+}
 
 /** The records that one names, directly or by a line. Money goes with the bills that it settles. */
 function namedBy(book, record, owners) {
@@ -86,10 +89,6 @@ export function restored(backup, now, kept, isLeft) {
     if (record) book.records.set(id, record)
     else book.records.delete(id)
   }
-  // A party's lump sum changes with its opening bills, and its version does not.
-  for (const party of book.all('parties'))
-    if (backup.get(party.id) && !kept.has(party.id))
-      book.records.set(party.id, backup.get(party.id))
   const fits = ({ bill, credit }) =>
     ['partyId', 'side'].every((key) => book.get(bill)?.due?.[key] === book.get(credit).due[key])
   book.allocations = [
