@@ -57,6 +57,99 @@ test('on a desk, a two-line bill is entered with the keyboard alone', async () =
   await desk.shot('desk-sales')
 })
 
+const latest = async ({ user, at }, collection) => {
+  await expect.poll(async () => (await user.get(at(collection))).rows.length).toBe(1)
+  return user.get(`/${collection}/${(await user.get(at(collection))).rows[0].id}`)
+}
+
+test('on a desk, a receipt against bills is entered with the keyboard alone', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [
+    await books.party('customer', '24', { name: 'Ambika' }),
+    await books.item(),
+  ]
+  const bills = []
+  for (const date of ['2026-05-01', '2026-05-02', '2026-05-03'])
+    bills.push(await books.sell(buyer, [[cloth, '100', '100']], { date }))
+  const desk = await newPhone(books, { ...DESK, path: '/vouchers/new?kind=receipt' })
+  await desk.see('Received from')
+
+  await type(desk, 'amb', '{Enter}')
+  await desk.see('Open bills')
+  // Amount, date, mode, account, cheque number; then the first bill and the third.
+  await type(desk, '15000', '{Enter}', '{Enter}', '{ArrowRight}', '{ArrowRight}')
+  await type(desk, '{Enter}', '{Enter}', '004512')
+  await type(desk, '{Enter}', '{Space}', '{Enter}', '{Enter}', '{Enter}', '{Space}')
+  await desk.see('₹6,000.00 will remain')
+  await desk.shot('desk-receipt')
+  await type(desk, '{Control+KeyS}')
+  expect(await latest(books, 'vouchers')).toMatchObject({
+    mode: 'cheque',
+    instrumentNo: '004512',
+    allocations: [
+      { invoiceId: bills[0].id, amount: '10500.00' },
+      { invoiceId: bills[2].id, amount: '4500.00' },
+    ],
+  })
+})
+
+test('on a desk, a journal is entered with the keyboard alone', async () => {
+  const books = await openBooks(server)
+  const buyer = await books.party('customer', '24', { name: 'Ambika' })
+  const desk = await newPhone(books, { ...DESK, path: '/vouchers/new?kind=journal' })
+  await desk.see('Account line')
+
+  await type(desk, '{Enter}', 'discount allowed', '{Enter}', '750')
+  await type(desk, '{Alt+KeyP}', 'amb', '{Enter}')
+  await desk.shot('desk-journal')
+  await type(desk, '{Control+KeyS}')
+  expect((await latest(books, 'vouchers')).lines).toMatchObject([
+    { debit: '750.00', partyId: null },
+    { credit: '750.00', partyId: buyer.id },
+  ])
+})
+
+test('on a desk, an order and a challan are entered with the keyboard alone', async () => {
+  const books = await openBooks(server)
+  const broker = await books.party('broker')
+  await books.party('customer', '24', { name: 'Ambika', brokerId: broker.id })
+  await books.party('processHouse', '24', { name: 'Rangrez' })
+  await books.item({ name: 'Grey rayon' })
+  const desk = await newPhone(books, { ...DESK, path: '/orders/new?kind=sale' })
+  const enter = (times) => Array(times).fill('{Enter}')
+  await desk.see('Add line')
+  await type(
+    desk,
+    'amb',
+    ...enter(4),
+    'PO-7',
+    ...enter(2),
+    'grey',
+    '{Enter}',
+    '500',
+    '{Enter}',
+    '42',
+  )
+  await desk.shot('desk-order')
+  await type(desk, '{Control+KeyS}')
+  expect(await latest(books, 'orders')).toMatchObject({
+    brokerId: broker.id,
+    reference: 'PO-7',
+    lines: [{ qty: '500.000', rate: '42.000' }],
+  })
+
+  await desk.open('/job-issues/new')
+  await desk.see('Add lot')
+  await type(desk, 'rangrez', '{Enter}', 'Dyeing', ...enter(3), 'grey', '{Enter}', '1000')
+  await type(desk, '{Enter}', '9', '{Enter}', '8', '{Enter}', '{ArrowRight}')
+  await desk.shot('desk-challan')
+  await type(desk, '{Control+KeyS}')
+  expect(await latest(books, 'job-issues')).toMatchObject({
+    process: 'Dyeing',
+    lines: [{ qty: '1000.000', jobRate: '9.000', chargeOn: 'input' }],
+  })
+})
+
 test('a repeat bill takes at most eight taps from Home to sharing', async () => {
   const books = await openBooks(server)
   const [buyer, cloth] = [await books.party(), await books.item()]
@@ -98,8 +191,14 @@ test.each([
     '/parties/new',
     '/invoices/new',
     `/invoices/${sale.id}`,
-    '/vouchers/new',
+    '/vouchers/new?kind=journal',
+    `/vouchers/new?partyId=${buyer.id}`,
+    '/orders/new',
+    '/job-issues/new',
+    '/portal',
+    '/audit',
     '/reports',
+    '/reports/sales-register',
     '/reports/outstanding',
   ]) {
     await phone.open(path)

@@ -118,6 +118,10 @@ test('a cheque settles the oldest bills with a discount, prints, is edited and b
   await phone.see('Bounced on')
   await phone.shot('receipt-bounced')
   expect((await books.owed(today())).net).toBe('31500.00')
+  await phone.tap('It did not bounce')
+  await phone.tap('Undo the bounce')
+  await phone.seeNo('Bounced on')
+  await phone.control('Cheque bounced').waitFor()
   await books.expectWhole()
 })
 

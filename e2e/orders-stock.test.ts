@@ -84,7 +84,7 @@ test('an order is closed short, and reopened', async () => {
     lines: [{ itemId: cloth.id, qty: '500', rate: '80' }],
   })
   const phone = await newPhone(books, { path: `/parties/${buyer.id}` })
-  await phone.tapRow(`${buyer.name} SO/`)
+  await phone.tap(new RegExp(`^${buyer.name} .*SO/`))
   await phone.see('Only 200 m in stock')
   await phone.shot('order-overdue')
   await phone.tap('Close short')

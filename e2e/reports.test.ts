@@ -175,7 +175,7 @@ test('the balance sheet opens down to an invoice, and sales have their charts', 
   await phone.tapRow('Rangoli Sarees')
   await phone.see('1,57,500.00 Dr')
   await phone.shot('report-ledger')
-  await phone.tapRow('30 Jun 2026')
+  await phone.tap(/30 Jun 2026/)
   await phone.see('Georgette 60 g')
   await phone.see('INV/26-27/3')
 

@@ -106,6 +106,6 @@ test("a GSTR-2B file is matched with the month's purchases", async () => {
   )
   await phone.see('Missing in the books')
   await phone.shot('returns-2b')
-  await phone.tapRow('TW-7')
+  await phone.tap(/TW-7/)
   await phone.see('PUR/26-27/1')
 })

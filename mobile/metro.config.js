@@ -1,4 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config')
 const { withNativewind } = require('nativewind/metro')
 
-module.exports = withNativewind(getDefaultConfig(__dirname))
+const config = getDefaultConfig(__dirname)
+
+// A browser runs a module only when it is first used, so Home does not wait for the spreadsheet library.
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
+})
+
+module.exports = withNativewind(config)

@@ -15,3 +15,9 @@ export function useCompany(): MyCompany {
 export function useCan(right: Right): boolean {
   return holds(useCompany().membership, right)
 }
+
+/** The same for a document's form, which needs the items and accounts that a broker cannot see. */
+export function useCanEnter(right: 'canAdd' | 'canEdit', collection?: string): boolean {
+  const { membership } = useCompany()
+  return holds(membership, right) && (membership.role !== 'broker' || collection === 'parties')
+}

@@ -55,7 +55,8 @@ export interface FormStatus {
   /** Brings a field into view, and says whether it is on screen to show its own error. */
   reveal(field: string): boolean
   hasUnsavedWork(): boolean
-  isDirty: boolean
+  /** Tells, whenever it changes, whether the draft differs from what it started as. */
+  watchDirty(listener: (isDirty: boolean) => void): () => void
 }
 
 export interface EntryForm<Draft extends FieldValues, Input>
@@ -152,13 +153,23 @@ export function useEntryForm<Draft extends FieldValues, Input>({
     [shown],
   )
 
+  // Not `formState.isDirty`, which would draw every line of a long bill again on the first key.
+  const watchDirty = useCallback(
+    (listener: (isDirty: boolean) => void) =>
+      subscribe({
+        formState: { isDirty: true },
+        callback: ({ isDirty }) => listener(Boolean(isDirty)),
+      }),
+    [subscribe],
+  )
+
   return {
     ...form,
     busy,
     fault,
     check,
     submit,
-    isDirty: form.formState.isDirty,
+    watchDirty,
     reveal,
     hasUnsavedWork: () => !saving.current && saved.current !== JSON.stringify(form.getValues()),
   }

@@ -17,8 +17,17 @@ void i18n.init({
   interpolation: { escapeValue: false },
 })
 
-export function t(text: string, values?: Phrase['values']): string {
-  return i18n.t(text, { replace: values ?? {} })
+/** Hindi and Gujarati use one form of these words after any number. */
+const COUNTED = /\{\{(\w+)\}\} (day|taka|pc|row|line|bill|decimal)s\b/g
+
+export function t(text: string, values: Phrase['values'] = {}): string {
+  const key =
+    language.get() === 'en'
+      ? text.replace(COUNTED, (plural, name: string, noun: string) =>
+          String(values[name]) === '1' ? `1 ${noun}` : plural,
+        )
+      : text
+  return i18n.t(key, { replace: values })
 }
 
 export const spoken = (phrase: Phrase): string => t(phrase.text, phrase.values)

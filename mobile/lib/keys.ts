@@ -1,5 +1,7 @@
-/** `save` is Ctrl+S or Ctrl+Enter; `addLine` is Alt+N. */
-export type Shortcut = 'save' | 'addLine' | 'up' | 'down'
+import type { TextInputProps } from 'react-native'
+
+/** `save` is Ctrl+S or Ctrl+Enter; `addLine` is Alt+N, and `addPartyLine` Alt+P. */
+export type Shortcut = 'save' | 'addLine' | 'addPartyLine' | 'up' | 'down'
 
 // A phone has no such keys. The browser's twin does the work.
 
@@ -9,7 +11,13 @@ export function useShortcut(_shortcut: Shortcut, _act: (() => unknown) | null): 
 /** While `on`, Enter in a field goes to the next one. */
 export function useEnterMovesOn(_on: boolean): void {}
 
+/** Space ticks, the arrows go along chips, and typing at a picker starts its search. */
+export function useControlKeys(): void {}
+
 /** Focuses the field after the one in focus or, given a card's title, that card's first. */
 export function moveOn(_card?: string): void {}
 
 export function startAtFirstField(): void {}
+
+/** For a field whose text is replaced by what is typed next. */
+export const SELECT_ON_FOCUS: TextInputProps = { selectTextOnFocus: true }

@@ -1,4 +1,6 @@
 import { useEffect, useEffectEvent } from 'react'
+import type { TextInputProps } from 'react-native'
+import { colors } from '@/theme/tokens'
 import type { Shortcut } from './keys'
 
 const sheetIsOpen = (): boolean => document.querySelector('[aria-modal="true"]') !== null
@@ -7,6 +9,7 @@ const KEYS: Record<Shortcut, (event: KeyboardEvent) => boolean> = {
   save: (event) =>
     (event.ctrlKey || event.metaKey) && ['KeyS', 'Enter'].includes(event.code) && !sheetIsOpen(),
   addLine: (event) => event.altKey && event.code === 'KeyN' && !sheetIsOpen(),
+  addPartyLine: (event) => event.altKey && event.code === 'KeyP' && !sheetIsOpen(),
   up: (event) => event.key === 'ArrowUp',
   down: (event) => event.key === 'ArrowDown',
 }
@@ -30,8 +33,47 @@ export function useShortcut(shortcut: Shortcut, act: (() => unknown) | null): vo
   useKey(KEYS[shortcut], act)
 }
 
-const STOPS =
-  'input:not([readonly]), textarea, [aria-haspopup="dialog"]:not([aria-disabled="true"]), [aria-keyshortcuts]'
+const FIELDS = 'input:not([readonly]), textarea'
+const PICKERS = '[aria-haspopup="dialog"]:not([aria-disabled="true"])'
+const TICKS = '[role="checkbox"], [role="switch"]'
+// Chips with no label only suggest a value for another field.
+const CHOICES = '[role="radiogroup"][aria-label] [aria-checked="true"]'
+const STOPS = [FIELDS, PICKERS, TICKS, CHOICES, '[aria-keyshortcuts]'].join()
+
+const isOn = ({ target }: Event, selector: string): boolean =>
+  target instanceof Element && target.matches(selector)
+
+const isPlain = (event: KeyboardEvent): boolean => !(event.ctrlKey || event.metaKey || event.altKey)
+
+function workControl(event: KeyboardEvent): void {
+  const control = event.target as HTMLElement
+  const press = (element: Element | null): void => {
+    event.preventDefault()
+    if (!(element instanceof HTMLElement)) return
+    element.focus()
+    element.click()
+  }
+  if (!isPlain(event)) return
+  if (event.key === ' ' && isOn(event, `${TICKS}, [role="radio"]`)) press(control)
+  if (isOn(event, '[role="radio"]')) {
+    if (event.key === 'ArrowRight') press(control.nextElementSibling)
+    if (event.key === 'ArrowLeft') press(control.previousElementSibling)
+  }
+  // The sheet's field has the focus before the letter arrives, and so receives it.
+  if (/^\S$/.test(event.key) && isOn(event, PICKERS)) control.click()
+}
+
+export function useControlKeys(): void {
+  useEffect(() => {
+    const ring = document.head.appendChild(document.createElement('style'))
+    ring.textContent = `[tabindex="0"]:focus-visible { outline: 2px solid ${colors.primary}; outline-offset: 2px }`
+    document.addEventListener('keydown', workControl, true)
+    return () => {
+      ring.remove()
+      document.removeEventListener('keydown', workControl, true)
+    }
+  }, [])
+}
 
 function stopsInFront(): HTMLElement[] {
   return [...document.querySelectorAll<HTMLElement>(STOPS)].filter(
@@ -50,24 +92,31 @@ function focusNext(card?: string): void {
     card
       ? stop.closest('[role="group"]')?.ariaLabel === card
       : from.compareDocumentPosition(stop) & Node.DOCUMENT_POSITION_FOLLOWING
-  stopsInFront().find(isNext)?.focus()
+  const next = stopsInFront().find(isNext)
+  next?.focus()
+  next?.scrollIntoView({ block: 'nearest' })
 }
 
 export function useEnterMovesOn(on: boolean): void {
   const isPlainEnter = (event: KeyboardEvent): boolean =>
     event.key === 'Enter' &&
-    !event.ctrlKey &&
-    !event.metaKey &&
-    event.target instanceof HTMLInputElement &&
+    isPlain(event) &&
+    !event.shiftKey &&
+    isOn(event, `input, textarea, ${TICKS}, ${CHOICES}, [data-answered="true"]`) &&
     !sheetIsOpen()
   useKey(isPlainEnter, on ? () => focusNext() : null)
 }
 
 export function moveOn(card?: string): void {
-  // After the render that closes a sheet or adds the card.
-  setTimeout(() => focusNext(card))
+  // After the render that closes a sheet or adds the card, and before a fast typist's next key.
+  queueMicrotask(() => focusNext(card))
 }
 
 export function startAtFirstField(): void {
   setTimeout(() => stopsInFront()[0]?.focus())
+}
+
+// The library's own selecting waits for a timer, by when it would take in the first digits typed.
+export const SELECT_ON_FOCUS: TextInputProps = {
+  onFocus: ({ target }) => (target as unknown as HTMLInputElement).select(),
 }

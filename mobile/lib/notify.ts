@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message'
 import { spoken, t } from './i18n'
 
 export function notify(message: string): void {
-  Toast.show({ type: 'success', text1: message, visibilityTime: 2500 })
+  Toast.show({ type: 'success', position: 'bottom', text1: message, visibilityTime: 2500 })
 }
 
 export function messageOf(error: unknown): string {

@@ -9,3 +9,6 @@ export function useWarnOnClose(hasUnsavedWork: () => boolean): void {
     return () => window.removeEventListener('beforeunload', warn)
   }, [hasUnsavedWork])
 }
+
+/** Whether the browser's address is this screen's. */
+export const isAddressOf = (pathname: string): boolean => location.pathname.endsWith(pathname)

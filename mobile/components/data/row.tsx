@@ -33,27 +33,26 @@ export function Row({
   children,
 }: RowProps): ReactElement {
   const box = `${BOX} ${marked ? 'border-primary bg-primary-tint' : 'border-line bg-page'}`
+  const note = figure && figureNote
   const content = (
     <>
       {icon && <IconTile name={icon} />}
       <View className="flex-1 gap-1">
-        <View className="flex-row gap-3">
-          <View className="flex-1">
-            <Text strong numberOfLines={2}>
+        <View>
+          <View className="flex-row gap-3">
+            <Text strong numberOfLines={2} className="flex-1">
               {title}
             </Text>
-            {subtitle ? (
-              <Text size="label" color="muted">
+            {figure ? <Text strong>{figure}</Text> : null}
+          </View>
+          {subtitle || note ? (
+            <View className="flex-row gap-3">
+              <Text size="label" color="muted" className="flex-1">
                 {subtitle}
               </Text>
-            ) : null}
-          </View>
-          {figure ? (
-            <View className="items-end">
-              <Text strong>{figure}</Text>
-              {figureNote ? (
+              {note ? (
                 <Text size="label" color="muted">
-                  {figureNote}
+                  {note}
                 </Text>
               ) : null}
             </View>

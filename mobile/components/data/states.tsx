@@ -1,8 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query'
+import { Unreachable } from '@textile/client/api'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { t } from '@/lib/i18n'
+import { online } from '@/lib/line'
 import { messageOf } from '@/lib/notify'
+import { useStore } from '@/lib/store'
 import { Button } from '../ui/button'
 import { Notice } from '../ui/notice'
 import { Text } from '../ui/text'
@@ -30,6 +33,15 @@ export function Waiting({
 }: {
   query: { error: unknown; refetch(): unknown }
 }): ReactElement {
+  // It loads by itself when the line returns.
+  if (!useStore(online) && query.error instanceof Unreachable)
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-offline-outline"
+        message={t('This will show when there is a connection.')}
+      />
+    )
   if (query.error) {
     return (
       <View className="gap-3">

@@ -9,15 +9,25 @@ interface AddLineProps {
   label?: string
   /** The title that the new line's card will have, so that the keyboard can go on there. */
   next: string
+  /** A journal's second kind of line, which has a key of its own. */
+  ofParty?: boolean
+  grow?: boolean
   onPress(): void
 }
 
-export function AddLine({ label = t('Add line'), next, onPress }: AddLineProps): ReactElement {
+export function AddLine({
+  label = t('Add line'),
+  next,
+  ofParty,
+  grow,
+  onPress,
+}: AddLineProps): ReactElement {
   const isDesk = useIsDesk()
   const add = (): void => {
     onPress()
     if (isDesk) moveOn(next)
   }
-  useShortcut('addLine', useIsFocused() ? add : null)
-  return <Button look="tinted" icon="add" label={label} keys="Alt+N" onPress={add} />
+  useShortcut(ofParty ? 'addPartyLine' : 'addLine', useIsFocused() ? add : null)
+  const keys = ofParty ? 'Alt+P' : 'Alt+N'
+  return <Button grow={grow} look="tinted" icon="add" label={label} keys={keys} onPress={add} />
 }

@@ -2,7 +2,7 @@ import { foldedLength, measuredQty, type Measure } from '@textile/core/measure'
 import { exact, formatQty, plain, typed } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form'
-import { setField } from '@/lib/form'
+import { draftOf, setField } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { NumberField, TextField } from '../form/fields'
 import { useHasError } from '../form/use-field'
@@ -62,7 +62,11 @@ export function MeasureFields<Draft extends FieldValues>({
   ...props
 }: MeasureFieldsProps<Draft>): ReactElement {
   const form = props.form as UseFormReturn
-  const draft = useWatch({ control: form.control, name: line }) as MeasureDraft
+  const draft = useWatch({
+    control: form.control,
+    name: line,
+    compute: (all: MeasureDraft) => draftOf(BLANK_MEASURE, all),
+  })
   const measure = measureOf(draft)
   const folded = foldedLength(measure)
   const hasError = useHasError(

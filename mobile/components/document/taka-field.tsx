@@ -141,6 +141,7 @@ export function TakaField<Draft extends FieldValues>({
       <Opener
         {...labelling}
         error={error}
+        answered
         icon="keypad-outline"
         text={text}
         placeholder={t('Type the lengths')}

@@ -5,6 +5,7 @@ import { useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { Platform } from 'react-native'
 import { t } from '@/lib/i18n'
+import { SELECT_ON_FOCUS } from '@/lib/keys'
 import { Chips, type Option } from '../ui/chips'
 import { DateInput } from '../ui/date-input'
 import { Input, Labelled, type InputProps, type Labelling } from '../ui/input'
@@ -61,7 +62,7 @@ export function NumberInput({
   }
   return (
     <Input
-      selectTextOnFocus
+      {...SELECT_ON_FOCUS}
       {...input}
       keyboardType={signed ? signedPad : whole ? 'number-pad' : 'decimal-pad'}
       value={value === ownText || typed(value) !== value ? value : plain(value)}
@@ -152,7 +153,7 @@ export function ChoiceField<Draft extends FieldValues>({
   const { value, onChange, error } = useField<string, Draft>({ form, name }, onChanged)
   return (
     <Labelled {...labelling} error={error}>
-      <Chips options={options} value={value} onChange={onChange} />
+      <Chips label={labelling.label} options={options} value={value} onChange={onChange} />
     </Labelled>
   )
 }

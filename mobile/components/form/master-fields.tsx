@@ -1,7 +1,7 @@
 import type { Item } from '@textile/core/item'
 import { formatQty } from '@textile/core/money'
 import { PARTY_TYPE_NAMES, type Party, type PartyType } from '@textile/core/party'
-import { useMemo, type ReactElement } from 'react'
+import { useCallback, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { useCan } from '@/lib/company'
 import { useItems, useParties } from '@/lib/data'
@@ -30,7 +30,7 @@ export function PartyPicker({
   ...picker
 }: MasterProps & PartyChoice): ReactElement {
   const { data: parties } = useParties()
-  const options = useMemo(() => {
+  const options = useCallback(() => {
     const offered = (parties ?? []).filter((party) => !party.archived)
     const rest = only ? [] : offered.filter((party) => party.type !== type)
     const describe = (party: Party): string =>
@@ -71,7 +71,7 @@ interface ItemChoice {
 
 export function ItemPicker({ only, newRecord, ...picker }: MasterProps & ItemChoice): ReactElement {
   const { data: items } = useItems()
-  const options = useMemo(
+  const options = useCallback(
     () =>
       (items ?? [])
         .filter((item) => !item.archived && (!only || item.isService === (only === 'services')))

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import type { Stored } from '@textile/core/fields'
-import { useCan, useCompany } from '@/lib/company'
+import { useCan, useCanEnter, useCompany } from '@/lib/company'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
 import { remove, type Removable } from '../data/removal'
@@ -27,7 +27,7 @@ export function DetailScreen({
   ...screen
 }: DetailScreenProps): ReactElement {
   const [canEdit, canDelete, canView] = [
-    useCan('canEdit'),
+    useCanEnter('canEdit', collection),
     useCan('canDelete'),
     useCan('canViewReports'),
   ]

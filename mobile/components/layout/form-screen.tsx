@@ -1,22 +1,30 @@
-import { useIsFocused, useNavigation } from 'expo-router'
+import { useIsFocused, useNavigation, usePathname } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { useIsDesk } from '@/lib/desk'
 import type { FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { startAtFirstField, useEnterMovesOn, useShortcut } from '@/lib/keys'
-import { useWarnOnClose } from '@/lib/warn-on-close'
+import { isAddressOf, useWarnOnClose } from '@/lib/warn-on-close'
 import { Button } from '../ui/button'
 import { confirm } from '../ui/confirm'
 import { Notice } from '../ui/notice'
+import { Text } from '../ui/text'
 import { Screen, type ScreenProps } from './screen'
 
 /** Leaving a half-filled form asks first. */
 export function useLeaveGuard(form: FormStatus): void {
   const navigation = useNavigation()
-  useWarnOnClose(() => form.isDirty && form.hasUnsavedWork())
-  usePreventRemove(form.isDirty, ({ data }) => {
+  const pathname = usePathname()
+  const [isDirty, setDirty] = useState(false)
+  const { watchDirty } = form
+  useEffect(() => watchDirty(setDirty), [watchDirty])
+  useWarnOnClose(() => isDirty && form.hasUnsavedWork())
+  usePreventRemove(isDirty, ({ data }) => {
     if (!form.hasUnsavedWork()) return navigation.dispatch(data.action)
+    // A slow browser reports the return to this form late, and the router takes that for leaving it.
+    if (data.action.type === 'RESET' && isAddressOf(pathname)) return
     void confirm({
       title: t('Leave without saving?'),
       message: t('What you typed here will be lost.'),
@@ -34,7 +42,7 @@ function useFormKeys(onSave: () => unknown): void {
   useEffect(() => {
     if (isDesk) startAtFirstField()
   }, [isDesk])
-  useEnterMovesOn(inFront)
+  useEnterMovesOn(inFront && isDesk)
   useShortcut('save', inFront ? onSave : null)
 }
 
@@ -73,16 +81,35 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   useLeaveGuard(form)
   useFormKeys(onSave)
+  const save = (
+    <Button
+      label={saveLabel ?? t('Save')}
+      keys="Ctrl+S"
+      busy={form.busy}
+      onPress={() => onSave()}
+    />
+  )
+  const actions = useIsDesk() ? (
+    <View className="flex-row items-center gap-6">
+      <View className="flex-1">
+        {summary ?? (
+          <Text size="label" color="muted">
+            {t('Enter moves on. Space ticks. Type to search a list.')}
+          </Text>
+        )}
+      </View>
+      <View className="min-w-56">{save}</View>
+    </View>
+  ) : (
+    <>
+      {summary}
+      {save}
+    </>
+  )
   const footer = (
     <>
       <FormFault form={form} />
-      {summary}
-      <Button
-        label={saveLabel ?? t('Save')}
-        keys="Ctrl+S"
-        busy={form.busy}
-        onPress={() => onSave()}
-      />
+      {actions}
     </>
   )
   return <Screen {...screen} footer={footer} />

@@ -3,7 +3,7 @@ import clsx from 'clsx'
 import { router } from 'expo-router'
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { useCan } from '@/lib/company'
+import { useCan, useCanEnter } from '@/lib/company'
 import { useList, type Query } from '@/lib/data'
 import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
@@ -82,7 +82,11 @@ export function ListScreen<Item extends { id: string; version?: number }>({
     ...filters?.find(({ value }) => value === filter)?.query,
     q: q || undefined,
   })
-  const [canAdd, canEdit, canDelete] = [useCan('canAdd'), useCan('canEdit'), useCan('canDelete')]
+  const [canAdd, canEdit, canDelete] = [
+    useCanEnter('canAdd', collection),
+    useCanEnter('canEdit', collection),
+    useCan('canDelete'),
+  ]
   const [refreshing, run] = useAction()
   const isDesk = useIsDesk()
   const narrowed = Boolean(q) || filter !== (filters?.[0]?.value ?? '')

@@ -4,9 +4,10 @@ import { StatusBar } from 'expo-status-bar'
 import { useContext, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
-import { IconButton } from '../ui/button'
+import { Button, IconButton } from '../ui/button'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { BannerSlot } from './banner-slot'
@@ -24,7 +25,7 @@ export interface ScreenProps {
   underTitle?: ReactNode
   /** Pinned above the keyboard. */
   footer?: ReactNode
-  /** The round button. */
+  /** The round button; on a desk, where it would hide a table's figures, a button in the header. */
   add?: { label: string; href: string } | false
   /** The child scrolls by itself, and takes the whole width. */
   fixed?: boolean
@@ -39,6 +40,9 @@ export interface ScreenProps {
 /** Keeps a line readable on a tablet or a desk. */
 export const COLUMN = 'w-full max-w-[1040px] self-center'
 
+/** In characters: more than fits a phone's header beside its actions. */
+const LONG_TITLE = 22
+
 function Header({
   title,
   subtitle,
@@ -46,9 +50,11 @@ function Header({
   heading,
   actions,
   underTitle,
+  add,
   onBack = goBack,
 }: ScreenProps): ReactElement {
   const { top } = useSafeAreaInsets()
+  const isDesk = useIsDesk()
   const blue = kind === 'entry'
   return (
     <View
@@ -75,7 +81,9 @@ function Header({
             <Text
               role="heading"
               strong
-              size={kind === 'tab' ? 'tab' : 'title'}
+              size={
+                kind === 'tab' ? 'tab' : title.length > LONG_TITLE && !isDesk ? 'section' : 'title'
+              }
               color={blue ? 'page' : 'ink'}
               numberOfLines={2}
             >
@@ -89,6 +97,11 @@ function Header({
           ) : null}
         </View>
         {actions}
+        {add && isDesk && (
+          <View className="px-2">
+            <Button icon="add" label={add.label} onPress={() => router.push(add.href)} />
+          </View>
+        )}
       </View>
       {underTitle && <View className={COLUMN}>{underTitle}</View>}
     </View>
@@ -97,7 +110,8 @@ function Header({
 
 /** The one page frame: safe areas, header, scrolling, keyboard, footer and add button. */
 export function Screen(props: ScreenProps): ReactElement {
-  const { kind = 'stack', footer, add, fixed, page, children } = props
+  const { kind = 'stack', footer, fixed, page, children } = props
+  const add = !useIsDesk() && props.add
   const insets = useSafeAreaInsets()
   const focused = useIsFocused()
   const banner = useContext(BannerSlot)

@@ -1,6 +1,7 @@
 import clsx from 'clsx'
 import type { ReactElement } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { Text } from './text'
 
 export interface Option<Value extends string = string> {
@@ -14,8 +15,10 @@ interface ChipsProps<Value extends string> {
   options: readonly Option<Value>[]
   value: string | null
   onChange(value: Value): void
-  /** One line that scrolls, in place of wrapping. */
+  /** One line that scrolls, in place of wrapping. A desk wraps, since a mouse cannot swipe. */
   scroll?: boolean
+  /** Spoken, when they are a field of their own. */
+  label?: string
 }
 
 export function Chips<Value extends string>({
@@ -23,6 +26,7 @@ export function Chips<Value extends string>({
   value,
   onChange,
   scroll,
+  label,
 }: ChipsProps<Value>): ReactElement {
   const chips = options.map((option) => {
     const chosen = option.value === value
@@ -44,9 +48,9 @@ export function Chips<Value extends string>({
       </Pressable>
     )
   })
-  if (!scroll)
+  if (useIsDesk() || !scroll)
     return (
-      <View role="radiogroup" className="flex-row flex-wrap gap-2">
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-2">
         {chips}
       </View>
     )

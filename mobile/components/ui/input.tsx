@@ -96,7 +96,10 @@ export function Input({
     maxFontSizeMultiplier: 1.6,
     ...props,
     style: [textStyle({ color: props.readOnly ? 'muted' : 'ink' }), size],
-    onFocus: () => setFocused(true),
+    onFocus: ((event) => {
+      setFocused(true)
+      props.onFocus?.(event)
+    }) satisfies TextInputProps['onFocus'],
     onBlur: ((event) => {
       setFocused(false)
       props.onBlur?.(event)
@@ -131,6 +134,8 @@ interface OpenerProps extends Labelling {
   placeholder?: string
   icon: IconName
   disabled?: boolean
+  /** It may be left as it is, so Enter goes on past it. */
+  answered?: boolean
   onPress(): void
 }
 
@@ -140,6 +145,7 @@ export function Opener({
   placeholder,
   icon,
   disabled,
+  answered,
   onPress,
   ...labelling
 }: OpenerProps): ReactElement {
@@ -150,6 +156,7 @@ export function Opener({
         aria-haspopup="dialog"
         aria-label={text ? `${labelling.label}: ${text}` : labelling.label}
         disabled={disabled}
+        {...{ dataSet: { answered } }}
         onPress={onPress}
         className={clsx(boxClasses(labelling.error), 'active:bg-quiet')}
       >

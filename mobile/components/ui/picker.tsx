@@ -11,7 +11,8 @@ import { Input, Opener, type Labelling } from './input'
 import { Sheet } from './sheet'
 
 export interface PickerProps<Value extends string> extends Labelling {
-  options: readonly Option<Value>[]
+  /** A function is called only when the sheet opens, and then `chosenLabel` must name the choice. */
+  options: readonly Option<Value>[] | (() => readonly Option<Value>[])
   value: string
   onChange(value: Value | ''): void
   /** The chosen one's name, where it may be missing from the options, as an archived party is. */
@@ -24,6 +25,23 @@ export interface PickerProps<Value extends string> extends Labelling {
   disabled?: boolean
 }
 
+/** Those that hold every word, with names that begin so first. */
+function searcher<Value extends string>(
+  options: readonly Option<Value>[],
+): (search: string) => Option<Value>[] {
+  const texts = options.map(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase())
+  return (search) => {
+    const words = search.toLowerCase().trim().split(/\s+/)
+    const [first, rest]: [Option<Value>[], Option<Value>[]] = [[], []]
+    texts.forEach((text, index) => {
+      if (!words.every((word) => text.includes(word))) return
+      const rank = text.startsWith(words[0] ?? '') ? first : rest
+      rank.push(options[index] as Option<Value>)
+    })
+    return first.concat(rest)
+  }
+}
+
 function Choices<Value extends string>({
   options,
   none,
@@ -31,14 +49,11 @@ function Choices<Value extends string>({
   onChange,
 }: Pick<PickerProps<Value>, 'options' | 'none' | 'add' | 'onChange'>): ReactElement {
   const [search, setSearch] = useState('')
-  const searchable = useMemo(
-    () => options.map((option) => `${option.label} ${option.detail ?? ''}`.toLowerCase()),
+  const find = useMemo(
+    () => searcher(typeof options === 'function' ? options() : options),
     [options],
   )
-  const words = search.toLowerCase().split(/\s+/)
-  const found = options.filter((_, index) =>
-    words.every((word) => searchable[index]?.includes(word)),
-  )
+  const found = useMemo(() => find(search), [find, search])
   const shown: Option<Value | ''>[] =
     none && !search ? [{ value: '', label: none }, ...found] : found
   const isDesk = useIsDesk()
@@ -64,6 +79,7 @@ function Choices<Value extends string>({
         onChangeText={(text) => {
           setSearch(text)
           setMarked(0)
+          list.current?.scrollToOffset({ offset: 0, animated: false })
         }}
         onSubmitEditing={() => shown[marked] && onChange(shown[marked].value)}
       />
@@ -72,9 +88,10 @@ function Choices<Value extends string>({
         data={shown}
         extraData={marked}
         onScrollToIndexFailed={() => list.current?.scrollToEnd()}
-        keyExtractor={(option) => option.value}
+        // By place, so that a new search changes the rows' text and builds no new ones.
+        keyExtractor={(_, index) => String(index)}
         keyboardShouldPersistTaps="handled"
-        windowSize={5}
+        windowSize={2}
         ListEmptyComponent={
           <EmptyBox
             message={
@@ -127,13 +144,15 @@ export function Picker<Value extends string>({
     onChange(chosen)
     if (isDesk) moveOn()
   })
-  const text = chosenLabel ?? options.find((option) => option.value === value)?.label
+  const listed = typeof options === 'function' ? [] : options
+  const text = chosenLabel ?? listed.find((option) => option.value === value)?.label
   return (
     <>
       <Opener
         {...opener}
         icon="chevron-down"
         text={text}
+        answered={Boolean(text ?? placeholder ?? none)}
         placeholder={placeholder ?? none ?? t('Choose')}
         onPress={() => setOpen(true)}
       />

@@ -8,7 +8,11 @@ import { Text } from './text'
 const CONFIG: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && (
-      <View role="status" className="max-w-[70%] rounded-sheet bg-ink px-4 py-2">
+      <View
+        role="status"
+        className="max-w-[70%] rounded-sheet bg-ink px-4 py-2"
+        style={{ pointerEvents: 'none' }}
+      >
         <Text strong color="page" align="center">
           {text1}
         </Text>
@@ -28,5 +32,7 @@ const CONFIG: ToastConfig = {
 
 /** A modal covers the root's toasts, so each sheet has its own. */
 export function Toasts(): ReactElement {
-  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + 10} />
+  const { top, bottom } = useSafeAreaInsets()
+  // Good news floats above the tab bar or a footer, and an error under the title.
+  return <Toast config={CONFIG} topOffset={top + 10} bottomOffset={bottom + 84} />
 }

@@ -1,6 +1,7 @@
 import type { Home } from '@textile/core/company'
 import { formatDay, today } from '@textile/core/dates'
 import { formatRupees } from '@textile/core/money'
+import clsx from 'clsx'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Pressable, View } from 'react-native'
@@ -8,9 +9,8 @@ import { Shortcuts } from '@/components/data/shortcuts'
 import { Loaded } from '@/components/data/states'
 import { Tiles, type Tile } from '@/components/data/tiles'
 import { Screen } from '@/components/layout/screen'
-import { Section, Stacked } from '@/components/layout/section'
+import { Section } from '@/components/layout/section'
 import { Icon } from '@/components/ui/icon'
-import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCan, useCompany } from '@/lib/company'
 import { useCompanyPath, useGet } from '@/lib/data'
@@ -54,24 +54,38 @@ function tilesOf(home: Home): Tile[] {
   ]
 }
 
+/** One quiet list, since a stack of amber boxes stops being read. */
 function Alerts({ home }: { home: Home }): ReactElement {
+  const alerts = [
+    {
+      message: t('Pending e-way bills: {{count}}', { count: home.pendingEwayBills }),
+      href: '/portal',
+      isClear: !home.pendingEwayBills,
+    },
+    ...home.alerts.map(({ phrase, href }) => ({ message: spoken(phrase), href, isClear: false })),
+  ]
   return (
-    <Stacked>
-      <Notice
-        icon="bus-outline"
-        tone={home.pendingEwayBills ? 'warning' : 'neutral'}
-        message={t('Pending e-way bills: {{count}}', { count: home.pendingEwayBills })}
-        onPress={() => router.push('/portal')}
-      />
-      {home.alerts.map(({ phrase, href }) => (
-        <Notice
-          key={phrase.text}
-          tone="warning"
-          message={spoken(phrase)}
+    <View className="overflow-hidden rounded-control border border-line">
+      {alerts.map(({ message, href, isClear }, index) => (
+        <Pressable
+          key={message}
+          role="button"
           onPress={() => router.push(href)}
-        />
+          className={clsx(
+            'min-h-12 flex-row items-center gap-3 px-3 py-2 active:bg-quiet',
+            index > 0 && 'border-t border-line',
+          )}
+        >
+          <Icon
+            name={isClear ? 'checkmark-circle-outline' : 'warning-outline'}
+            size={18}
+            color={isClear ? 'success' : 'warning'}
+          />
+          <Text className="flex-1">{message}</Text>
+          <Icon name="chevron-forward" size={16} color="chevron" />
+        </Pressable>
       ))}
-    </Stacked>
+    </View>
   )
 }
 

@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { BannerSlot } from '@/components/layout/banner-slot'
 import { ConfirmHost } from '@/components/ui/confirm'
 import { Toasts } from '@/components/ui/toasts'
+import { useControlKeys } from '@/lib/keys'
 import { notifyError } from '@/lib/notify'
 import { startOutbox } from '@/lib/outbox'
 import { queryClient } from '@/lib/query-client'
@@ -25,6 +26,7 @@ export function RootLayout(): ReactElement | null {
   })
   const [resumed, setResumed] = useState(false)
   const signedIn = useStore(session) !== null
+  useControlKeys()
   useEffect(startOutbox, [])
   useEffect(() => {
     void resumeSession()

@@ -6,7 +6,7 @@ export const importsArea: Area = {
     {
       on: ['more'],
       title: label('Import from Excel or CSV'),
-      icon: 'cloud-upload-outline',
+      icon: 'enter-outline',
       href: '/import',
       right: 'canAdd',
     },

@@ -4,6 +4,7 @@ import {
   type Invoice,
   type InvoiceKind,
   type InvoiceLine,
+  type InvoiceLineInput,
 } from '@textile/core/invoice'
 import {
   drawUpInvoice,
@@ -168,8 +169,29 @@ export const typedValue = ({
 }: Pick<LineDraft, 'qty' | 'rate' | 'discountPct'>): string =>
   lineValue({ qty: typed(qty), rate: typed(rate), discountPct: typed(discountPct) })
 
+/** Undefined for a line that is not filled in yet, and null for a wrong one. */
+type LineReader = (line: LineDraft) => InvoiceLineInput | null | undefined
+
+/** Checks a line again only when its figures change, so a key costs the same on a long bill. */
+export function lineReader(): LineReader {
+  const known = new Map<string, ReturnType<LineReader>>()
+  return ({ id, itemId, againstLineId, qty, rate, discountPct }) => {
+    const figures = { id, itemId, againstLineId, qty, rate, discountPct }
+    const key = Object.values(figures).join('\n')
+    if (!known.has(key) && itemId && rate && exact(typed(qty)).gt(0))
+      known.set(key, invoiceInput.shape.lines.element.safeParse(figures).data ?? null)
+    return known.get(key)
+  }
+}
+
+const headerInput = invoiceInput.omit({ lines: true })
+
 /** The totals of what is typed so far, by the server's own calculation. Null while they cannot be worked out. */
-export function liveInvoice(draft: InvoiceDraft, context: InvoiceContext): DrawnInvoice | null {
+export function liveInvoice(
+  draft: InvoiceDraft,
+  context: InvoiceContext,
+  read: LineReader,
+): DrawnInvoice | null {
   const {
     kind,
     type,
@@ -185,10 +207,9 @@ export function liveInvoice(draft: InvoiceDraft, context: InvoiceContext): Drawn
     printedSgst,
     printedIgst,
   } = toInvoiceInput(draft, context.bill)
-  const lines = draft.lines.filter(
-    (line) => line.itemId && exact(typed(line.qty)).gt(0) && line.rate,
-  )
-  const { data: input } = invoiceInput.safeParse({
+  const lines = draft.lines.map(read).filter((line) => line !== undefined)
+  if (!lines.length || !lines.every((line) => line !== null)) return null
+  const { data: header } = headerInput.safeParse({
     ...{
       kind,
       type,
@@ -204,17 +225,9 @@ export function liveInvoice(draft: InvoiceDraft, context: InvoiceContext): Drawn
       printedIgst,
     },
     date: isDay(date) ? date : today(),
-    lines: lines.map(({ id, itemId, againstLineId, qty, rate, discountPct }) => ({
-      id,
-      itemId,
-      againstLineId,
-      qty,
-      rate,
-      discountPct,
-    })),
   })
   try {
-    return input ? drawUpInvoice(input, context) : null
+    return header ? drawUpInvoice({ ...header, lines }, context) : null
   } catch (error) {
     if (error instanceof Refusal) return null
     throw error

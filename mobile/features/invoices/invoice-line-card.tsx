@@ -2,8 +2,8 @@ import { formatDay } from '@textile/core/dates'
 import type { InvoiceLine, LineHint } from '@textile/core/invoice'
 import { measuredQty } from '@textile/core/measure'
 import { exact, formatRate, formatRupees, plain } from '@textile/core/money'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { useWatch } from 'react-hook-form'
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react'
+import { useWatch, type Control } from 'react-hook-form'
 import { View } from 'react-native'
 import { LineCard } from '@/components/document/line-card'
 import { MeasureFields, measureOf } from '@/components/document/measure-fields'
@@ -15,7 +15,7 @@ import { useCompanyPath, useGet, useItems } from '@/lib/data'
 import { setField } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { describeLine } from './bill-view'
-import { typedValue } from './invoice-draft'
+import { typedValue, type InvoiceDraft } from './invoice-draft'
 import type { InvoiceForm } from './invoice-form'
 
 interface InvoiceLineCardProps {
@@ -23,22 +23,30 @@ interface InvoiceLineCardProps {
   index: number
   /** On a note: the bill's line. */
   billed?: InvoiceLine
-  onRemove?(): void
+  onRemove?(index: number): void
 }
 
-export function InvoiceLineCard({
-  form,
-  index,
-  billed,
-  onRemove,
-}: InvoiceLineCardProps): ReactElement {
+interface LineAt {
+  control: Control<InvoiceDraft>
+  at: `lines.${number}`
+}
+
+const LineValue = ({ control, at }: LineAt): string =>
+  formatRupees(typedValue(useWatch({ control, name: at })))
+
+function Card({ form, index, billed, onRemove }: InvoiceLineCardProps): ReactElement {
   const { control, getValues, setValue, clearErrors } = form
   const at = `lines.${index}` as const
-  const [line, kind, partyId, goodsReturned] = useWatch({
+  const [itemId, kind, partyId, goodsReturned] = useWatch({
     control,
-    name: [at, 'kind', 'partyId', 'goodsReturned'],
+    name: [`${at}.itemId`, 'kind', 'partyId', 'goodsReturned'],
   })
-  const item = useItems().data?.find(({ id }) => id === line.itemId)
+  const isMeasured = useWatch({
+    control,
+    name: at,
+    compute: (line) => measuredQty(measureOf(line)) !== null,
+  })
+  const item = useItems().data?.find(({ id }) => id === itemId)
   const unit = billed?.unit ?? item?.unit ?? ''
 
   // Only an item picked just now is offered its usual figures, and never over what the user has typed since.
@@ -48,7 +56,7 @@ export function InvoiceLineCard({
   const hint = useGet<LineHint>(picked && partyId ? hintPath : null, {
     kind,
     partyId,
-    itemId: line.itemId,
+    itemId,
   }).data
   const listRate = kind === 'sale' ? item?.rate : null
   useEffect(() => {
@@ -82,8 +90,8 @@ export function InvoiceLineCard({
   return (
     <LineCard
       title={billed?.itemName ?? t('Line {{number}}', { number: index + 1 })}
-      figure={formatRupees(typedValue(line))}
-      onRemove={onRemove}
+      figure={<LineValue control={control} at={at} />}
+      onRemove={onRemove && (() => onRemove(index))}
     >
       <Columns>
         {billed ? (
@@ -106,7 +114,7 @@ export function InvoiceLineCard({
             name={`${at}.qty`}
             label={t('Quantity')}
             suffix={unit}
-            readOnly={measuredQty(measureOf(line)) !== null}
+            readOnly={isMeasured}
           />
           <NumberField
             grow
@@ -133,3 +141,13 @@ export function InvoiceLineCard({
     </LineCard>
   )
 }
+
+/** A card watches its own line, so a change elsewhere in a long bill does not draw it again. */
+export const InvoiceLineCard = memo(
+  Card,
+  (was, now) =>
+    was.form.control === now.form.control &&
+    was.index === now.index &&
+    was.billed === now.billed &&
+    was.onRemove === now.onRemove,
+)

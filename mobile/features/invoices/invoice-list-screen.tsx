@@ -46,14 +46,14 @@ function InvoiceList({ kind }: { kind: InvoiceKind }): ReactElement {
       ]}
       row={listRow}
       columns={[
-        { title: t('Date'), share: 2, cell: ({ date }) => formatDay(date) },
+        { title: t('Date'), share: 2.4, cell: ({ date }) => formatDay(date) },
         {
           title: t('Number'),
           share: 2.5,
           cell: ({ number, supplierNo }) => dotted(number, supplierNo),
         },
         { title: t('Party'), share: 4, cell: titleCell },
-        { title: t('Status'), share: 5, cell: badgesCell },
+        { title: t('Status'), share: 4.6, cell: badgesCell },
         { title: t('Total'), share: 2.5, figure: true, cell: (_invoice, { figure }) => figure },
       ]}
     />

@@ -10,7 +10,7 @@ import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Sheet } from '@/components/ui/sheet'
-import { useCan } from '@/lib/company'
+import { useCan, useCanEnter } from '@/lib/company'
 import { useParties } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
 import { AREAS } from '../areas'
@@ -110,7 +110,7 @@ function Details({ invoice }: { invoice: Invoice }): ReactElement {
 
 function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
   const { status } = invoice
-  const canAdd = useCan('canAdd')
+  const canAdd = useCanEnter('canAdd')
   const isFree = status !== 'cancelled' && !isHeldByPortal(invoice, new Date())
   const isNumbered = status === 'posted' && invoice.number !== null
   const footer =

@@ -1,14 +1,21 @@
 import { assessable, taxOf } from '@textile/core/invoice-tax'
 import { formatRupees } from '@textile/core/money'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { FigureStrip } from '@/components/data/facts'
 import { AddLine } from '@/components/document/add-line'
+import { LineCards } from '@/components/document/line-card'
 import { NumberField, TextField } from '@/components/form/fields'
 import { useHasError } from '@/components/form/use-field'
 import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { dotted, t } from '@/lib/i18n'
-import { BLANK_TRANSPORT, lineDraft, liveInvoice, type InvoiceDraft } from './invoice-draft'
+import {
+  BLANK_TRANSPORT,
+  lineDraft,
+  lineReader,
+  liveInvoice,
+  type InvoiceDraft,
+} from './invoice-draft'
 import type { InvoiceEntry } from './invoice-form'
 import { InvoiceLineCard } from './invoice-line-card'
 import { TransportFields } from './transport-fields'
@@ -90,15 +97,17 @@ export function LinesStep(entry: InvoiceEntry): ReactElement {
   })
   return (
     <Stacked>
-      {fields.map((line, index) => (
-        <InvoiceLineCard
-          key={line.key}
-          form={form}
-          index={index}
-          billed={bill?.lines.find(({ id }) => id === line.againstLineId)}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
-      ))}
+      <LineCards>
+        {fields.map((line, index) => (
+          <InvoiceLineCard
+            key={line.key}
+            form={form}
+            index={index}
+            billed={bill?.lines.find(({ id }) => id === line.againstLineId)}
+            onRemove={fields.length > 1 ? remove : undefined}
+          />
+        ))}
+      </LineCards>
       {!bill && (
         <AddLine
           next={t('Line {{number}}', { number: fields.length + 1 })}
@@ -115,7 +124,8 @@ export function LinesStep(entry: InvoiceEntry): ReactElement {
 
 export function LiveTotals({ form, context }: InvoiceEntry): ReactElement {
   const draft = useWatch({ control: form.control }) as InvoiceDraft
-  const live = context && liveInvoice(draft, context)
+  const [read] = useState(lineReader)
+  const live = context && liveInvoice(draft, context, read)
   const shown = (figure: string | null | undefined): string => (figure ? formatRupees(figure) : '–')
   return (
     <FigureStrip

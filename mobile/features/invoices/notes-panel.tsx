@@ -5,7 +5,7 @@ import { Row } from '@/components/data/row'
 import { Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
-import { useCan } from '@/lib/company'
+import { useCanEnter } from '@/lib/company'
 import { useList } from '@/lib/data'
 import { t } from '@/lib/i18n'
 import type { NoteReason } from './invoice-draft'
@@ -14,7 +14,7 @@ import { invoiceRow } from './invoice-row'
 /** A bill's credit and debit notes, and the way to start one. */
 export function NotesPanel({ bill }: { bill: Invoice }): ReactElement | null {
   const notes = useList<InvoiceSummary>('invoices', { againstId: bill.id }).data ?? []
-  const canAdd = useCan('canAdd')
+  const canAdd = useCanEnter('canAdd')
   const [choosing, setChoosing] = useState(false)
   const start = (reason: NoteReason) => (): void => {
     setChoosing(false)

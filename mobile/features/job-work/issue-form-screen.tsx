@@ -29,7 +29,7 @@ import {
 import { ItemField, PartyField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
 import { Screen } from '@/components/layout/screen'
-import { FieldRow, Fold, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
 import { Chips } from '@/components/ui/chips'
@@ -112,50 +112,54 @@ function LotCard({
   ])
   return (
     <LineCard title={t('Lot {{number}}', { number: index + 1 })} onRemove={onRemove}>
-      <ItemField
-        only="goods"
-        form={form}
-        name={`${at}.itemId`}
-        label={t('Quality')}
-        disabled={isCarried}
-        hint={inStock || undefined}
-      />
-      <FieldRow>
-        <NumberField
-          grow
+      <Columns>
+        <ItemField
+          only="goods"
           form={form}
-          name={`${at}.qty`}
-          label={t('Quantity')}
-          suffix={item?.unit}
+          name={`${at}.itemId`}
+          label={t('Quality')}
+          disabled={isCarried}
+          hint={inStock || undefined}
         />
-        {isOpening && rate}
-        {!ownGoods && !isOpening && (
+        <FieldRow>
           <NumberField
             grow
             form={form}
-            name={`${at}.declaredQty`}
-            label={t('Declared')}
+            name={`${at}.qty`}
+            label={t('Quantity')}
             suffix={item?.unit}
           />
-        )}
-      </FieldRow>
+          {isOpening && rate}
+          {!ownGoods && !isOpening && (
+            <NumberField
+              grow
+              form={form}
+              name={`${at}.declaredQty`}
+              label={t('Declared')}
+              suffix={item?.unit}
+            />
+          )}
+        </FieldRow>
+      </Columns>
       <MeasureFields form={form} line={at} unit={item?.unit ?? ''} />
-      <FieldRow>
-        <NumberField grow form={form} name={`${at}.jobRate`} label={t('Job rate')} />
-        <NumberField
-          grow
+      <Columns>
+        <FieldRow>
+          <NumberField grow form={form} name={`${at}.jobRate`} label={t('Job rate')} />
+          <NumberField
+            grow
+            form={form}
+            name={`${at}.allowedShrinkagePct`}
+            label={t('Allowed shrinkage')}
+            suffix="%"
+          />
+        </FieldRow>
+        <ChoiceField
           form={form}
-          name={`${at}.allowedShrinkagePct`}
-          label={t('Allowed shrinkage')}
-          suffix="%"
+          name={`${at}.chargeOn`}
+          label={t('Charged on')}
+          options={optionsOf(CHARGE_BASIS_NAMES)}
         />
-      </FieldRow>
-      <ChoiceField
-        form={form}
-        name={`${at}.chargeOn`}
-        label={t('Charged on')}
-        options={optionsOf(CHARGE_BASIS_NAMES)}
-      />
+      </Columns>
       <Fold
         title={t('Lot number, value and consumption')}
         summary={lot.millLotNo}
@@ -219,18 +223,22 @@ function PartyStep({ form }: { form: Form }): ReactElement {
           )}
         />
       )}
-      <PartyField
-        form={form}
-        name="partyId"
-        label={partyTitle(ownGoods)}
-        type={ownGoods ? 'processHouse' : 'customer'}
-      />
-      <TextField form={form} name="process" label={t('Process')} autoCapitalize="words" />
-      <Chips
-        options={PROCESSES.map((value) => ({ value, label: t(value) }))}
-        value={process}
-        onChange={(value) => setField(form, 'process', value)}
-      />
+      <Columns>
+        <PartyField
+          form={form}
+          name="partyId"
+          label={partyTitle(ownGoods)}
+          type={ownGoods ? 'processHouse' : 'customer'}
+        />
+        <>
+          <TextField form={form} name="process" label={t('Process')} autoCapitalize="words" />
+          <Chips
+            options={PROCESSES.map((value) => ({ value, label: t(value) }))}
+            value={process}
+            onChange={(value) => setField(form, 'process', value)}
+          />
+        </>
+      </Columns>
       <FieldRow>
         <DateField grow form={form} name="date" label={t('Date')} />
         {(isOpening || !ownGoods) && (

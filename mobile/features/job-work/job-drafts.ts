@@ -1,11 +1,12 @@
 import { today } from '@textile/core/dates'
 import type { Item, Unit } from '@textile/core/item'
-import { outcomeOf } from '@textile/core/job-outcome'
+import { workedLine } from '@textile/core/job-outcome'
 import type {
   Grade,
   JobReceipt,
   LineOutcome,
   LotView,
+  ReceiptLine,
   ReceiptLineInput,
 } from '@textile/core/job-work'
 import { exact, plain, sum, typed } from '@textile/core/money'
@@ -122,16 +123,21 @@ export function liveOutcome(
   lot: LotView,
   line: LineDraft,
   unitOf: (itemId: string) => Unit | undefined,
+  saved: ReceiptLine | undefined,
 ): LineOutcome {
-  return outcomeOf(lot, {
-    clearedQty: line.clearedQty ? typed(line.clearedQty) : null,
-    weightKg: typed(line.weightKg),
-    outputs: line.outputs.map(({ itemId, qty, pieces }) => ({
-      qty: typed(qty),
-      unit: unitOf(itemId) ?? lot.unit,
-      pieces: Number(typed(pieces)),
-    })),
-  })
+  return workedLine(
+    lot,
+    {
+      clearedQty: line.clearedQty ? typed(line.clearedQty) : null,
+      weightKg: typed(line.weightKg),
+      outputs: line.outputs.map(({ itemId, qty, pieces }) => ({
+        qty: typed(qty),
+        unit: unitOf(itemId) ?? lot.unit,
+        pieces: Number(typed(pieces)),
+      })),
+    },
+    saved,
+  )
 }
 
 /** A receipt's goods as they look while it waits for a connection. */
@@ -139,6 +145,7 @@ export function queuedGoods(
   entered: ReceiptLineInput[],
   pending: LotView[],
   items: Item[],
+  saved: ReceiptLine[],
 ): object {
   const lots = pending.filter(({ id }) => entered.some(({ issueLineId }) => issueLineId === id))
   const lines = entered.map((line) => {
@@ -148,7 +155,16 @@ export function queuedGoods(
       const item = items.find(({ id }) => id === output.itemId)
       return { ...output, itemName: item?.name, unit: item?.unit ?? lot.unit }
     })
-    return { ...line, id: line.id ?? newId(), outputs, ...outcomeOf(lot, { ...line, outputs }) }
+    return {
+      ...line,
+      id: line.id ?? newId(),
+      outputs,
+      ...workedLine(
+        lot,
+        { ...line, outputs },
+        saved.find(({ id }) => id === line.id),
+      ),
+    }
   })
   return { lots, lines, itemNames: dotted(...new Set(lots.map(({ itemName }) => itemName))) }
 }

@@ -127,7 +127,7 @@ function LotNote({ lot }: { lot: LotView }): ReactElement {
       )}
       <CodeField form={form} name="millLotNo" label={t("Mill's lot number")} />
       <FormFault form={form} />
-      {form.isDirty && <Button label={t('Save')} busy={form.busy} onPress={save} />}
+      {form.formState.isDirty && <Button label={t('Save')} busy={form.busy} onPress={save} />}
     </>
   )
 }

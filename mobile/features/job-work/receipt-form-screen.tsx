@@ -53,7 +53,7 @@ function ReceiptForm({
       party: partyOf(partyId),
       bills: before?.bills ?? [],
       sale: before?.sale ?? null,
-      ...queuedGoods(lines, lots, items),
+      ...queuedGoods(lines, lots, items, before?.lines ?? []),
     }),
   })
   const partyId = useWatch({ control: form.control, name: 'partyId' })
@@ -151,6 +151,7 @@ function ReceiptForm({
               form={form}
               index={index}
               lot={lot}
+              saved={before?.lines}
               onRemove={() => remove(index)}
             />
           )

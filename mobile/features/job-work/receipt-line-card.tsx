@@ -1,4 +1,10 @@
-import { GRADE_NAMES, GRADES, type JobReceiptInput, type LotView } from '@textile/core/job-work'
+import {
+  GRADE_NAMES,
+  GRADES,
+  type JobReceipt,
+  type JobReceiptInput,
+  type LotView,
+} from '@textile/core/job-work'
 import { formatQty, plain } from '@textile/core/money'
 import { useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
@@ -79,8 +85,9 @@ function TakaTicks({ form, index, lot }: LineProps): ReactElement {
 
 export function ReceiptLineCard({
   onRemove,
+  saved,
   ...props
-}: LineProps & { onRemove(): void }): ReactElement {
+}: LineProps & { saved?: JobReceipt['lines']; onRemove(): void }): ReactElement {
   const { form, index, lot } = props
   const at = `lines.${index}` as const
   const line = useWatch({ control: form.control, name: at })
@@ -88,7 +95,12 @@ export function ReceiptLineCard({
   const { data: items = [] } = useItems()
   const itemOf = (itemId?: string): (typeof items)[number] | undefined =>
     items.find(({ id }) => id === itemId)
-  const outcome = liveOutcome(lot, line, (itemId) => itemOf(itemId)?.unit)
+  const outcome = liveOutcome(
+    lot,
+    line,
+    (itemId) => itemOf(itemId)?.unit,
+    saved?.find(({ id }) => id === line.id),
+  )
   const { name, hsn, unit, gstRate } = itemOf(line.outputs[0]?.itemId) ?? {
     ...lot,
     name: lot.itemName,

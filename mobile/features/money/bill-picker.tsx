@@ -32,10 +32,7 @@ const PAIRS: Deduction[][] = [
 
 export function ageOf(date: Day): string {
   const days = daysBetween(date, today())
-  return dotted(
-    formatDay(date),
-    days > 0 && (days === 1 ? t('1 day') : t('{{days}} days', { days })),
-  )
+  return dotted(formatDay(date), days > 0 && t('{{days}} days', { days }))
 }
 
 interface TickFieldsProps {

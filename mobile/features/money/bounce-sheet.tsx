@@ -4,9 +4,10 @@ import { useState, type ReactElement } from 'react'
 import { DateField, TextField } from '@/components/form/fields'
 import { FormFault } from '@/components/layout/form-screen'
 import { Button } from '@/components/ui/button'
+import { confirm } from '@/components/ui/confirm'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { write } from '@/lib/data'
+import { send, write } from '@/lib/data'
 import { useEntryForm } from '@/lib/form'
 import { t } from '@/lib/i18n'
 
@@ -52,5 +53,25 @@ export function BounceButton({ voucher }: { voucher: Voucher }): ReactElement {
         <Button look="danger" busy={form.busy} label={t('Record the bounce')} onPress={save} />
       </Sheet>
     </>
+  )
+}
+
+/** For a bounce that was entered by mistake. The server must say whether its bills are still open. */
+export function UndoBounceButton({ voucher: { id, number } }: { voucher: Voucher }): ReactElement {
+  async function undo(): Promise<void> {
+    const agreed = await confirm({
+      title: t('Undo the bounce of {{number}}?', { number }),
+      message: t('The money counts again, and settles the same bills.'),
+      yes: t('Undo the bounce'),
+    })
+    if (agreed) await send({ method: 'POST', path: `/vouchers/${id}/bounce/undo`, body: {} })
+  }
+  return (
+    <Button
+      look="outlined"
+      icon="arrow-redo-outline"
+      label={t('It did not bounce')}
+      onPress={undo}
+    />
   )
 }

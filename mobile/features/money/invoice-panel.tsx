@@ -6,7 +6,7 @@ import { Card, Fact } from '@/components/data/facts'
 import { Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
-import { useCan } from '@/lib/company'
+import { useCanEnter } from '@/lib/company'
 import { t } from '@/lib/i18n'
 import { allocateHref, billName, newVoucherHref, useOpenItems } from './money-data'
 import { SettlementRows } from './settlement-rows'
@@ -14,7 +14,7 @@ import { SettlementRows } from './settlement-rows'
 export function SettlementsPanel({ invoice }: { invoice: Invoice }): ReactElement | null {
   const { id, partyId, balanceDue } = invoice
   const isOpen = invoice.status === 'posted' && exact(balanceDue).gt(0)
-  const mayAct = useCan('canAdd') && isOpen
+  const mayAct = useCanEnter('canAdd') && isOpen
   const open = useOpenItems(mayAct ? partyId : null).data?.rows
   if (invoice.status !== 'posted') return null
   const [isSale, isCredit] = [invoice.kind === 'sale', invoice.type === 'creditNote']

@@ -6,12 +6,13 @@ import type { Voucher } from '@textile/core/voucher'
 import type { ReactElement } from 'react'
 import { useFieldArray } from 'react-hook-form'
 import { FigureStrip } from '@/components/data/facts'
+import { AddLine } from '@/components/document/add-line'
 import { LineCard } from '@/components/document/line-card'
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { FormScreen } from '@/components/layout/form-screen'
-import { FieldRow, Stacked } from '@/components/layout/section'
-import { Button, ButtonRow } from '@/components/ui/button'
+import { Columns, FieldRow, Stacked } from '@/components/layout/section'
+import { ButtonRow } from '@/components/ui/button'
 import { useParties } from '@/lib/data'
 import { draftOf, setField, useRecordForm } from '@/lib/form'
 import { t } from '@/lib/i18n'
@@ -101,6 +102,7 @@ export function JournalForm({
   // One transfer between two accounts, which is nearly every contra.
   const isTransfer =
     kind === 'contra' && fields.length === 2 && !voucher?.lines[0]?.credit.match(/[1-9]/)
+  const next = t('Line {{number}}', { number: fields.length + 1 })
   const title = kind === 'journal' ? t('Journal') : t('Contra')
   return (
     <FormScreen
@@ -132,61 +134,57 @@ export function JournalForm({
                 title={t('Line {{number}}', { number: index + 1 })}
                 onRemove={() => remove(index)}
               >
-                {ofParty ? (
-                  <>
-                    <PartyField
+                <Columns>
+                  {ofParty ? (
+                    <>
+                      <PartyField
+                        form={form}
+                        name={`lines.${index}.partyId`}
+                        label={t('Party')}
+                        onChanged={(partyId) => followParty(index, partyId)}
+                      />
+                      <ChoiceField
+                        form={form}
+                        name={`lines.${index}.side`}
+                        label={t('Counts in')}
+                        options={optionsOf(SIDE_NAMES)}
+                      />
+                    </>
+                  ) : (
+                    <AccountField
+                      money={kind === 'contra'}
                       form={form}
-                      name={`lines.${index}.partyId`}
-                      label={t('Party')}
-                      onChanged={(partyId) => followParty(index, partyId)}
+                      name={`lines.${index}.accountId`}
+                      label={t('Account')}
                     />
-                    <ChoiceField
+                  )}
+                  <FieldRow>
+                    <NumberField
+                      grow
                       form={form}
-                      name={`lines.${index}.side`}
-                      label={t('Counts in')}
-                      options={optionsOf(SIDE_NAMES)}
+                      name={`lines.${index}.debit`}
+                      label={t('Debit')}
+                      suffix="₹"
                     />
-                  </>
-                ) : (
-                  <AccountField
-                    money={kind === 'contra'}
-                    form={form}
-                    name={`lines.${index}.accountId`}
-                    label={t('Account')}
-                  />
-                )}
-                <FieldRow>
-                  <NumberField
-                    grow
-                    form={form}
-                    name={`lines.${index}.debit`}
-                    label={t('Debit')}
-                    suffix="₹"
-                  />
-                  <NumberField
-                    grow
-                    form={form}
-                    name={`lines.${index}.credit`}
-                    label={t('Credit')}
-                    suffix="₹"
-                  />
-                </FieldRow>
+                    <NumberField
+                      grow
+                      form={form}
+                      name={`lines.${index}.credit`}
+                      label={t('Credit')}
+                      suffix="₹"
+                    />
+                  </FieldRow>
+                </Columns>
               </LineCard>
             ))}
             <ButtonRow>
-              <Button
-                grow
-                look="tinted"
-                icon="add"
-                label={t('Account line')}
-                onPress={() => addLine(false)}
-              />
+              <AddLine grow label={t('Account line')} next={next} onPress={() => addLine(false)} />
               {kind === 'journal' && (
-                <Button
+                <AddLine
                   grow
-                  look="tinted"
-                  icon="add"
+                  ofParty
                   label={t('Party line')}
+                  next={next}
                   onPress={() => addLine(true)}
                 />
               )}

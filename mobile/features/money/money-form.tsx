@@ -15,7 +15,7 @@ import {
 import { PartyField } from '@/components/form/master-fields'
 import { useField, useHasError } from '@/components/form/use-field'
 import { FormScreen } from '@/components/layout/form-screen'
-import { FieldRow, Fold, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { draftOf, setField, useRecordForm } from '@/lib/form'
@@ -161,69 +161,75 @@ export function MoneyForm({
       summary={partyId ? <TickTotals ticks={filled} amount={amountOf(draft, bills)} /> : null}
     >
       <Stacked>
-        {draft.byAccount ? (
-          <AccountField form={form} name="forAccountId" label={who} />
-        ) : (
-          <PartyField
-            form={form}
-            name="partyId"
-            label={who}
-            type={kind === 'receipt' ? 'customer' : 'supplier'}
-            onChanged={(id) => settleAnew({ partyId: id })}
-          />
-        )}
-        {!partyId && (
-          <Button
-            look="link"
-            icon="swap-horizontal"
-            label={
-              draft.byAccount
-                ? t('Choose a party instead')
-                : kind === 'receipt'
-                  ? t('An income, loan or capital instead')
-                  : t('An expense, loan or tax instead')
-            }
-            onPress={switchTarget}
-          />
-        )}
-        <FieldRow>
-          <NumberInput
-            grow
-            label={t('Amount')}
-            suffix="₹"
-            ref={amount.ref}
-            error={amount.error}
-            value={amountOf(draft, bills)}
-            onChangeText={amount.onChange}
-          />
-          <DateField grow form={form} name="date" label={t('Date')} />
-        </FieldRow>
-        <ChoiceField
-          form={form}
-          name="mode"
-          label={t('Mode')}
-          options={optionsOf(MODE_NAMES)}
-          onChanged={followMode}
-        />
-        <FieldRow>
-          <AccountField
-            grow
-            money
-            form={form}
-            name="accountId"
-            label={kind === 'receipt' ? t('Into') : t('Out of')}
-            placeholder={usual && accountName(usual)}
-          />
-          {!isCash && (
-            <TextField
+        <Columns>
+          <>
+            {draft.byAccount ? (
+              <AccountField form={form} name="forAccountId" label={who} />
+            ) : (
+              <PartyField
+                form={form}
+                name="partyId"
+                label={who}
+                type={kind === 'receipt' ? 'customer' : 'supplier'}
+                onChanged={(id) => settleAnew({ partyId: id })}
+              />
+            )}
+            {!partyId && (
+              <Button
+                look="link"
+                icon="swap-horizontal"
+                label={
+                  draft.byAccount
+                    ? t('Choose a party instead')
+                    : kind === 'receipt'
+                      ? t('An income, loan or capital instead')
+                      : t('An expense, loan or tax instead')
+                }
+                onPress={switchTarget}
+              />
+            )}
+          </>
+          <FieldRow>
+            <NumberInput
               grow
-              form={form}
-              name="instrumentNo"
-              label={draft.mode === 'cheque' ? t('Cheque number') : t('Reference or UTR')}
-              autoCorrect={false}
+              label={t('Amount')}
+              suffix="₹"
+              ref={amount.ref}
+              error={amount.error}
+              value={amountOf(draft, bills)}
+              onChangeText={amount.onChange}
             />
-          )}
-        </FieldRow>
+            <DateField grow form={form} name="date" label={t('Date')} />
+          </FieldRow>
+        </Columns>
+        <Columns>
+          <ChoiceField
+            form={form}
+            name="mode"
+            label={t('Mode')}
+            options={optionsOf(MODE_NAMES)}
+            onChanged={followMode}
+          />
+          <FieldRow>
+            <AccountField
+              grow
+              money
+              form={form}
+              name="accountId"
+              label={kind === 'receipt' ? t('Into') : t('Out of')}
+              placeholder={usual && accountName(usual)}
+            />
+            {!isCash && (
+              <TextField
+                grow
+                form={form}
+                name="instrumentNo"
+                label={draft.mode === 'cheque' ? t('Cheque number') : t('Reference or UTR')}
+                autoCorrect={false}
+              />
+            )}
+          </FieldRow>
+        </Columns>
       </Stacked>
 
       {bills.length > 0 && (

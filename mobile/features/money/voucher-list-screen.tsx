@@ -9,6 +9,7 @@ import {
 } from '@textile/core/voucher'
 import type { ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
+import { badgesCell, titleCell } from '@/components/data/table'
 import { ListScreen } from '@/components/layout/list-screen'
 import type { BadgeProps } from '@/components/ui/badge'
 import type { IconName } from '@/components/ui/icon'
@@ -73,6 +74,13 @@ export function VoucherListScreen(): ReactElement {
         editable: voucher.status === 'posted' && !voucher.bouncedOn,
         removal: voucher.status === 'posted' && 'cancel',
       })}
+      columns={[
+        { title: t('Date'), share: 2.4, cell: ({ date }) => formatDay(date) },
+        { title: t('Number'), share: 2.6, cell: ({ number }) => number },
+        { title: t('Particulars'), share: 4, cell: titleCell },
+        { title: t('Status'), share: 4.5, cell: badgesCell },
+        { title: t('Amount'), share: 2.5, figure: true, cell: (_record, { figure }) => figure },
+      ]}
     />
   )
 }

@@ -17,7 +17,7 @@ import { Notice } from '@/components/ui/notice'
 import { useCan, useCompany } from '@/lib/company'
 import { useParties } from '@/lib/data'
 import { dotted, spoken, t } from '@/lib/i18n'
-import { BounceButton } from './bounce-sheet'
+import { BounceButton, UndoBounceButton } from './bounce-sheet'
 import { allocateHref, billName } from './money-data'
 import { describeDeductions, SettlementRows } from './settlement-rows'
 import { voucherBadges } from './voucher-list-screen'
@@ -79,6 +79,7 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactElement {
   const stands = status === 'posted' && !voucher.bouncedOn
   const mayBounce =
     useCan('canEdit') && stands && number && mode && mode !== 'cash' && exact(voucher.amount).gt(0)
+  const mayUndoBounce = useCan('canEdit') && status === 'posted' && Boolean(voucher.bouncedOn)
   const isReceipt = kind === 'receipt'
   return (
     <DetailScreen
@@ -125,6 +126,7 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactElement {
       {voucher.lines.length > 0 && <Lines voucher={voucher} />}
       <Bills voucher={voucher} />
       {mayBounce && <BounceButton voucher={voucher} />}
+      {mayUndoBounce && <UndoBounceButton voucher={voucher} />}
     </DetailScreen>
   )
 }

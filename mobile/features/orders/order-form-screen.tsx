@@ -8,10 +8,11 @@ import { FigureStrip } from '@/components/data/facts'
 import { Waiting } from '@/components/data/states'
 import { DateField, TextField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
-import { FieldRow, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
 import { AddLine } from '@/components/document/add-line'
+import { LineCards } from '@/components/document/line-card'
 import { Chips } from '@/components/ui/chips'
 import { useItems, useParties } from '@/lib/data'
 import { setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
@@ -44,26 +45,36 @@ function PartyStep({ form }: StepProps): ReactElement {
   }))
   return (
     <Stacked>
-      <PartyField
-        form={form}
-        name="partyId"
-        label={isSale ? t('Customer') : t('Supplier')}
-        type={isSale ? 'customer' : 'supplier'}
-      />
-      <PartyField
-        only
-        form={form}
-        name="brokerId"
-        label={t('Broker')}
-        type="broker"
-        none={t('No broker')}
-      />
-      <FieldRow>
-        <DateField grow form={form} name="date" label={t('Date')} />
-        <DateField grow form={form} name="dueDate" label={t('Due date')} />
-      </FieldRow>
-      <Chips options={spans} value={dueDate} onChange={(day) => setField(form, 'dueDate', day)} />
-      <TextField form={form} name="reference" label={t("Party's order no.")} />
+      <Columns>
+        <PartyField
+          form={form}
+          name="partyId"
+          label={isSale ? t('Customer') : t('Supplier')}
+          type={isSale ? 'customer' : 'supplier'}
+        />
+        <PartyField
+          only
+          form={form}
+          name="brokerId"
+          label={t('Broker')}
+          type="broker"
+          none={t('No broker')}
+        />
+      </Columns>
+      <Columns>
+        <>
+          <FieldRow>
+            <DateField grow form={form} name="date" label={t('Date')} />
+            <DateField grow form={form} name="dueDate" label={t('Due date')} />
+          </FieldRow>
+          <Chips
+            options={spans}
+            value={dueDate}
+            onChange={(day) => setField(form, 'dueDate', day)}
+          />
+        </>
+        <TextField form={form} name="reference" label={t("Party's order no.")} />
+      </Columns>
       <TextField multiline form={form} name="remarks" label={t('Remarks')} />
     </Stacked>
   )
@@ -77,14 +88,16 @@ function LinesStep({ form }: StepProps): ReactElement {
   })
   return (
     <Stacked>
-      {fields.map(({ key }, index) => (
-        <OrderLineCard
-          key={key}
-          form={form}
-          index={index}
-          onRemove={fields.length > 1 ? () => remove(index) : undefined}
-        />
-      ))}
+      <LineCards>
+        {fields.map(({ key }, index) => (
+          <OrderLineCard
+            key={key}
+            form={form}
+            index={index}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+      </LineCards>
       <AddLine
         next={t('Line {{number}}', { number: fields.length + 1 })}
         onPress={() => append(lineDraft(), { shouldFocus: false })}

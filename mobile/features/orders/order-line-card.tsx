@@ -8,7 +8,7 @@ import { LineCard } from '@/components/document/line-card'
 import { NumberField, TextField } from '@/components/form/fields'
 import { describeItem, ItemField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
-import { FieldRow, Fold } from '@/components/layout/section'
+import { Columns, FieldRow, Fold } from '@/components/layout/section'
 import { Text } from '@/components/ui/text'
 import { useCompanyPath, useGet, useItems } from '@/lib/data'
 import { setField } from '@/lib/form'
@@ -52,26 +52,28 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
       figure={formatRupees(typedValue(line))}
       onRemove={onRemove}
     >
-      <ItemField
-        form={form}
-        name={`${at}.itemId`}
-        label={t('Item')}
-        hint={item && describeItem(item)}
-        onChanged={() => setPicked(true)}
-      />
-      <FieldRow>
-        <NumberField
-          grow
+      <Columns>
+        <ItemField
           form={form}
-          name={`${at}.qty`}
-          label={t('Quantity')}
-          suffix={item?.unit}
+          name={`${at}.itemId`}
+          label={t('Item')}
+          hint={item && describeItem(item)}
+          onChanged={() => setPicked(true)}
         />
-        <NumberField grow form={form} name={`${at}.rate`} label={t('Rate')} suffix="₹" />
-        <View className="w-[68px]">
-          <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
-        </View>
-      </FieldRow>
+        <FieldRow>
+          <NumberField
+            grow
+            form={form}
+            name={`${at}.qty`}
+            label={t('Quantity')}
+            suffix={item?.unit}
+          />
+          <NumberField grow form={form} name={`${at}.rate`} label={t('Rate')} suffix="₹" />
+          <View className="w-[68px]">
+            <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
+          </View>
+        </FieldRow>
+      </Columns>
       {last && (
         <Text size="label" color="muted">
           {t('Last rate to this party: ₹{{rate}} on {{day}}', {

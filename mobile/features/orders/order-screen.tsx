@@ -13,7 +13,7 @@ import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
 import { askReason } from '@/components/ui/confirm'
 import { Notice } from '@/components/ui/notice'
-import { useCan, useCompany } from '@/lib/company'
+import { useCan, useCanEnter, useCompany } from '@/lib/company'
 import { send } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
 import { BillOrder } from './bill-order'
@@ -47,7 +47,7 @@ function Ending({
 
 function OrderDetail({ order }: { order: Order }): ReactElement {
   const company = useCompany()
-  const [canAdd, canEdit] = [useCan('canAdd'), useCan('canEdit')]
+  const [canAdd, canEdit] = [useCanEnter('canAdd'), useCan('canEdit')]
   const { id, number, status, bills } = order
   const toBill = canAdd && isPending(order)
   const print = number ? (

@@ -9,7 +9,7 @@ import { DetailScreen } from '@/components/layout/detail-screen'
 import { Section } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
-import { useCan } from '@/lib/company'
+import { useCanEnter } from '@/lib/company'
 import { useParties } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
 import { prefilled } from '@/lib/navigation'
@@ -19,7 +19,7 @@ import { AREAS } from '../areas'
 function PartyDetail({ party }: { party: Party }): ReactElement {
   const broker = useParties().data?.find(({ id }) => id === party.brokerId)
   const kind = party.type === 'customer' ? 'sale' : 'purchase'
-  const canBill = useCan('canAdd') && !party.archived && party.type !== 'broker'
+  const canBill = useCanEnter('canAdd') && !party.archived && party.type !== 'broker'
   const newBill = (): void =>
     router.push(prefilled(`/invoices/new?kind=${kind}`, { partyId: party.id }))
   return (

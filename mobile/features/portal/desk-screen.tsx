@@ -155,7 +155,7 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
       : t('Generate for {{count}}', values)
   const footer = inBulk && (rows.length > 0 || progress) && (
     <Button
-      label={progress ?? action}
+      label={progress ?? (chosen.length ? action : t('Tick the documents first'))}
       busy={progress !== null}
       disabled={!chosen.length}
       onPress={direct ? sendEach : makeFile}

@@ -11,7 +11,6 @@ import { FigureStrip } from '@/components/data/facts'
 import { EmptyBox, Waiting } from '@/components/data/states'
 import { COLUMN, Screen } from '@/components/layout/screen'
 import { Button, IconButton } from '@/components/ui/button'
-import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCompany } from '@/lib/company'
 import { dotted, spoken, t } from '@/lib/i18n'
@@ -52,7 +51,11 @@ const Padded = ({ children }: { children: ReactNode }): ReactElement => (
 )
 
 const Notes = ({ report }: { report: Report }): ReactNode =>
-  report.notes.map((note, index) => <Notice key={index} tone="neutral" message={spoken(note)} />)
+  report.notes.map((note, index) => (
+    <Text key={index} size="label" color="muted">
+      {spoken(note)}
+    </Text>
+  ))
 
 interface RowsProps extends Settings {
   result: UseInfiniteQueryResult<Report[]>
@@ -95,6 +98,7 @@ function Rows({
         columns={columns}
         lines={lines}
         total={total}
+        groupBy={query.groupBy}
         sort={params.sort}
         onSort={listing.fixedOrder || !report.rowCount ? undefined : sort}
         onOpen={(row) => void openRow(row)}

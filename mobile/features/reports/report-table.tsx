@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
-import { isFigure, lineTexts, textLengths, type TableLine } from '@textile/core/report-table'
+import { isFigure, lineTexts, type TableLine } from '@textile/core/report-table'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import {
   Animated,
@@ -14,10 +14,7 @@ import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
 import { t } from '@/lib/i18n'
 import { colors, type Color } from '@/theme/tokens'
-
-/** In points: a digit of the table's type, a cell's padding, and the widest that text grows before it wraps. */
-const [DIGIT, PADDING, WIDEST] = [7.3, 18, 190]
-const PINNED_SHARE = 0.38
+import { layOut, type Layout } from './report-layout'
 
 const FILLS: Record<TableLine['kind'], Color> = {
   row: 'page',
@@ -26,33 +23,8 @@ const FILLS: Record<TableLine['kind'], Color> = {
   total: 'quiet',
 }
 
-/** Columns as wide as their text, stretched to fill a wide screen. A figure is never cut. */
-function widthsOf(
-  columns: ReportColumn[],
-  lines: TableLine[],
-  room: number,
-  scale: number,
-): number[] {
-  const wanted = textLengths(lines, columns, t).map((length, index) => {
-    const column = columns[index] as ReportColumn
-    const longestWord = Math.max(
-      ...t(column.label)
-        .split(' ')
-        .map((word) => word.length),
-      t(column.label).length / 2,
-    )
-    const width =
-      Math.max(length, longestWord + 2) * DIGIT * scale + PADDING + (index === 0 ? 8 : 0)
-    if (isFigure(column)) return width
-    return Math.min(width, index === 0 ? room * PINNED_SHARE : Math.max(WIDEST * scale, room / 3))
-  })
-  const stretch = Math.max(1, room / wanted.reduce((sum, width) => sum + width, 0))
-  return wanted.map((width) => width * stretch)
-}
-
-interface Grid {
+interface Grid extends Layout {
   columns: ReportColumn[]
-  widths: number[]
   room: number
   /** How far the table is scrolled sideways. The first column moves by as much, and so stays in view. */
   offset: Animated.Value
@@ -78,12 +50,13 @@ function Cells({
   grid,
   fill,
   cells,
+  headings,
 }: {
   grid: Grid
   fill: Color
+  headings?: boolean
   cells: ReactNode[]
 }): ReactElement {
-  const [first, ...rest] = cells
   const cell = { justifyContent: 'center', paddingHorizontal: 8 } as const
   const edge = {
     paddingLeft: 16,
@@ -97,11 +70,13 @@ function Cells({
       style={{ backgroundColor: colors[fill] }}
     >
       <Pinned grid={grid} style={{ ...cell, ...edge, width: grid.widths[0] }}>
-        {first}
+        <View className={headings ? 'flex-row flex-wrap gap-x-3' : 'py-1'}>
+          {grid.pinned.map((index) => cells[index])}
+        </View>
       </Pinned>
-      {rest.map((content, index) => (
-        <View key={index} style={{ ...cell, width: grid.widths[index + 1] }}>
-          {content}
+      {grid.others.map((index, place) => (
+        <View key={index} style={{ ...cell, width: grid.widths[place + 1] }}>
+          {cells[index]}
         </View>
       ))}
     </View>
@@ -136,17 +111,23 @@ function Line({
   }
   const opens = Boolean(line.cells.href)
   const strong = line.kind !== 'row' || line.cells.strong === true
-  const cells = lineTexts(line, grid.columns, t).map((text, index) => {
-    const isLink = opens && index === 0
+  const texts = lineTexts(line, grid.columns, t)
+  // An opening balance has no number, and its particulars may be out of view.
+  const [top = 0, under] = grid.pinned
+  if (under !== undefined) texts[top] ||= t(String(line.cells.particulars ?? ''))
+  const cells = texts.map((text, index) => {
+    if (!text) return null
+    const isLink = opens && index === top
+    const isUnder = index === under && line.kind === 'row'
     const align = isFigure(grid.columns[index] as ReportColumn) ? 'right' : 'left'
     return (
       <Text
         key={index}
         size="label"
         strong={strong}
-        color={isLink ? 'primary-deep' : 'ink'}
+        color={isLink ? 'primary-deep' : isUnder ? 'muted' : 'ink'}
         align={align}
-        className="py-1"
+        className={grid.pinned.includes(index) ? undefined : 'py-1'}
       >
         {text}
       </Text>
@@ -171,6 +152,7 @@ interface ReportTableProps {
   columns: ReportColumn[]
   lines: TableLine[]
   total: TableLine | null
+  groupBy?: string
   sort?: string
   /** Left out, the rows keep their order. */
   onSort?(column: ReportColumn): void
@@ -194,7 +176,7 @@ function Heading({
       aria-label={onSort && t('Sort by {{column}}', { column: t(column.label) })}
       disabled={!onSort}
       onPress={() => onSort?.(column)}
-      className="min-h-11 flex-row items-center gap-0.5 active:opacity-50"
+      className="min-h-11 max-w-full flex-row items-center gap-0.5 active:opacity-50"
       style={{ justifyContent: isFigure(column) ? 'flex-end' : 'flex-start' }}
     >
       <Text
@@ -239,6 +221,7 @@ export function ReportTable({
   columns,
   lines,
   total,
+  groupBy,
   sort,
   onSort,
   onOpen,
@@ -255,9 +238,13 @@ export function ReportTable({
       columns,
       room,
       offset,
-      widths: widthsOf(columns, total ? [...lines, total] : lines, room, Math.min(fontScale, 1.6)),
+      ...layOut(columns, total ? [...lines, total] : lines, {
+        room,
+        scale: Math.min(fontScale, 1.6),
+        groupBy,
+      }),
     }),
-    [columns, lines, total, room, offset, fontScale],
+    [columns, lines, total, room, offset, fontScale, groupBy],
   )
   const onScroll = useMemo(
     () =>
@@ -281,6 +268,7 @@ export function ReportTable({
         <View className="border-t border-line" style={{ width }}>
           <Cells
             grid={grid}
+            headings
             fill="quiet"
             cells={columns.map((column) => (
               <Heading key={column.key} {...{ column, sort, onSort }} />

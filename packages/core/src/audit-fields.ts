@@ -1,8 +1,10 @@
 import { inWords } from './audit'
 import { COMPUTED, FIELD_NAMES, UNSHOWN, WORDS } from './audit-field-names'
 import { formatDay, formatMoment, isDay } from './dates'
+import { CHARGE_BASIS_NAMES, type ChargeBasis } from './job-work'
 import { formatQty, formatRate } from './money'
 import { inEnglish, label, say, type Phrase } from './phrase'
+import { isStateCode, stateName } from './states'
 
 /** One field of a record, before and after, as a person reads it. Empty is null. */
 export interface FieldRow {
@@ -43,6 +45,8 @@ function shown(key: string, value: unknown, names: Reading['names']): string | n
   if (Array.isArray(value)) return value.map((each) => shown(key, each, names)).join(', ') || null
   const text = String(value)
   if (key.endsWith('Id')) return names[text] ?? text
+  if (['stateCode', 'placeOfSupply'].includes(key) && isStateCode(text)) return stateName(text)
+  if (key === 'chargeOn') return CHARGE_BASIS_NAMES[text as ChargeBasis] ?? text
   if (WORDS.has(key)) return inWords(text)
   if (FIGURE.test(key) && /^-?\d+\.\d+$/.test(text))
     return /qty|pct|cut|fold|takas/i.test(key) ? formatQty(text) : formatRate(text)

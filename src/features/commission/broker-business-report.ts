@@ -1,3 +1,4 @@
+import { addDays } from '@textile/core/dates'
 import { label, say } from '@textile/core/phrase'
 import type { ReportColumn } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
@@ -14,9 +15,11 @@ import { BROKER, PARTY } from './commission-reports'
 
 const FIGURES: ReportColumn[] = [
   { key: 'outstanding', label: label('Outstanding') },
+  { key: 'opening', label: label('Outstanding at the start') },
   { key: 'sales', label: label('Sales') },
   { key: 'returns', label: label('Returns and credit notes') },
   { key: 'collections', label: label('Collections') },
+  { key: 'adjusted', label: label('Deductions and adjustments') },
   { key: 'orders', label: label('Orders') },
   ...BUCKETS,
 ].map(({ key, label }) => ({ key, label, type: 'amount' }))
@@ -45,9 +48,18 @@ function amounts(scope: ReportScope): SQL {
     select o.company_id, o.broker_id, o.party_id, figure, o.balance, null
     from (${openDues(everyBroker, 'receivable')}) o, unnest(array['outstanding', case ${bucket} end]) figure where o.kind = 'bill'
     union all
+    select o.company_id, o.broker_id, o.party_id, 'opening', o.balance, null
+    from (${openDues({ ...everyBroker, to: addDays(scope.from, -1) }, 'receivable')}) o where o.kind = 'bill'
+    union all
     select company_id, broker_id, id, 'sales', 0, null from parties p
     where ${inScope('p', scope)} and type = 'customer' and not archived`
 }
+
+const sumOf = (figure: string): SQL =>
+  sql`coalesce(sum(amount) filter (where figure = ${figure}), 0)`
+
+/** Whatever else changed the dues: discounts, claims, journals, and notes not yet set against a bill. */
+const ADJUSTED = sql`${sumOf('opening')} + ${sumOf('sales')} - ${sumOf('returns')} - ${sumOf('collections')} - ${sumOf('outstanding')}`
 
 export const brokerBusiness: ReportDefinition = {
   type: 'agency-by-broker',
@@ -78,8 +90,7 @@ export const brokerBusiness: ReportDefinition = {
     const byParty = scope.choices.by === 'party'
     const perParty = byParty ? sql`, party_id` : sql``
     const sums = FIGURES.map(
-      ({ key }) =>
-        sql`coalesce(sum(amount) filter (where figure = ${key}), 0) as ${sql.identifier(key)}`,
+      ({ key }) => sql`${key === 'adjusted' ? ADJUSTED : sumOf(key)} as ${sql.identifier(key)}`,
     )
     const { from, to } = scope
     const named = byParty

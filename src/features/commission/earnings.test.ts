@@ -194,6 +194,19 @@ scenario(
   },
 )
 
+scenario('agency by broker adds across, with opening dues and a discount', async (books) => {
+  const { broker, sale, receive } = await withBroker(books)
+  await books.party('customer', '24', { brokerId: broker.id, openingBalance: '50000' })
+  await receive(await sale('1000', '100'), '40000', '2026-06-09', { discount: '800' })
+  const rowsFrom = async (from) =>
+    (await books.report('agency-by-broker', { from, to: '2026-06-30' })).rows
+  const after = { collections: '40000.00', adjusted: '800.00', outstanding: '114200.00' }
+  expect(await rowsFrom('2026-04-01')).toMatchObject([
+    { opening: '50000.00', sales: '105000.00', ...after },
+  ])
+  expect(await rowsFrom('2026-06-01')).toMatchObject([{ opening: '155000.00', ...after }])
+})
+
 scenario('a broker sees only his own commission, and cannot settle it', async (books) => {
   const [mine, other] = [await withBroker(books), await withBroker(books)]
   await mine.sale('100', '100')
