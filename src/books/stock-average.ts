@@ -44,16 +44,22 @@ function groupsOf(moves: ValuedMove[], key: 'date' | 'itemId'): Map<string, Valu
   return groups
 }
 
-/** Moving weighted average. Stock that was at or below zero has no cost to blend with. */
-function blend(stock: Closing, qty: Exact, cost: Exact): void {
-  const held = qty.plus(stock.qty)
-  if (held.gt(0)) {
-    const average = exact(stock.qty).gt(0)
-      ? exact(stock.average).times(stock.qty).plus(cost).div(held)
-      : cost.div(qty)
-    stock.average = fixed(most(average, 0), RATE_PLACES)
-  }
-  stock.qty = toQty(held)
+/** By item: what has come in on one day since its stock was at or below zero. */
+type Refills = Map<string, { qty: Exact; cost: Exact }>
+
+/**
+ * Moving weighted average. Stock that was at or below zero has no cost to blend with: it takes that
+ * of the day's inwards, all together, so that their order does not matter.
+ */
+function blend(stock: Closing, qty: Exact, cost: Exact, refills: Refills): void {
+  const refill = refills.get(stock.itemId)
+  const isRefilling = refill !== undefined || exact(stock.qty).lte(0)
+  const pool = isRefilling
+    ? { qty: qty.plus(refill?.qty ?? 0), cost: cost.plus(refill?.cost ?? 0) }
+    : { qty: qty.plus(stock.qty), cost: cost.plus(exact(stock.average).times(stock.qty)) }
+  if (isRefilling) refills.set(stock.itemId, pool)
+  stock.qty = toQty(qty.plus(stock.qty))
+  if (exact(stock.qty).gt(0)) stock.average = fixed(most(pool.cost.div(pool.qty), 0), RATE_PLACES)
 }
 
 /** Values moves, given in date order, onward from each item's checkpoint. */
@@ -83,12 +89,12 @@ export function valueMoves(
       .times(move.drawnQty ?? 0)
       .plus(move.cost ?? 0)
 
-  function takeInCosted(costed: ValuedMove[]): void {
+  function takeInCosted(costed: ValuedMove[], refills: Refills): void {
     for (const move of costed.filter(opensLot))
       lotRates.set(move.lotId, fixed(most(costOf(move), 0).div(move.lotQty ?? 1), RATE_PLACES))
     const inGodown = costed.filter((move) => !opensLot(move))
     for (const [itemId, own] of groupsOf(inGodown, 'itemId'))
-      blend(stockOf(itemId), sum(own.map((move) => move.qty)), sum(own.map(costOf)))
+      blend(stockOf(itemId), sum(own.map((move) => move.qty)), sum(own.map(costOf)), refills)
   }
 
   /** Moves with a cost come first and lots leave at the result, except that a receipt waits for its own issue. */
@@ -96,6 +102,7 @@ export function valueMoves(
     const opened = new Set(day.filter(opensLot).map((move) => move.lotId))
     const mustWait = ({ drawsOn }: ValuedMove): boolean =>
       opened.has(drawsOn) && !lotRates.has(drawsOn)
+    const refills: Refills = new Map()
     let costed = day.filter((move) => move.cost !== null)
     let issues = day.filter((move) => move.cost === null && opensLot(move))
     for (;;) {
@@ -106,7 +113,7 @@ export function valueMoves(
         (awaited.has(move.itemId) && !move.lotId && !move.drawsOn && exact(move.qty).isZero())
       const ready = costed.filter((move) => !waits(move))
       costed = costed.filter(waits)
-      takeInCosted(ready)
+      takeInCosted(ready, refills)
       if (ready.length) continue
       const issue =
         issues.find(({ itemId }) => !awaited.has(itemId)) ??

@@ -67,7 +67,7 @@ export function earnings(book, forcedBasis = undefined) {
       book.company.commissionBasis
     const line = (source, base) => ({
       ...{ key: `${document.id} ${source}`, date: source.slice(-10), brokerId, basis },
-      billId: bill.id,
+      ...{ billId: bill.id, partyId: bill.body.partyId },
       amount: method === 'percent' ? percent(base, rate) : priced(base, rate),
     })
     const measure = measureOf(document, method)

@@ -23,7 +23,7 @@ function namedBy(book, record, owners) {
   const { brokerId, invoiceId, partyId, lines = [], moves = [], body } = record
   // A voucher's allocations may have changed since it was typed, and a cancelled job bill lets go of its work.
   const outdated = { vouchers: 'allocations', 'job-bills': !lines.length && 'lines' }[record.path]
-  const earnedOn = lines.map(({ key, billId }) => [key, billId])
+  const earnedOn = lines.map((line) => [line.key, line.billId, line.partyId])
   const text = JSON.stringify([
     moves.map(({ itemId }) => itemId),
     ...[brokerId, invoiceId, partyId, earnedOn, { ...body, [outdated]: null }],

@@ -31,13 +31,19 @@ export function stockOn(book, day) {
   const costOf = ({ cost, drawsOn, drawn }) =>
     cost * FINE + (drawsOn ? (lotRates.get(drawsOn) * drawn) / FINE : 0n)
 
-  function takeIn(moves) {
+  /** Stock at or below zero has no cost to blend with, and takes that of all the day's inwards. */
+  function takeIn(moves, earlier = []) {
     for (const own of grouped(moves, ({ itemId }) => itemId)) {
-      const [stock, qty, cost] = [stockOf(own[0]), total(own, (m) => m.qty), total(own, costOf)]
-      const [held, worth] =
-        stock.qty > 0n ? [stock.qty + qty, stock.qty * stock.average + cost] : [qty, cost]
-      stock.qty += qty
-      if (stock.qty > 0n) stock.average = most(worth / held, 0n)
+      const stock = stockOf(own[0])
+      const before = earlier.filter(({ itemId }) => itemId === own[0].itemId)
+      const wasEmpty = before.length && stock.wasEmpty
+      const blended = wasEmpty ? [...before, ...own] : own
+      const held = wasEmpty ? 0n : most(stock.qty, 0n)
+      const qty = held + total(blended, (move) => move.qty)
+      stock.wasEmpty = !held
+      stock.qty += total(own, (move) => move.qty)
+      if (stock.qty > 0n)
+        stock.average = most((held * stock.average + total(blended, costOf)) / qty, 0n)
     }
   }
 
@@ -52,12 +58,13 @@ export function stockOn(book, day) {
     const waits = (move) =>
       awaited.includes(move) ||
       (!move.qty && !move.lotId && awaited.some(({ itemId }) => itemId === move.itemId))
-    takeIn(costed.filter((move) => !waits(move)))
+    const first = costed.filter((move) => !waits(move))
+    takeIn(first)
     for (const move of opening) {
       lotRates.set(move.lotId, lotRates.get(move.fromLotId) ?? stockOf(move).average)
       stockOf(move).qty += move.qty
     }
-    takeIn(costed.filter(waits))
+    takeIn(costed.filter(waits), first)
     for (const move of today) {
       const stock = stockOf(move)
       if (!costed.includes(move) && !opening.includes(move)) stock.qty += move.qty
