@@ -2,7 +2,7 @@ import type { Day } from '@textile/core/dates'
 import { exact, toAmount, type Figure } from '@textile/core/money'
 import type { Side } from '@textile/core/party'
 import { and, eq, sql, type SQL } from 'drizzle-orm'
-import { anyOf, insertion } from '../db/sql'
+import { anyOf, insertion, ofCompanies } from '../db/sql'
 import type { Books } from './books'
 import { sourceColumns, type Source } from './ledger'
 import { dues } from './posting-tables'
@@ -97,4 +97,18 @@ export async function replaceDues(
     dues,
     wanted.filter((due) => !keptIds.includes(due.id)),
   )
+}
+
+/**
+ * A subquery of one side's dues that are open now or were settled after a day, each with its
+ * `balance_then` at the end of that day. It undoes later settlements, so settled years are never read.
+ */
+export function duesOpenSince(companyIds: string[], side: string, day: Day): SQL {
+  const since = sql`from settlements s where ${ofCompanies('s', companyIds)} and s.date > ${day}`
+  const later = sql`(select id, sum(undone) as undone from (
+    select s.bill_id as id, s.settled as undone ${since} union all select s.credit_id, s.amount ${since}) parts group by 1) later`
+  const ours = sql`${ofCompanies('d', companyIds)} and d.side = ${side}`
+  return sql`(select d.*, coalesce(d.balance + later.undone, d.balance) as balance_then
+    from dues d left join ${later} using (id) where ${ours} and d.balance <> 0
+    union all select d.*, later.undone from dues d join ${later} using (id) where ${ours} and d.balance = 0)`
 }

@@ -112,6 +112,9 @@ export const settlements = pgTable(
     index().on(t.companyId, t.billId),
     index().on(t.companyId, t.creditId),
     index().on(t.companyId, t.date),
+    index('settlements_taken_back')
+      .on(t.companyId, t.billId)
+      .where(sql`${t.reason} <> 'allocation'`),
     sameCompany('settlements_bill', t, t.billId, dues),
     sameCompany('settlements_credit', t, t.creditId, dues),
   ],

@@ -12,11 +12,11 @@ const ITEM_DAYS_AT_ONCE = 10_000
 /** Cloth that was made from a stale lot is stale too, through any number of mills. */
 async function spreadStaleness(tx: Db, companyId: string): Promise<void> {
   const spread = sql`update stock_levels level set stale_from = made.date
-    from (select drawn.item_id, min(drawn.date) as date from stock_levels l
-      join stock_moves opened on opened.company_id = l.company_id and opened.item_id = l.item_id
-        and opened.date >= l.stale_from and opened.lot_qty > 0
-      join stock_moves drawn on drawn.company_id = l.company_id and drawn.draws_on = opened.lot_id
-      where l.company_id = ${companyId} group by 1) made
+    from (select drawn.item_id, min(drawn.date) as date from stock_levels l,
+        lateral (select lot_id from stock_moves
+          where company_id = l.company_id and item_id = l.item_id and date >= l.stale_from and lot_qty > 0 offset 0) opened,
+        lateral (select item_id, date from stock_moves where company_id = l.company_id and draws_on = opened.lot_id offset 0) drawn
+      where l.company_id = ${companyId} and l.stale_from is not null group by 1) made
     where level.company_id = ${companyId} and level.item_id = made.item_id
       and (level.stale_from is null or level.stale_from > made.date)
     returning 1`

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import { describe, expect, test } from 'vitest'
 import { expectRefusal, firmIn, openBooks, scenariosOn, withLine } from '../testing/test-books'
 import { useServer } from '../testing/test-server'
+import { write } from './write'
 
 const server = useServer()
 const scenario = scenariosOn(server)
@@ -238,3 +239,23 @@ test.each([
     problems: expect.arrayContaining([expect.stringMatching(problem)]),
   })
 })
+
+// The embedded database has one connection, so there everyone waits.
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'writes that wait for one company leave connections for the others',
+  async () => {
+    const [busy, other] = [await openBooks(server), await openBooks(server)]
+    const request = {
+      companyId: busy.company.id,
+      actor: busy.user.user,
+      right: 'owner',
+      now: new Date(),
+      watchers: [],
+    }
+    let release
+    const held = new Promise((resolve) => (release = resolve))
+    const waiting = Array.from({ length: 40 }, () => write(server.db, request, () => held))
+    expect(await other.party().finally(release)).toMatchObject({ version: 1 })
+    await Promise.all(waiting)
+  },
+)

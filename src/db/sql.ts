@@ -27,6 +27,11 @@ export function anyOf(ids: readonly string[]): SQL {
   return sql`any(${sql.param(ids)}::uuid[])`
 }
 
+/** `<alias>.company_id` is one of these. A plain equality lets PostgreSQL read an index in order. */
+export function ofCompanies(alias: string, ids: readonly string[]): SQL {
+  return sql`${sql.raw(alias)}.company_id = ${ids.length === 1 ? ids[0] : anyOf(ids)}`
+}
+
 export const REPEATED = '/* repeated */'
 
 /** Marks a statement that runs on every write and finds its rows by key, so one plan serves it always. */

@@ -20,17 +20,19 @@ export function isDay(text: string): boolean {
   return !Number.isNaN(time) && new Date(time).toISOString().startsWith(text)
 }
 
+const twoDigits = (figure: number): string => String(figure).padStart(2, '0')
+
 export function addDays(day: Day, days: number): Day {
-  return new Date(Date.parse(day) + days * DAY_MS).toISOString().slice(0, 10)
+  // Interest calls this for every bill and month, and `toISOString` is slow.
+  const date = new Date(Date.parse(day) + days * DAY_MS)
+  return `${date.getUTCFullYear()}-${twoDigits(date.getUTCMonth() + 1)}-${twoDigits(date.getUTCDate())}`
 }
 
 /** The same day of a later month, or that month's last day. */
 export function addMonths(day: Day, months: number): Day {
-  const first = new Date(monthStart(day))
-  first.setUTCMonth(first.getUTCMonth() + months)
-  const start = first.toISOString().slice(0, 10)
-  const sameDay = start.slice(0, 8) + day.slice(8)
-  return isDay(sameDay) ? sameDay : monthEnd(start)
+  const month = Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1 + months
+  const sameDay = `${Math.floor(month / 12)}-${twoDigits((month % 12) + 1)}-${day.slice(8)}`
+  return day.slice(8) <= '28' || isDay(sameDay) ? sameDay : monthEnd(sameDay)
 }
 
 export const daysBetween = (from: Day, to: Day): number =>

@@ -21,7 +21,8 @@ export const most = (...values: Figure[]): Exact => Exact.max(...values)
 
 /** Rounds half away from zero. Rounding before printing keeps "-0.00" out. */
 export function fixed(value: Figure, places: number): string {
-  return exact(value).toDecimalPlaces(places).toFixed(places)
+  const figure = exact(value)
+  return (figure.decimalPlaces() > places ? figure.toDecimalPlaces(places) : figure).toFixed(places)
 }
 
 export const toAmount = (value: Figure): string => fixed(value, 2)

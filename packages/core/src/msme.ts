@@ -23,7 +23,7 @@ export const CATEGORY_NAMES: Record<MsmeCategory, string> = {
   medium: label('Medium'),
 }
 
-/** Null where the Act gives no protection. The server's `BILLS_WITH_TERMS` is this rule in SQL. */
+/** Null where the Act gives no protection. The server's `billsWithTerms` is this rule in SQL. */
 export function daysToPay({
   isMsme,
   isTrader,
@@ -86,7 +86,7 @@ export function interestOn(debt: Debt, rates: BankRate[], upTo: Day): Working {
   const breaks = [
     upTo,
     ...debt.payments.map(({ date }) => date),
-    ...rates.map(({ from }) => addDays(from, -1)),
+    ...rates.filter(({ from }) => from > debt.dueDate).map(({ from }) => addDays(from, -1)),
   ].sort()
   let principal = unpaidOn(debt, debt.dueDate < upTo ? debt.dueDate : upTo)
   let [interest, accrued] = [exact(0), exact(0)]
@@ -101,7 +101,9 @@ export function interestOn(debt: Debt, rates: BankRate[], upTo: Day): Working {
       principal.plus(interest),
     ]
     accrued = accrued.plus(balance.times(pct).times(days))
-    const paid = principal.minus(unpaidOn(debt, to))
+    const paid = sum(
+      debt.payments.filter(({ date }) => date >= from && date <= to).map(({ amount }) => amount),
+    )
     principal = principal.minus(paid)
 
     const isRest = to === rest || to === upTo || principal.lte(0)

@@ -21,7 +21,8 @@ function identities(scope: ReportScope): SQL {
 export function withBroker(alias: string, scope: ReportScope): SQL {
   const row = sql.raw(alias)
   const same = sql`broker.company_id = ${row}.company_id and broker.id = ${row}.broker_id`
-  if (scope.companyIds.length === 1) return sql`join parties broker on ${same}`
+  if (scope.companyIds.length === 1)
+    return sql`left join parties broker on broker.id = ${row}.broker_id`
   return sql`join (
       select company_id, id, case when min(identity) over namesakes = max(identity) over namesakes then name
         else name || ' (' || left(identity, 10) || ')' end as name
@@ -54,7 +55,5 @@ export function earnersIn(scope: ReportScope): Earners {
 
 /** Joins `party` to the rows of `alias`. */
 export function withParty(alias: string): SQL {
-  return sql.raw(
-    `join parties party on party.company_id = ${alias}.company_id and party.id = ${alias}.party_id`,
-  )
+  return sql.raw(`left join parties party on party.id = ${alias}.party_id`)
 }

@@ -25,6 +25,7 @@ import {
   COMMISSION,
   earnedLines,
   isInUse,
+  isOn,
   ratedDocuments,
   unsettledLines,
 } from './earnings'
@@ -154,7 +155,7 @@ const commission: ReportDefinition = {
         ${byParty ? sql`party.name as party, l.party_id as "partyId", party.name || l.party_id` : sql`l.broker_id`} as place
       from (
         select company_id, broker_id, ${byParty ? sql`party_id,` : sql``} sum(commission) as commission,
-          coalesce(sum(base) filter (where method = 'percent'), 0) as base, -sum(least(commission, 0)) as reversed
+          coalesce(sum(base) filter (where method = 'percent'), 0) as base, coalesce(-sum(commission) filter (where base < 0), 0) as reversed
         from (${lines}) lines group by company_id, broker_id ${byParty ? sql`, party_id` : sql``}
       ) l ${withBroker('l', scope)} ${byParty ? withParty('l') : sql``}`
   },
@@ -226,7 +227,7 @@ const toBeEarned: ReportDefinition = {
           select d.total - coalesce(sum(settled), 0) as unpaid from settlements s
           where s.company_id = d.company_id and s.bill_id = d.id and s.date <= ${scope.to}
         ) left_over
-        where r.basis = 'receipts' and left_over.unpaid > 0
+        where ${isOn('receipts')} and left_over.unpaid > 0
       ) unpaid
     ) l ${withBroker('l', scope)} ${withParty('l')}`,
 }

@@ -75,6 +75,10 @@ export function isInUse(earners: Earners, basis: Basis): SQL {
     union all select from brokerage_lines l where ${earners.company('l')} and basis = ${basis})`
 }
 
+/** Whether the bill `r` is on a basis. Given `=`, the planner expects almost no bills, and plans for that. */
+export const isOn = (basis: Basis): SQL =>
+  basis === 'sales' ? sql`r.basis <> 'receipts'` : sql`r.basis <> 'sales'`
+
 /** What the rate of bill `r` applies to in its document `d`. A note that moves no goods has no quantity. */
 const MEASURE = sql`case when r.method = 'percent' then d.taxable
   when d.type <> 'invoice' and not d.goods_returned then 0
@@ -124,14 +128,14 @@ export function earnedLines(earners: Earners, period: { from?: Day; to?: Day } =
       select r.*, d.id as document_id, d.id as earner_id, d.date, d.number as reference,
         case d.type when 'invoice' then d.kind when 'debitNote' then 'debitNote' else ${noteEvent('d')} end as event,
         ${MEASURE} * case d.type when 'creditNote' then -1 else 1 end as base
-      from ${ratedDocuments(earners, billed)} where r.basis = 'sales'
+      from ${ratedDocuments(earners, billed)} where ${isOn('sales')}
       union all
       select r.*, d.id, p.earner_id, p.date, p.reference,
         case when p.paid < 0 then coalesce(p.note, 'bounce') when p.by_note then 'noteUsed'
           when d.kind = 'sale' then 'receipt' else 'payment' end,
         ${baseOfPaid(sql`p.paid`)}
       from ${ratedDocuments(earners, payable)} cross join lateral (${PAYMENTS}) p
-      where r.basis = 'receipts' and p.date between ${from} and ${to}
+      where ${isOn('receipts')} and p.date between ${from} and ${to}
     ) events`
 }
 

@@ -45,6 +45,9 @@ const taxed = {
 
 export const INVOICE_WORDS = wordsOf('number', 'supplier_no')
 
+/** With tax. A query uses the index on it only if it repeats this word for word. */
+export const BILL_VALUE = sql`(taxable + freight + cgst + sgst + igst)`
+
 export const invoices = pgTable(
   'invoices',
   {
@@ -114,6 +117,13 @@ export const invoices = pgTable(
         t.taxable,
       )
       .where(sql`${t.brokerId} is not null and ${t.status} = 'posted'`),
+    index('invoices_without_irn')
+      .on(t.companyId, t.date)
+      .where(sql`${t.kind} = 'sale' and ${t.irn} is null`),
+    // The lowest limit of any state. Should an owner enter a lower one, Home is only slower.
+    index('invoices_without_eway')
+      .on(t.companyId, t.date)
+      .where(sql`${t.kind} = 'sale' and ${t.ewbNo} is null and ${BILL_VALUE} > 50000`),
     index('invoices_by_bill')
       .on(t.companyId, t.againstId)
       .where(sql`${t.againstId} is not null`),

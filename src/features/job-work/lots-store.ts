@@ -76,14 +76,17 @@ function closedTakas(takas: string[], uses: LotUse[]): number[] {
   return [...closed].sort((a, b) => a - b)
 }
 
-const usualOutputs = sql<LotView['usualOutputs']>`(select coalesce(json_agg(usual), '[]') from (
+/** They fill in a lot's next receipt, so a finished lot has none. */
+const usualOutputs = sql<
+  LotView['usualOutputs']
+>`case when job_lots.pending_qty = 0 then '[]' else (select coalesce(json_agg(usual), '[]') from (
   select distinct on (o.grade) o.grade, o.item_id as "itemId", o.item_name as "itemName", o.unit, o.rate::text
   from (select lot.id from ${LIVE_LOTS}
     where lot.company_id = job_lots.company_id and lot.item_id = job_lots.item_id and lot.pending_qty < lot.qty
       and lower(i.process) = lower(job_issues.process) order by i.date desc limit 20) recent
   join (${LIVE_LINES}) on l.company_id = job_lots.company_id and l.issue_line_id = recent.id
   join job_outputs o on o.company_id = l.company_id and o.receipt_line_id = l.id
-  order by o.grade, recent.id = job_lots.id desc, r.date desc, r.entered_at desc) usual)`
+  order by o.grade, recent.id = job_lots.id desc, r.date desc, r.entered_at desc) usual) end`
 
 const { companyId: _company, position: _position, ...lotColumns } = getTableColumns(jobLots)
 export { lotColumns }

@@ -1,7 +1,7 @@
 import { label, say } from '@textile/core/phrase'
 import type { ReportChoice, ReportColumn } from '@textile/core/report'
 import { SIDE_NAMES, SIDES } from '@textile/core/settlement'
-import { sql, type SQL } from 'drizzle-orm'
+import { sql, type Name, type SQL } from 'drizzle-orm'
 import { msmeDues } from '../msme/msme-service'
 import type { ReportDefinition, ReportScope } from '../reports/report-definition'
 import { interestOn, openDues } from './outstanding'
@@ -49,18 +49,42 @@ const ABOUT_PARTY: ReportColumn[] = [
   { key: 'phone', label: label('Phone'), type: 'text', optional: true },
 ]
 
-function byBill(scope: ReportScope): SQL {
-  const { side = '', interestPct = '' } = scope.choices
-  const only = (condition: string): SQL => sql.raw(`case when ${condition} then balance else 0 end`)
-  const buckets = BUCKETS.map(
-    ({ key, ages }) => sql`${only(`kind = 'bill' and ${ages}`)} as ${sql.identifier(key)}`,
+/** Each of `FIGURES` for an open due `o`, null where the due adds nothing to it. */
+function figuresOf(scope: ReportScope): [key: string, figure: SQL][] {
+  const only = (condition: string): SQL => sql.raw(`case when ${condition} then balance end`)
+  return [
+    ['outstanding', only(`kind = 'bill'`)],
+    ['onAccount', only(`kind = 'credit'`)],
+    ['net', sql`case when kind = 'bill' then balance else -balance end`],
+    ...BUCKETS.map(({ key, ages }): [string, SQL] => [key, only(`kind = 'bill' and ${ages}`)]),
+    ['interest', interestOn(scope, scope.choices.interestPct ?? '')],
+  ]
+}
+
+const listed = (scope: ReportScope, each: (figure: SQL, key: Name) => SQL): SQL =>
+  sql.join(
+    figuresOf(scope).map(
+      ([key, figure]) => sql`${each(figure, sql.identifier(key))} as ${sql.identifier(key)}`,
+    ),
+    sql`, `,
   )
+
+function byBill(scope: ReportScope): SQL {
   return sql`select company_id as "companyId", party_id as "partyId", id as "billId", party, broker, city, gstin, phone,
       number, date, due_date as "dueDate", age as days, amount, '/open/' || source || '/' || source_id as href,
-      ${only(`kind = 'bill'`)} as outstanding, ${only(`kind = 'credit'`)} as "onAccount",
-      case when kind = 'bill' then balance else -balance end as net,
-      ${sql.join(buckets, sql`, `)}, ${interestOn(scope, interestPct)} as interest
-    from (${openDues(scope, side)}) o`
+      ${listed(scope, (figure) => sql`coalesce(${figure}, 0)`)}
+    from (${openDues(scope, scope.choices.side ?? '')}) o`
+}
+
+function byParty(scope: ReportScope): SQL {
+  // A party whose bills came through several brokers is split only when brokers are compared.
+  const perBroker = scope.query.groupBy === 'broker' ? sql`, b.name` : sql``
+  return sql`select p.company_id as "companyId", p.id as "partyId", p.name as party, p.city, p.gstin, p.phone,
+      string_agg(distinct b.name, ', ') as broker, '/parties/' || p.id as href, ${listed(scope, (_figure, key) => sql`coalesce(sum(${key}), 0)`)}
+    from (select party_id, broker_id, ${listed(scope, (figure) => sql`sum(${figure})`)}
+      from (${openDues(scope, scope.choices.side ?? '')}) o group by 1, 2) owed
+    join parties p on p.id = owed.party_id left join parties b on b.id = owed.broker_id
+    group by p.company_id, p.id ${perBroker}`
 }
 
 const OUTSTANDING = {
@@ -84,16 +108,7 @@ const outstanding: ReportDefinition = {
   chart: { by: 'party', value: 'outstanding' },
   columns: [PARTY, ...FIGURES, ...ABOUT_PARTY],
   order: ['party', 'partyId', 'broker'],
-  rows(scope) {
-    const sums = FIGURES.map(
-      ({ key }) => sql`sum(${sql.identifier(key)}) as ${sql.identifier(key)}`,
-    )
-    // A party whose bills came through several brokers is split only when brokers are compared.
-    const perBroker = scope.query.groupBy === 'broker' ? sql`, broker` : sql``
-    return sql`select "companyId", "partyId", party, city, gstin, phone, string_agg(distinct broker, ', ') as broker,
-        '/parties/' || "partyId" as href, ${sql.join(sums, sql`, `)}
-      from (${byBill(scope)}) bills group by "companyId", "partyId", party, city, gstin, phone ${perBroker}`
-  },
+  rows: byParty,
 }
 
 const outstandingBills: ReportDefinition = {
@@ -112,6 +127,7 @@ const outstandingBills: ReportDefinition = {
     ...ABOUT_PARTY,
   ],
   order: ['party', 'partyId', 'date', 'number', 'billId'],
+  lengthy: true,
   rows: byBill,
 }
 

@@ -11,7 +11,8 @@ export const WITH_BILL = sql`join parties p on p.company_id = d.company_id and p
 export const BILL_NUMBER = sql`coalesce(i.supplier_no, d.reference)`
 
 /** An invoice has its own broker, or none. Whatever else a party owes goes with the party's. */
-export const BILL_BROKER = 'case when i.id is null then p.broker_id else i.broker_id end'
+export const brokerOfDue = (invoice: string): string =>
+  `case when d.source = 'invoice' then ${invoice}.broker_id else p.broker_id end`
 
 /** Dues, oldest first. The condition may name `d`, `p` and `i`. */
 export function itemsWhere(db: Db, companyId: string, condition: SQL): Promise<OpenItem[]> {
@@ -25,7 +26,7 @@ export function itemsWhere(db: Db, companyId: string, condition: SQL): Promise<O
 }
 
 function ownBusiness({ membership: { brokerPartyId } }: Access): SQL {
-  return brokerPartyId ? sql`and ${sql.raw(BILL_BROKER)} = ${brokerPartyId}` : sql``
+  return brokerPartyId ? sql`and ${sql.raw(brokerOfDue('i'))} = ${brokerPartyId}` : sql``
 }
 
 export function openItems(access: Access, partyId: string): Promise<OpenItem[]> {

@@ -4,7 +4,8 @@ import { LONGEST_DAYS, unpaidOn } from '@textile/core/msme'
 import { label, say, type Phrase } from '@textile/core/phrase'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
-import { inScope, type ReportDefinition, type ReportScope } from '../reports/report-definition'
+import { atOnce } from '../../db/sql'
+import type { ReportDefinition, ReportScope } from '../reports/report-definition'
 import {
   BILL_COLUMNS,
   billRow,
@@ -15,7 +16,7 @@ import {
   SUPPLIER,
   WHO_IS_COVERED,
 } from './msme-report-parts'
-import { BILLS_WITH_TERMS, mayBeOpenAfter, readBills, reckonerFor, type Bill } from './msme-store'
+import { billsWithTerms, readBills, reckonerFor, type Bill } from './msme-store'
 import {
   billsOf,
   halfYearOf,
@@ -186,7 +187,11 @@ async function disclosures(
 ): Promise<({ companyId: string } & Partial<Disclosure>)[]> {
   const year = yearOf(scope)
   const { working } = await reckonerFor(scope)
-  const ofPrincipal = (await billsOf(scope, year)).map((bill) => {
+  const [ofYear, late] = await atOnce(
+    billsOf(scope, year),
+    readBills({ ...scope, to: year.upTo, knownOn: year.knownOn, lateOnly: true }),
+  )
+  const ofPrincipal = ofYear.map((bill) => {
     const common = {
       companyId: bill.companyId,
       principal: unpaidOn(bill, year.upTo),
@@ -207,9 +212,7 @@ async function disclosures(
       disallowed: exact(disallowed),
     }
   })
-  const ofInterest = (
-    await readBills({ ...scope, to: year.upTo, knownOn: year.knownOn, lateOnly: true })
-  ).map((bill) => {
+  const ofInterest = late.map((bill) => {
     const accrued = exact(working(bill, year.upTo).interest)
     const earlier = exact(working(bill, addDays(year.start, -1)).interest)
     const which = unpaidOn(bill, year.upTo).isZero() ? 'interestOnPaid' : 'interestOnUnpaid'
@@ -336,10 +339,9 @@ const ageing: ReportDefinition = {
       from (
         select company_id, 1 + (not covered)::int + 2 * disputed::int as place,
           case when due >= ${scope.to} then -1 else extract(year from age(${scope.to}::date::timestamp, due::timestamp)) end as years,
-          amount - (select coalesce(sum(settled), 0) from settlements s
-            where s.company_id = b.company_id and s.bill_id = b.id and s.date <= ${scope.to}) as unpaid
-        from (select *, case when covered then legal_due else due_date end as due from (${BILLS_WITH_TERMS}) every) b
-        where ${inScope('b', scope)} and date <= ${scope.to} and ${mayBeOpenAfter(scope.companyIds, scope.to)}
+          balance_then as unpaid
+        from (select *, case when covered then legal_due else due_date end as due from (${billsWithTerms(scope.companyIds, scope.to)}) every) b
+        where date <= ${scope.to}
       ) bills where unpaid <> 0 group by company_id, place`
   },
   notes: async () => [

@@ -37,7 +37,16 @@ export function billRow(bill: Bill): ReportRow {
   const { companyId, id, partyId, party, number, date, acceptedOn, dueDate, amount, udyamNo, pan } =
     bill
   return {
-    ...{ companyId, partyId, party, number, date, acceptedOn, dueDate, amount, udyamNo, pan },
+    companyId,
+    partyId,
+    party,
+    number,
+    date,
+    acceptedOn,
+    dueDate,
+    amount,
+    udyamNo,
+    pan,
     invoiceId: id,
     category: bill.category && CATEGORY_NAMES[bill.category],
     disputed: bill.disputed ? label('Yes') : null,

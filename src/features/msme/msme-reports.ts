@@ -6,7 +6,7 @@ import { label, say } from '@textile/core/phrase'
 import { sql } from 'drizzle-orm'
 import { z } from 'zod'
 import { parsed } from '../../http/errors'
-import { inScope, type ReportDefinition } from '../reports/report-definition'
+import type { ReportDefinition } from '../reports/report-definition'
 import {
   BILL_COLUMNS,
   BILL_NUMBER,
@@ -19,7 +19,7 @@ import {
   WHO_IS_COVERED,
 } from './msme-report-parts'
 import { unpaidBills } from './msme-service'
-import { BILLS_WITH_TERMS, readBills, reckonerFor } from './msme-store'
+import { billsWithTerms, readBills, reckonerFor } from './msme-store'
 
 const UNPAID = money('unpaid', label('Unpaid'))
 const INTEREST = money('interest', label('Interest'))
@@ -216,10 +216,10 @@ const missingStatus: ReportDefinition = {
           when b.predates then ${label('Status before registration')} end as missing
       from (
         select company_id, party_id, sum(amount) as billed, count(*) as bills, bool_or(not is_msme) as predates
-        from (${BILLS_WITH_TERMS}) b
-        where ${inScope('b', scope)} and date <= ${scope.to} and (date >= ${scope.from} or balance <> 0)
+        from (${billsWithTerms(scope.companyIds)}) b
+        where date <= ${scope.to} and (date >= ${scope.from} or balance <> 0)
         group by company_id, party_id
-      ) b join parties p on p.company_id = b.company_id and p.id = b.party_id
+      ) b join parties p on p.id = b.party_id
       where p.registration <> 'overseas'
     ) suppliers where missing is not null`,
   notes: async () => [

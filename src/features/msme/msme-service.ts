@@ -1,11 +1,19 @@
 import type { HomeAlert } from '@textile/core/company'
 import { addDays, dayOf } from '@textile/core/dates'
-import { formatRupees, sum, toAmount } from '@textile/core/money'
+import { formatRupees, toAmount } from '@textile/core/money'
 import { unpaidOn, type MsmeStanding } from '@textile/core/msme'
 import { say } from '@textile/core/phrase'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Access } from '../../books/books'
-import { readBills, reckonerFor, type Bill, type BillQuery } from './msme-store'
+import { onlyRow } from '../../db/sql'
+import {
+  billsWithTerms,
+  ofMsmeSuppliers,
+  readBills,
+  reckonerFor,
+  type Bill,
+  type BillQuery,
+} from './msme-store'
 
 const WARNING_DAYS = 7
 
@@ -55,26 +63,22 @@ export async function standingOf(
 
 export async function msmeAlerts({ db, companyId, now }: Access): Promise<HomeAlert[]> {
   const today = dayOf(now)
-  const bills = await unpaidBills({ db, companyIds: [companyId], to: today })
-  const overdue = bills.filter(({ dueDate }) => dueDate < today)
-  const soon = bills.filter(
-    ({ dueDate }) => dueDate >= today && dueDate <= addDays(today, WARNING_DAYS),
+  const { overdue, soon } = await onlyRow<Record<'overdue' | 'soon', string | null>>(
+    db,
+    sql`select sum(balance_then) filter (where legal_due < ${today}) as overdue, sum(balance_then) filter (where legal_due >= ${today}) as soon
+      from (${billsWithTerms([companyId], today)}) b where ${ofMsmeSuppliers([companyId])}
+        and covered and balance_then > 0 and date <= ${today} and legal_due <= ${addDays(today, WARNING_DAYS)}`,
   )
-  const total = (some: MsmeStanding[], key: 'unpaid' | 'dailyCost'): string =>
-    formatRupees(sum(some.map((bill) => bill[key])))
-
   const alerts: HomeAlert[] = []
-  if (overdue.length) {
-    const values = { amount: total(overdue, 'unpaid'), cost: total(overdue, 'dailyCost') }
-    const phrase = say(
-      '{{amount}} to MSME suppliers is overdue. Each day costs {{cost}} in interest.',
-      values,
-    )
+  if (overdue) {
+    const phrase = say('{{amount}} to MSME suppliers is overdue, and bears interest.', {
+      amount: formatRupees(overdue),
+    })
     alerts.push({ phrase, href: '/reports/msme-due?show=overdue' })
   }
-  if (soon.length) {
+  if (soon) {
     const phrase = say('{{amount}} to MSME suppliers falls due within {{days}} days.', {
-      amount: total(soon, 'unpaid'),
+      amount: formatRupees(soon),
       days: WARNING_DAYS,
     })
     alerts.push({ phrase, href: `/reports/msme-due?show=${WARNING_DAYS}` })

@@ -10,26 +10,34 @@ import {
 import type { MsmeCategory } from '@textile/core/party'
 import { figureHistory } from '@textile/core/statutory'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, rows, type Db } from '../../db/sql'
+import { duesOpenSince } from '../../books/dues'
+import { anyOf, ofCompanies, rows, type Db } from '../../db/sql'
 import { ownFigures } from '../statutory/statutory-service'
 
 /** What we owe for goods and services: purchases and opening bills, but no journal or bounce. */
-export const SUPPLIER_BILLS: SQL = sql`select d.*, coalesce(i.accepted_on, o.accepted_on, d.date) as accepted_on,
+export const supplierBills = (
+  dues = sql`dues`,
+): SQL => sql`select d.*, coalesce(i.accepted_on, o.accepted_on, d.date) as accepted_on,
     coalesce(i.supplier_no, d.reference) as number, coalesce(i.disputed, false) as disputed,
     case when i.no_credit or i.company ->> 'gstin' is null then i.taxable + i.freight + i.cgst + i.sgst + i.igst
       else coalesce(i.taxable + i.freight, d.amount) end as cost
-  from dues d left join invoices i on i.company_id = d.company_id and i.id = d.id
-    left join opening_bills o on o.company_id = d.company_id and o.id = d.id
+  from ${dues} d left join invoices i on i.id = d.id left join opening_bills o on o.id = d.id
   where d.side = 'payable' and d.kind = 'bill' and d.source in ('invoice', 'openingBill', 'party')`
 
-/** Each bill with its supplier's terms on the day it was accepted. `covered`: the Act protects it. */
-export const BILLS_WITH_TERMS: SQL = sql`select b.*, t.udyam_no, t.pan, t.msme_category, coalesce(t.is_msme, false) as is_msme,
-    coalesce(t.is_msme and not t.is_trader and t.msme_category is distinct from 'medium', false) as covered,
-    b.accepted_on + least(coalesce(t.agreed_days, ${UNWRITTEN_DAYS}::int), ${LONGEST_DAYS}::int) as legal_due
-  from (${SUPPLIER_BILLS}) b left join lateral (
-    select * from msme_terms t where t.company_id = b.company_id and t.party_id = b.party_id and t."from" <= b.accepted_on
-    order by t."from" desc limit 1
-  ) t on true`
+/**
+ * Each bill with its supplier's terms on the day it was accepted. `covered`: the Act protects it.
+ * With `openSince`, bills settled by the end of that day are left out, and the rest have `balance_then`.
+ */
+export function billsWithTerms(companyIds: string[], openSince?: Day): SQL {
+  return sql`select b.*, t.udyam_no, t.pan, t.msme_category, coalesce(t.is_msme, false) as is_msme,
+      coalesce(t.is_msme and not t.is_trader and t.msme_category is distinct from 'medium', false) as covered,
+      b.accepted_on + least(coalesce(t.agreed_days, ${UNWRITTEN_DAYS}::int), ${LONGEST_DAYS}::int) as legal_due
+    from (${supplierBills(openSince ? duesOpenSince(companyIds, 'payable', openSince) : undefined)}) b left join (
+      select *, daterange("from", lead("from") over (partition by party_id order by "from")) as days
+      from msme_terms t where ${ofCompanies('t', companyIds)}
+    ) t on t.party_id = b.party_id and t.days @> b.accepted_on
+    where ${ofCompanies('b', companyIds)}`
+}
 
 export interface Payment {
   date: Day
@@ -73,11 +81,9 @@ export interface BillQuery {
   anyMsme?: boolean
 }
 
-/** A cheap first cut: a bill with no balance and no later settlement was settled by then. */
-export function mayBeOpenAfter(companyIds: string[], day: Day): SQL {
-  const ours = sql`company_id = ${anyOf(companyIds)}`
-  return sql`b.id in (select id from dues where ${ours} and side = 'payable' and balance <> 0
-    union all select bill_id from settlements where ${ours} and date > ${day})`
+/** A cheap first cut: the bill `b` is of a supplier who was an MSME at some time. */
+export function ofMsmeSuppliers(companyIds: string[]): SQL {
+  return sql`b.party_id in (select party_id from msme_terms t where ${ofCompanies('t', companyIds)} and is_msme)`
 }
 
 /**
@@ -87,25 +93,25 @@ export function mayBeOpenAfter(companyIds: string[], day: Day): SQL {
 export function readBills(query: BillQuery): Promise<Bill[]> {
   const { db, companyIds, partyId, billId, to, knownOn = to, openAfter } = query
   const filters = [
-    sql`b.company_id = ${anyOf(companyIds)} and b.date <= ${to}`,
+    sql`${ofMsmeSuppliers(companyIds)} and b.date <= ${to}`,
     query.anyMsme ? sql`b.is_msme` : sql`b.covered`,
     partyId && sql`b.party_id = ${partyId}`,
     billId && sql`b.id = ${billId}`,
-    openAfter &&
-      sql`${mayBeOpenAfter(companyIds, openAfter)} and (coalesce(paid.total, 0) < b.amount or paid.last > ${openAfter})`,
+    openAfter && sql`(coalesce(paid.total, 0) < b.amount or paid.last > ${openAfter})`,
     query.lateOnly &&
       sql`b.legal_due < ${to} and (coalesce(paid.total, 0) < b.amount or paid.last > b.legal_due)`,
   ].filter((filter) => typeof filter === 'object' && filter !== null)
+  const assetAccounts = sql`select id from accounts a where company_id = ${anyOf(companyIds)} and "group" = 'fixedAssets'`
   return rows<Bill>(
     db,
     sql`select b.company_id as "companyId", b.id, b.source, b.party_id as "partyId", p.name as party,
         coalesce(b.pan, p.pan, substr(p.gstin, 3, 10)) as pan, b.udyam_no as "udyamNo", b.msme_category as category,
         b.number, b.date, b.accepted_on as "acceptedOn", b.legal_due as "dueDate", b.disputed, b.amount,
         b.cost - (select coalesce(sum(l.amount), 0) from ledger_lines l
-          join accounts a on a.company_id = l.company_id and a.id = l.account_id
-          where l.company_id = b.company_id and l.posting_id = b.id and a."group" = 'fixedAssets') as expense,
+          where exists (${assetAccounts} and exists (select from account_months where company_id = a.company_id and account_id = a.id))
+            and l.company_id = b.company_id and l.posting_id = b.id and l.account_id in (${assetAccounts})) as expense,
         coalesce(paid.list, '[]') as payments
-      from (${BILLS_WITH_TERMS}) b join parties p on p.company_id = b.company_id and p.id = b.party_id
+      from (${billsWithTerms(companyIds, openAfter)}) b join parties p on p.id = b.party_id
       cross join lateral (
         select sum(amount) as total, max(date) as last,
           json_agg(json_build_object('date', date, 'amount', amount::text, 'money', money::text) order by date) as list

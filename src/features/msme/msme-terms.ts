@@ -8,7 +8,7 @@ import { ALWAYS } from '@textile/core/statutory'
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm'
 import type { Access, Books, Watcher } from '../../books/books'
 import { insertion, rows, together } from '../../db/sql'
-import { SUPPLIER_BILLS } from './msme-store'
+import { supplierBills } from './msme-store'
 import { msmeTerms } from './msme-tables'
 
 const ofParty = (companyId: string, partyId: string): SQL | undefined =>
@@ -52,7 +52,7 @@ async function assertLockedBillsUnmoved(
   if (!lockedUntil) return
   const days = await rows<{ day: Day }>(
     books.db,
-    sql`select distinct accepted_on as day from (${SUPPLIER_BILLS}) b
+    sql`select distinct accepted_on as day from (${supplierBills()}) b
       where company_id = ${books.companyId} and party_id = ${partyId} and date <= ${lockedUntil}`,
   )
   if (days.some(({ day }) => inLaw(was, day) !== inLaw(now, day))) {

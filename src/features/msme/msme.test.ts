@@ -388,7 +388,7 @@ scenario(
       dailyCost: '47.47',
     })
     expect(await alertsOn('2026-05-17')).toEqual([
-      '₹1,05,000.00 to MSME suppliers is overdue. Each day costs ₹47.49 in interest.',
+      '₹1,05,000.00 to MSME suppliers is overdue, and bears interest.',
     ])
   },
 )

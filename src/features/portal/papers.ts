@@ -20,6 +20,22 @@ export interface Consignor<Doc extends Carried = Carried> {
   awaitsIrn?(books: Books, document: Doc): boolean
 }
 
+/** Home judges many challans at once, so their consignments are drawn up together. */
+export interface ChallanConsignor<Doc extends Carried = Carried> extends Consignor<Doc> {
+  consignments(access: Access, documents: Doc[]): Promise<(Consignment | null)[]>
+}
+
+export function challanConsignor<Doc extends Carried>(
+  kind: Consignor<Doc>['kind'],
+  consignments: ChallanConsignor<Doc>['consignments'],
+): ChallanConsignor<Doc> {
+  return {
+    kind,
+    consignments,
+    consignment: async (access, document) => (await consignments(access, [document]))[0] ?? null,
+  }
+}
+
 export type PortalState = typeof portalStates.$inferSelect
 
 /** A document and how it stands with the portal. */

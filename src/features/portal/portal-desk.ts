@@ -9,12 +9,13 @@ import { figureHistory, type DatedFigure } from '@textile/core/statutory'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Access } from '../../books/books'
 import { rows } from '../../db/sql'
+import { BILL_VALUE } from '../invoices/invoices-tables'
 import { ownFigures } from '../statutory/statutory-service'
-import type { Consignor } from './papers'
+import type { ChallanConsignor, Consignor } from './papers'
 
 /** Older goods have long arrived, and an older bill is far past the portal's 30 days. */
 const EWAY_DAYS = 30
-/** Each challan takes a few reads to judge, and Home waits for them. */
+/** Each challan is read whole to judge it, and Home waits for that. */
 const CHALLANS_JUDGED = 30
 const IRN_LIST_DAYS = 90
 const SHOWN = 100
@@ -68,7 +69,7 @@ async function invoicesLackingEway(
         from invoice_lines l where l.company_id = i.company_id and l.invoice_id = i.id and not l.is_service and l.gst_rate > 0
       ) goods on goods.value > ${lowest}
       where i.company_id = ${companyId} and kind = 'sale' and date >= ${since} and type = 'invoice' and status = 'posted'
-      and ewb_no is null and i.taxable + i.freight + i.cgst + i.sgst + i.igst > ${lowest} and company ->> 'gstin' is not null
+      and ewb_no is null and ${BILL_VALUE} > ${lowest}::numeric and company ->> 'gstin' is not null
       order by date desc, entered_at desc`,
   )
   return found
@@ -85,7 +86,7 @@ async function invoicesLackingEway(
 
 async function challansLackingEway(
   access: Access,
-  { kind, consignment }: Consignor,
+  { kind, consignments }: ChallanConsignor,
   since: string,
   own: DatedFigure[],
 ): Promise<DeskRow[]> {
@@ -95,21 +96,22 @@ async function challansLackingEway(
     sql`select id from ${kind.table} where company_id = ${companyId} and date >= ${since}
       and status = 'posted' and ewb_no is null order by date desc, entered_at desc limit ${CHALLANS_JUDGED}`,
   )
-  const lacking: DeskRow[] = []
-  for (const document of await kind.read(
+  if (!recent.length) return []
+  const documents = await kind.read(
     db,
     companyId,
     recent.map(({ id }) => id),
-  )) {
-    const goods = await consignment(access, document)
-    if (!goods?.company.gstin || !ewayNeed(haulOf(goods, document.distanceKm), own).needed) continue
+  )
+  const carried = await consignments(access, documents)
+  return documents.flatMap(({ id, distanceKm }, index) => {
+    const goods = carried[index]
+    if (!goods?.company.gstin || !ewayNeed(haulOf(goods, distanceKm), own).needed) return []
     const { number, date, party, total } = goods
-    lacking.push({ path: kind.path, id: document.id, number, date, partyName: party.name, total })
-  }
-  return lacking
+    return { path: kind.path, id, number, date, partyName: party.name, total }
+  })
 }
 
-async function lackingEway(access: Access, challans: Consignor[]): Promise<Listed> {
+async function lackingEway(access: Access, challans: ChallanConsignor[]): Promise<Listed> {
   const since = addDays(dayOf(access.now), -EWAY_DAYS)
   const own = await ownFigures(access.db, access.companyId)
   const all = await Promise.all([
@@ -156,7 +158,7 @@ async function expiring(access: Access): Promise<Listed> {
 export async function readDesk(
   access: Access,
   invoices: Consignor,
-  challans: Consignor[],
+  challans: ChallanConsignor[],
 ): Promise<Omit<Desk, 'portal'>> {
   const [unknown, irn, eway, ending] = await Promise.all([
     inDoubt(access, [invoices, ...challans]),

@@ -17,7 +17,7 @@ import { notFound } from '@textile/core/refusal'
 import { z } from 'zod'
 import type { Api, MemberCall } from '../../http/api'
 import type { Feature } from '../feature'
-import { issueConsignment, receiptConsignment } from '../job-work/challan-consignment'
+import { issueConsignments, receiptConsignments } from '../job-work/challan-consignment'
 import { issueKind } from '../job-work/issues-service'
 import { receiptKind } from '../job-work/receipts-service'
 import { cancelInvoice } from './cancel-service'
@@ -34,15 +34,15 @@ import {
   typeInEway,
 } from './eway-service'
 import { invoiceConsignor } from './invoice-consignor'
-import type { Consignor } from './papers'
+import { challanConsignor, type ChallanConsignor, type Consignor } from './papers'
 import { Portal } from './portal'
 import { homeOf, readDesk } from './portal-desk'
 import { busyWatcher, checkWithPortal, disown, readStatus } from './portal-status'
 import { mishapInput } from './stand-in/stand-in'
 
-const CHALLANS: Consignor[] = [
-  { kind: issueKind, consignment: issueConsignment },
-  { kind: receiptKind, consignment: receiptConsignment },
+const CHALLANS: ChallanConsignor[] = [
+  challanConsignor(issueKind, issueConsignments),
+  challanConsignor(receiptKind, receiptConsignments),
 ]
 const CONSIGNORS: Consignor[] = [invoiceConsignor, ...CHALLANS]
 

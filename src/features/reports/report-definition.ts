@@ -8,7 +8,7 @@ import type {
   ReportRow,
 } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, type Db } from '../../db/sql'
+import { ofCompanies, type Db } from '../../db/sql'
 
 /** What a report is asked for. */
 export interface ReportScope {
@@ -58,11 +58,7 @@ export interface ReportDefinition extends Omit<ReportListing, 'choices'> {
 
 /** `<alias>.company_id` is one of the scope's. */
 export function inScope(alias: string, { companyIds }: ReportScope): SQL {
-  const column = sql.raw(`${alias}.company_id`)
-  // A plain equality lets PostgreSQL read an index in order.
-  return companyIds.length === 1
-    ? sql`${column} = ${companyIds[0]}`
-    : sql`${column} = ${anyOf(companyIds)}`
+  return ofCompanies(alias, companyIds)
 }
 
 /** `and <column> = value`, or nothing when the filter is not set. */

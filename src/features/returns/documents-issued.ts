@@ -39,6 +39,6 @@ export function numberRuns({ companyIds, from, to }: ReturnScope): SQL {
       from (select company_id, id, status from invoices where ${ofPeriod} and kind = 'sale'
         union all select company_id, id, status from job_issues where ${ofPeriod}
         union all select company_id, id, status from job_receipts where ${ofPeriod}) d
-      join document_numbers n on n.company_id = d.company_id and n.document_id = d.id) numbered
+      cross join lateral (select * from document_numbers where company_id = d.company_id and document_id = d.id offset 0) n) numbered
     where nature is not null group by company_id, nature, series, year, prefix, run`
 }

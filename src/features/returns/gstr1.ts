@@ -1,7 +1,7 @@
 import type { Gstr1, NilSupply, PortalHsn, RatedValue } from '@textile/core/gst-return'
 import { exact } from '@textile/core/money'
 import { sql } from 'drizzle-orm'
-import { rows } from '../../db/sql'
+import { atOnce, rows } from '../../db/sql'
 import { NATURES, numberRuns, type NumberRun } from './documents-issued'
 import { asNumber, groupsOf, portalTax, totalOf, type Group } from './portal-figures'
 import {
@@ -177,11 +177,14 @@ async function documentsSection(scope: ReturnScope): Promise<Gstr1['doc_issue']>
 }
 
 export async function gstr1File(scope: ReturnScope, gstin: string, period: string): Promise<Gstr1> {
-  const all = await rows<Supply>(
-    scope.db,
-    sql`${supplies(scope)} order by date, "enteredAt", number, rate`,
+  const [listed, hsn, documents] = await atOnce(
+    rows<Supply>(scope.db, sql`${supplies(scope)} order by date, "enteredAt", number, rate`).then(
+      supplySections,
+    ),
+    hsnSection(scope),
+    documentsSection(scope),
   )
-  const sections = Object.entries(supplySections(all)).filter(
+  const sections = Object.entries(listed).filter(
     ([, section]) => !Array.isArray(section) || section.length,
   )
   return {
@@ -190,8 +193,8 @@ export async function gstr1File(scope: ReturnScope, gstin: string, period: strin
     version: OFFLINE_TOOL,
     hash: 'hash',
     ...Object.fromEntries(sections),
-    hsn: await hsnSection(scope),
-    doc_issue: await documentsSection(scope),
+    hsn,
+    doc_issue: documents,
   }
 }
 

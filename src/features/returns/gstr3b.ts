@@ -1,7 +1,7 @@
 import { NO_TAX } from '@textile/core/gst-set-off'
 import { isZeroRated } from '@textile/core/invoice-tax'
 import { sql } from 'drizzle-orm'
-import { rows } from '../../db/sql'
+import { atOnce, rows } from '../../db/sql'
 import { asNumber, groupsOf, portalTax, totalOf } from './portal-figures'
 import {
   purchaseFigures,
@@ -30,11 +30,14 @@ export interface Gstr3b {
 }
 
 export async function gstr3bOf(scope: ReturnScope): Promise<Gstr3b> {
-  const sales = await rows<SaleFigures>(
-    scope.db,
-    sql`select registration, "placeOfSupply", "interState", "reverseCharge", section = 'nil' as "isNil",
+  const [sales, purchases] = await atOnce(
+    rows<SaleFigures>(
+      scope.db,
+      sql`select registration, "placeOfSupply", "interState", "reverseCharge", section = 'nil' as "isNil",
         sum(taxable) as taxable, sum(cgst) as cgst, sum(sgst) as sgst, sum(igst) as igst
       from (${supplies(scope)}) s group by 1, 2, 3, 4, 5 order by 2`,
+    ),
+    rows<PurchaseFigures>(scope.db, purchaseFigures(scope)),
   )
   // Under reverse charge the value is ours to report, and the tax the buyer's to pay.
   const ours = sales.map((sale) => (sale.reverseCharge ? { ...sale, ...NO_TAX } : sale))
@@ -45,7 +48,6 @@ export async function gstr3bOf(scope: ReturnScope): Promise<Gstr3b> {
       ({ placeOfSupply }) => placeOfSupply,
     ).map((group) => ({ placeOfSupply: group[0].placeOfSupply, ...totalOf(group) }))
 
-  const purchases = await rows<PurchaseFigures>(scope.db, purchaseFigures(scope))
   const bought = (counts: (purchase: PurchaseFigures) => boolean): Figures =>
     totalOf(purchases.filter(counts))
   const available = (from: PurchaseFigures['origin']): Figures =>

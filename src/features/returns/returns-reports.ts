@@ -7,7 +7,7 @@ import { label, say } from '@textile/core/phrase'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { STATES } from '@textile/core/states'
 import { sql } from 'drizzle-orm'
-import { anyOf, firstRow, rows } from '../../db/sql'
+import { anyOf, atOnce, firstRow, rows } from '../../db/sql'
 import {
   inScope,
   named,
@@ -225,9 +225,13 @@ const gstr3b: ReportDefinition = {
   rows: (scope) =>
     byCompany(scope, async (companyId) => {
       const { db, from, to } = scope
+      const [summary, setOff] = await atOnce(
+        gstr3bOf({ ...scope, companyIds: [companyId] }),
+        setOffFor(db, companyId, { from, to }),
+      )
       return summaryRows(
-        await gstr3bOf({ ...scope, companyIds: [companyId] }),
-        await setOffFor(db, companyId, { from, to }),
+        summary,
+        setOff,
         (type) => `/reports/${type}?${new URLSearchParams({ companyId, from, to })}`,
       )
     }),

@@ -16,6 +16,7 @@ import { sql } from 'drizzle-orm'
 import type { LedgerLine } from '../../books/ledger'
 import { onlyRow, rows, type Db } from '../../db/sql'
 import { SIGN } from '../reports/trade-reports'
+import { balanceBefore } from '../statements/balances'
 import { filedPeriods } from './filed-periods'
 import { inReturn } from './supplies'
 
@@ -48,15 +49,17 @@ function taxByDay(db: Db, companyId: string, days: Days): Promise<DayTax[]> {
 
 /** The books' first day, and the credit that the input tax accounts opened with. */
 async function beginning(db: Db, companyId: string): Promise<{ day: Day; carried: PeriodTax }> {
-  const { day, balances } = await onlyRow<{ day: Day; balances: Record<string, string> | null }>(
+  const { day } = await onlyRow<{ day: Day }>(
     db,
-    sql`select fy_start as day, (select json_object_agg(key, amount) from (
-        select a.key, sum(l.amount)::text as amount from accounts a
-        join ledger_lines l on l.company_id = a.company_id and l.account_id = a.id and l.date < c.fy_start
-        where a.company_id = c.id and a.key like 'input%' group by a.key) opening) as balances
-      from companies c where id = ${companyId}`,
+    sql`select fy_start as day from companies where id = ${companyId}`,
   )
-  const credit = eachHead((head) => balances?.[INPUT_ACCOUNTS[head]] ?? 0)
+  const opening = await rows<{ key: AccountKey; amount: string }>(
+    db,
+    sql`select key, ${balanceBefore(day)} as amount from accounts a where company_id = ${companyId} and key like 'input%'`,
+  )
+  const credit = eachHead(
+    (head) => opening.find(({ key }) => key === INPUT_ACCOUNTS[head])?.amount ?? 0,
+  )
   return { day, carried: { credit, output: NO_TAX, reverseCharge: NO_TAX } }
 }
 

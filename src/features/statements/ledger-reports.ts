@@ -4,7 +4,7 @@ import { SERIES, type Series } from '@textile/core/numbering'
 import { label } from '@textile/core/phrase'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, onlyRow, rows } from '../../db/sql'
+import { anyOf, atOnce, onlyRow, rows } from '../../db/sql'
 import {
   filteredBy,
   inScope,
@@ -59,21 +59,22 @@ async function describeEntries(scope: ReportScope, page: ReportRow[]): Promise<R
     date,
     side,
   }))
-  const others = await rows<{ index: number; name: string }>(
-    scope.db,
-    sql`select e.index, other.name
+  const [others, numbers] = await atOnce(
+    rows<{ index: number; name: string }>(
+      scope.db,
+      sql`select e.index, other.name
       from json_to_recordset(${JSON.stringify(asked)}::json) e(index int, "companyId" uuid, "postingId" uuid, date date, side int),
-      lateral (select coalesce(p.name, a.name) as name from ledger_lines l
-        join accounts a on a.company_id = l.company_id and a.id = l.account_id
-        left join parties p on p.company_id = l.company_id and p.id = l.party_id
-        where l.company_id = e."companyId" and l.posting_id = e."postingId" and l.date = e.date
-          and sign(l.amount) is distinct from e.side
-        order by l.party_id is null, abs(l.amount) desc, l.position limit 1) other`,
-  )
-  const numbers = await rows<{ id: string; series: Series }>(
-    scope.db,
-    sql`select document_id as id, series from document_numbers n
+      lateral (select coalesce((select name from parties where id = l.party_id), (select name from accounts where id = l.account_id)) as name
+        from (select party_id, account_id from ledger_lines l
+          where l.company_id = e."companyId" and l.posting_id = e."postingId" and l.date = e.date
+            and sign(l.amount) is distinct from e.side
+          order by l.party_id is null, abs(l.amount) desc, l.position limit 1) l) other`,
+    ),
+    rows<{ id: string; series: Series }>(
+      scope.db,
+      sql`select document_id as id, series from document_numbers n
       where ${inScope('n', scope)} and document_id = ${anyOf(entries.map((row) => String(row.sourceId)))}`,
+    ),
   )
   const names = new Map(others.map(({ index, name }) => [entries[index], name]))
   const documents = new Map(

@@ -1,0 +1,3 @@
+CREATE INDEX "settlements_taken_back" ON "settlements" USING btree ("company_id","bill_id") WHERE "settlements"."reason" <> 'allocation';--> statement-breakpoint
+CREATE INDEX "invoices_without_irn" ON "invoices" USING btree ("company_id","date") WHERE "invoices"."kind" = 'sale' and "invoices"."irn" is null;--> statement-breakpoint
+CREATE INDEX "invoices_without_eway" ON "invoices" USING btree ("company_id","date") WHERE "invoices"."kind" = 'sale' and "invoices"."ewb_no" is null and (taxable + freight + cgst + sgst + igst) > 50000;
