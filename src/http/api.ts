@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto'
 import type { Right } from '@textile/core/access'
 import { isDay } from '@textile/core/dates'
-import { optional, text } from '@textile/core/fields'
+import { id as recordId, optional, text } from '@textile/core/fields'
 import { say } from '@textile/core/phrase'
 import { Refusal } from '@textile/core/refusal'
 import type { Context, Hono, MiddlewareHandler } from 'hono'
@@ -209,7 +209,7 @@ async function callOf<Body, Query>(
 ): Promise<Call<Body, Query>> {
   return {
     c,
-    id: c.req.param('id')?.toLowerCase() ?? '',
+    id: recordId.safeParse(c.req.param('id')).data ?? '',
     body: (route.body && parsed(route.body, readJson(await c.req.text()))) as Body,
     query: (route.query && parsed(route.query, c.req.query())) as Query,
   }
