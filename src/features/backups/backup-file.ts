@@ -28,6 +28,7 @@ import {
 const FORMAT = 'textile-erp backup'
 const VERSION = 1
 const ROWS_AT_ONCE = 1000
+const CHUNK_BYTES = 256 * 1024
 /** In characters. Far above the longest row: an audit entry with a document before and after. */
 const LONGEST_LINE = 32 * 1024 * 1024
 
@@ -82,7 +83,7 @@ export async function writeBackupFile(
     await pipeline(
       // Reading ahead keeps the database at work while a page is packed.
       Readable.from(sealed(contents(tx, companyId, createdAt)), { highWaterMark: 2 }),
-      createGzip({ level: 4, chunkSize: 1 << 18 }),
+      createGzip({ level: 4, chunkSize: CHUNK_BYTES }),
       createWriteStream(unfinished, { mode: 0o600, flush: true }),
     )
     await rename(unfinished, file)
@@ -98,34 +99,34 @@ export const damaged = (): Refusal =>
 const tooNew = (): Refusal =>
   invalid('newerBackup', say('This backup is from a newer version. Update the server first.'))
 
-/** The lines before the checksum. It throws at the end unless they match it. */
-async function* linesOf(file: string): AsyncGenerator<string> {
+/** The lines before the checksum, some at a time. It throws at the end unless they match it. */
+async function* linesOf(file: string): AsyncGenerator<string[]> {
   const text = new PassThrough({ encoding: 'utf8' })
   const hash = createHash('sha256')
-  let last: string | undefined
+  let last: string[] = []
   let unfinished = ''
   // A failure here destroys `text`, and so reaches the loop.
-  pipeline(createReadStream(file), createGunzip(), text).catch(() => undefined)
+  pipeline(createReadStream(file), createGunzip({ chunkSize: CHUNK_BYTES }), text).catch(
+    () => undefined,
+  )
   try {
     for await (const chunk of text as AsyncIterable<string>) {
-      const lines = chunk.split('\n')
-      lines[0] = unfinished + lines[0]
-      unfinished = lines.pop() ?? ''
+      const parts = chunk.split('\n')
+      parts[0] = unfinished + parts[0]
+      unfinished = parts.pop() ?? ''
       if (unfinished.length > LONGEST_LINE) throw damaged()
-      for (const line of lines) {
-        if (last !== undefined) {
-          hash.update(`${last}\n`)
-          yield last
-        }
-        last = line
-      }
+      const lines = [...last, ...parts]
+      last = lines.splice(-1)
+      if (!lines.length) continue
+      hash.update(lines.join('\n')).update('\n')
+      yield lines
     }
   } catch {
     throw damaged()
   } finally {
     text.destroy()
   }
-  if (unfinished || last !== `=${hash.digest('hex')}`) throw damaged()
+  if (unfinished || last[0] !== `=${hash.digest('hex')}`) throw damaged()
 }
 
 function headerIn(line: string): BackupHeader {
@@ -139,7 +140,7 @@ function headerIn(line: string): BackupHeader {
 /** Reads the whole file, so that a damaged one is refused before any of it is used. */
 export async function verifiedHeader(file: string): Promise<BackupHeader> {
   let found: BackupHeader | undefined
-  for await (const line of linesOf(file)) found ??= headerIn(line)
+  for await (const [line = ''] of linesOf(file)) found ??= headerIn(line)
   if (!found) throw damaged()
   if (found.version > VERSION) throw tooNew()
   return found
@@ -173,11 +174,13 @@ export async function stageBackup(
     }
     batch = []
   }
-  for await (const line of linesOf(file)) {
-    if (line.startsWith('#')) {
-      await flush()
-      filling = wanted.find(({ name }) => name === line.slice(1))?.name
-    } else if (filling && batch.push(line) === ROWS_AT_ONCE) await flush()
+  for await (const lines of linesOf(file)) {
+    for (const line of lines) {
+      if (line.startsWith('#')) {
+        await flush()
+        filling = wanted.find(({ name }) => name === line.slice(1))?.name
+      } else if (filling && batch.push(line) === ROWS_AT_ONCE) await flush()
+    }
   }
   await flush()
   for (const { name, key } of wanted) {

@@ -107,6 +107,8 @@ async function runQuery(
   const order = keys.flatMap((key) => orderBy(key, columns))
   const totalled = columns.filter(isTotalled)
   const sums = sql`array[${sql.join([sql`count(*)`, ...totalled.map(({ key }) => sql`sum(${sql.identifier(key)})`)], sql`, `)}]::numeric[]::text[]`
+  const [only, ...others] = scope.companyIds
+  const company = sql`(select name from companies where id = ${others.length ? sql`report."companyId"` : only})`
   const { lengthy } = definition
   const isApart = typeof lengthy === 'function' ? lengthy(scope) : lengthy
   const groupKey = group && sql`coalesce(${sql.identifier(group.key)}::text, '')`
@@ -114,7 +116,7 @@ async function runQuery(
   const found = await rows<ReportRow & { _all: string[]; _group: string[] }>(
     scope.db,
     sql`with named as ${sql.raw(isApart ? 'not materialized' : 'materialized')} (
-        select report.*, companies.name as company from (${source}) report left join companies on companies.id = report."companyId")
+        select report.*, ${company} as company from (${source}) report)
       select *, (select ${sums} from named) as _all, ${
         groupKey
           ? sql`(select jsonb_object_agg(key, sums) from (select ${groupKey} as key, ${sums} as sums from named group by 1) groups) -> ${groupKey}`

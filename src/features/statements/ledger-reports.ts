@@ -4,7 +4,7 @@ import { SERIES, type Series } from '@textile/core/numbering'
 import { label } from '@textile/core/phrase'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
-import { anyOf, atOnce, onlyRow, rows } from '../../db/sql'
+import { anyOf, atOnce, onlyRow, repeated, rows } from '../../db/sql'
 import {
   filteredBy,
   inScope,
@@ -62,13 +62,13 @@ async function describeEntries(scope: ReportScope, page: ReportRow[]): Promise<R
   const [others, numbers] = await atOnce(
     rows<{ index: number; name: string }>(
       scope.db,
-      sql`select e.index, other.name
+      repeated(sql`select e.index, other.name
       from json_to_recordset(${JSON.stringify(asked)}::json) e(index int, "companyId" uuid, "postingId" uuid, date date, side int),
       lateral (select coalesce((select name from parties where id = l.party_id), (select name from accounts where id = l.account_id)) as name
         from (select party_id, account_id from ledger_lines l
           where l.company_id = e."companyId" and l.posting_id = e."postingId" and l.date = e.date
             and sign(l.amount) is distinct from e.side
-          order by l.party_id is null, abs(l.amount) desc, l.position limit 1) l) other`,
+          order by l.party_id is null, abs(l.amount) desc, l.position limit 1) l) other`),
     ),
     rows<{ id: string; series: Series }>(
       scope.db,
