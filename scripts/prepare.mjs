@@ -43,21 +43,6 @@ function buildApp() {
   writeFileSync(stampFile, stamp)
 }
 
-/** An installed package has no workspaces, so their code goes into the bundle. */
-async function bundleServer() {
-  const { build } = await import('esbuild')
-  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'))
-  await build({
-    entryPoints: ['src/cli.ts'],
-    outfile: 'dist/cli.js',
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: Object.keys(dependencies),
-    banner: { js: '#!/usr/bin/env node' },
-  })
-}
-
 const [goal] = process.argv.slice(2)
 // npm also asks for "package" after every install inside the checkout, where nobody wants it.
 const isOwnInstall =
@@ -66,5 +51,6 @@ const isOwnInstall =
 if (!(goal === 'package' && isOwnInstall)) {
   install()
   if (goal) buildApp()
-  if (goal === 'package') await bundleServer()
+  if (goal === 'package')
+    run('Bundling the server…', 'node scripts/bundle.mjs src/cli.ts dist/cli.js')
 }

@@ -1,8 +1,7 @@
-import { spawn } from 'node:child_process'
+import { execFileSync, spawn } from 'node:child_process'
 import { once } from 'node:events'
 import { existsSync, readFileSync, rmSync, utimesSync } from 'node:fs'
 import { join } from 'node:path'
-import { buildSync } from 'esbuild'
 import { afterAll, onTestFinished } from 'vitest'
 
 /** CI runs the suite twice, and each of these tests belongs to one of the two passes. */
@@ -13,16 +12,8 @@ afterAll(() => rmSync(BUNDLE, { force: true }))
 
 /** The command, bundled as the package ships it. It starts several times faster than its source. */
 export function cli() {
-  const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8'))
   if (!existsSync(BUNDLE))
-    buildSync({
-      entryPoints: ['src/cli.ts'],
-      outfile: BUNDLE,
-      bundle: true,
-      platform: 'node',
-      format: 'esm',
-      external: Object.keys(dependencies),
-    })
+    execFileSync(process.execPath, ['scripts/bundle.mjs', 'src/cli.ts', BUNDLE])
   return BUNDLE
 }
 
