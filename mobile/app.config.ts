@@ -3,7 +3,7 @@ import type { ExpoConfig } from 'expo/config'
 const config: ExpoConfig = {
   name: 'Textile ERP',
   slug: 'textile-erp',
-  version: '0.1.0',
+  version: '0.2.0',
   scheme: 'textile-erp',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
