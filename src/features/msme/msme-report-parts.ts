@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm'
 import { onlyRow } from '../../db/sql'
 import { filteredBy, inScope, type ReportScope } from '../reports/report-definition'
 import { reckonerFor, type Bill } from './msme-store'
+import type { Span } from './msme-year'
 
 export const SUPPLIER: ReportColumn = {
   key: 'party',
@@ -86,4 +87,11 @@ export async function onAccountNotes(scope: ReportScope): Promise<Phrase[]> {
       { amount: formatRupees(amount ?? 0) },
     ),
   ]
+}
+
+export function spanNote({ start, end, upTo }: Span): Phrase {
+  const values = { from: formatDay(start), to: formatDay(end), day: formatDay(upTo) }
+  return upTo < end
+    ? say('{{from}} to {{to}}, which is still running: figures are as of {{day}}.', values)
+    : say('{{from}} to {{to}}.', values)
 }
