@@ -11,6 +11,7 @@ import type { Db } from '../../db/sql'
 import { databaseAway, signedOut } from '../../http/errors'
 import type { SessionTokens } from '../../http/tokens'
 import { authAccounts, authSessions, authUsers, authVerifications } from './auth-tables'
+import { hashing } from './hashing'
 
 const SESSION_SECONDS = 90 * 24 * 3600
 
@@ -43,7 +44,7 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
         verification: authVerifications,
       },
     }),
-    emailAndPassword: { enabled: true },
+    emailAndPassword: { enabled: true, password: hashing },
     session: { expiresIn: SESSION_SECONDS },
     advanced: { database: { generateId: 'uuid' } },
     plugins: [bearer({ requireSignature: true })],

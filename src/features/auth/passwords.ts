@@ -2,13 +2,13 @@ import { createHash } from 'node:crypto'
 import { formatCode, type passwordChangeInput, type passwordResetInput } from '@textile/core/auth'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
-import { hashPassword, verifyPassword } from 'better-auth/crypto'
 import { and, eq, gt, ne } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { Actor } from '../../books/books'
 import type { Db } from '../../db/sql'
 import type { Caller } from '../../http/guards'
 import { authAccounts, authSessions, authUsers, authVerifications } from './auth-tables'
+import { hashing } from './hashing'
 import type { Mailer } from './mail'
 import { newCode } from './one-time-code'
 
@@ -31,7 +31,7 @@ export async function setPassword(
   password: string,
   keptSessionId?: string,
 ): Promise<void> {
-  const hash = await hashPassword(password)
+  const hash = await hashing.hash(password)
   await db.transaction(async (tx) => {
     await tx.update(authAccounts).set({ password: hash }).where(eq(authAccounts.userId, user.id))
     await tx.delete(authVerifications).where(eq(authVerifications.identifier, user.email))
@@ -54,7 +54,7 @@ export async function changePassword(
   const [account] = await db.select().from(authAccounts).where(eq(authAccounts.userId, caller.id))
   if (
     !account?.password ||
-    !(await verifyPassword({ hash: account.password, password: input.currentPassword }))
+    !(await hashing.verify({ hash: account.password, password: input.currentPassword }))
   )
     throw invalid('wrongPassword', say('This is not your password.'), 'currentPassword')
   await setPassword(db, caller, input.password, caller.sessionId)
