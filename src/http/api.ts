@@ -2,19 +2,17 @@ import { createHash } from 'node:crypto'
 import type { Right } from '@textile/core/access'
 import { isDay } from '@textile/core/dates'
 import { id as recordId, optional, text } from '@textile/core/fields'
-import { say } from '@textile/core/phrase'
-import { Refusal } from '@textile/core/refusal'
-import type { Context, Hono, MiddlewareHandler } from 'hono'
-import { bodyLimit } from 'hono/body-limit'
+import type { Context, Hono } from 'hono'
 import { z } from 'zod'
 import { assertRight, forbidden, type Access, type Actor, type Books } from '../books/books'
 import type { RecordKind } from '../books/records'
 import { write, type Reply, type WriteRequest } from '../books/write'
 import { atOnce } from '../db/sql'
-import { parsed, readJson } from './errors'
+import { overflowOf, parsed, readJson } from './errors'
 import { callerOf, memberOf, type Caller } from './guards'
 import type { Method, RouteDoc } from './openapi'
 import type { Services } from './services'
+import { sizeLimit } from './size-limit'
 import type { SessionTokens } from './tokens'
 
 interface Route<Body, Query> {
@@ -147,7 +145,9 @@ export class Api {
         call.c,
         { companyId: access.companyId, actor: access.actor, right: route.right },
         (books) => work(books, call),
-      ),
+      ).catch((error: unknown) => {
+        throw overflowOf(error, call.body) ?? error
+      }),
     )
   }
 
@@ -178,25 +178,7 @@ export class Api {
     handle: (c: Context) => Promise<unknown>,
   ): void {
     this.routes.push({ ...doc, summary, body, query })
-    const maxSize = megabytes * 1024 * 1024
-    const limit = bodyLimit({
-      maxSize,
-      onError: (c) => {
-        // The rest of the body is never read, so this connection cannot carry another request.
-        c.header('connection', 'close')
-        throw new Refusal(
-          413,
-          'tooLarge',
-          say('A request can be {{megabytes}} MB at most.', { megabytes }),
-        )
-      },
-    })
-    // `bodyLimit` opens a stream on every request. Node itself holds a body to its stated length.
-    const unlessSmall: MiddlewareHandler = (c, next) =>
-      !c.req.header('transfer-encoding') && Number(c.req.header('content-length') ?? 0) <= maxSize
-        ? next()
-        : limit(c, next)
-    this.hono.on(doc.method, doc.path, unlessSmall, async (c) => {
+    this.hono.on(doc.method, doc.path, sizeLimit(megabytes), async (c) => {
       const result = await handle(c)
       return result instanceof Response ? result : asResponse({ status: 200, body: result ?? null })
     })

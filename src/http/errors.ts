@@ -80,10 +80,29 @@ function outageOf(code: string, { message }: Error): Refusal | null {
   return PASSING.test(code) || CONNECTION_LOST.test(message) ? databaseAway() : null
 }
 
+/** A parsed figure always has its decimals, which a code or a phone number has not. */
+function figuresIn(input: unknown, path: string[] = []): { field: string; size: number }[] {
+  if (typeof input === 'string')
+    return /^-?\d+\.\d+$/.test(input)
+      ? [{ field: path.join('.'), size: Math.abs(Number(input)) }]
+      : []
+  return Object.entries(input ?? {}).flatMap(([key, value]) => figuresIn(value, [...path, key]))
+}
+
+/** Figures that each fit can have a product or a sum that does not. The largest is the one to mend. */
+export function overflowOf(error: unknown, input: unknown): Refusal | null {
+  if (sqlState(error) !== NUMBER_TOO_LARGE) return null
+  const [largest] = figuresIn(input).sort((a, b) => b.size - a.size)
+  return invalid(
+    'tooLarge',
+    say('This makes a figure too large. Each must be below 10,00,00,00,00,000.'),
+    largest?.field,
+  )
+}
+
 export function asRefusal(error: Error, log: Logger): Refusal {
-  if (error instanceof Refusal) return error
-  if (sqlState(error) === NUMBER_TOO_LARGE)
-    return invalid('tooLarge', say('A figure is too large for the books.'))
+  const refusal = error instanceof Refusal ? error : overflowOf(error, null)
+  if (refusal) return refusal
   // A failed query's own message lists its parameters, which are users' data.
   const cause = error.cause instanceof Error ? error.cause : error
   const outage = outageOf(sqlState(error) ?? '', cause)

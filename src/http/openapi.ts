@@ -16,7 +16,15 @@ export interface RouteDoc {
 const jsonSchema = (schema: z.ZodType): z.core.JSONSchema.BaseSchema =>
   z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' })
 
-const REFUSAL = z.object({ error: z.string(), code: z.string(), field: z.string().optional() })
+const REFUSAL = z.object({
+  error: z.string().min(1),
+  code: z.string().min(1),
+  field: z.string().optional(),
+  phrase: z.object({
+    text: z.string(),
+    values: z.record(z.string(), z.union([z.string(), z.number()])).optional(),
+  }),
+})
 
 function operation({ path, summary, needs, brokers, body, query }: RouteDoc): object {
   const inPath = [...path.matchAll(/:(\w+)/g)].map(([, name]) => ({
@@ -25,9 +33,13 @@ function operation({ path, summary, needs, brokers, body, query }: RouteDoc): ob
     required: true,
     schema: { type: 'string' },
   }))
-  const inQuery = Object.entries((query && jsonSchema(query).properties) ?? {}).map(
-    ([name, schema]) => ({ name, in: 'query', schema }),
-  )
+  const { properties = {}, required = [] } = query ? jsonSchema(query) : {}
+  const inQuery = Object.entries(properties).map(([name, schema]) => ({
+    name,
+    in: 'query',
+    required: required.includes(name),
+    schema,
+  }))
   return {
     summary,
     'x-needs': needs,
