@@ -14,6 +14,7 @@ import { z } from 'zod'
 import type { Books } from '../../books/books'
 import { postInBulk } from '../../books/post'
 import type { Api } from '../../http/api'
+import { overflowOf } from '../../http/errors'
 import { myCompanies } from '../companies/companies-service'
 import type { Feature } from '../feature'
 import { itemImporter } from './import-items'
@@ -85,9 +86,8 @@ async function enterAll(
     for (const [index, { row, enter }] of additions.entries()) {
       if (isTimeToAnalyze(index)) await books.db.execute(ANALYZE)
       await enter(books).catch((error: unknown) => {
-        throw error instanceof Refusal
-          ? refusedAt([{ row: row.number, phrase: error.phrase }])
-          : error
+        const refusal = error instanceof Refusal ? error : overflowOf(error, null)
+        throw refusal ? refusedAt([{ row: row.number, phrase: refusal.phrase }]) : error
       })
     }
   })

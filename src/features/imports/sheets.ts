@@ -18,14 +18,17 @@ export interface Sheet {
 
 const MEGABYTE = 1024 * 1024
 const MOST = {
-  /** Room for a title, totals and empty rows around the most records allowed. */
+  /** Room for a title and totals around the most records allowed. */
+  filledRows: MAX_IMPORT_ROWS + 100,
+  /** And for an empty row after each. */
   rows: 2 * MAX_IMPORT_ROWS + 100,
   columns: 1000,
   cells: 2_000_000,
   characters: 20_000_000,
   bytes: 100 * MEGABYTE,
 }
-const READER = { heapMegabytes: 512, seconds: 60, tooLarge: 20 }
+const READER = { heapMegabytes: 512, seconds: 60 }
+const EXITS = { unreadable: 1, tooLarge: 20, tooManyRows: 21 }
 const DELIMITERS = [',', ';', '\t', '|']
 /** Enough of a text to hold its headings. */
 const START_OF_TEXT = 50_000
@@ -49,34 +52,32 @@ const holdsTooMuch = (): Refusal =>
 
 const oneAtATime = pLimit(1)
 
-async function runReader(input: Buffer | string, delimiter?: string): Promise<Sheet[]> {
-  const task = JSON.stringify({ delimiter, most: MOST, tooLarge: READER.tooLarge })
+interface TextForm {
+  encoding: string
+  delimiter?: string
+}
+
+async function runReader(bytes: Buffer, text?: TextForm): Promise<Sheet[]> {
+  const task = JSON.stringify({ text, most: MOST, exits: EXITS })
   const reading = promisify(execFile)(
     process.execPath,
     [`--max-old-space-size=${READER.heapMegabytes}`, WORKBOOK_READER, task],
     { timeout: READER.seconds * 1000, killSignal: 'SIGKILL', maxBuffer: MOST.bytes },
   )
   // A reader that ends early is reported by its exit.
-  reading.child.stdin?.on('error', () => undefined).end(input)
+  reading.child.stdin?.on('error', () => undefined).end(bytes)
   const { stdout } = await reading.catch((error: ExecFileException) => {
     if (error.syscall) throw error
+    if (error.code === EXITS.tooManyRows) throw tooManyRows()
     // Anything but a plain error is a limit: of the file, the heap or the time.
-    throw error.code === 1
-      ? unreadable(say('This workbook cannot be opened. It may be damaged or have a password.'))
-      : holdsTooMuch()
+    if (error.code !== EXITS.unreadable) throw holdsTooMuch()
+    throw unreadable(
+      text
+        ? say('This is neither a workbook nor UTF-8 text. Save it as Excel or as "CSV UTF-8".')
+        : say('This workbook cannot be opened. It may be damaged or have a password.'),
+    )
   })
   return JSON.parse(stdout) as Sheet[]
-}
-
-function decoded(bytes: Buffer): string {
-  const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8'
-  try {
-    return new TextDecoder(encoding, { fatal: true }).decode(bytes)
-  } catch {
-    throw unreadable(
-      say('This is neither a workbook nor UTF-8 text. Save it as Excel or as "CSV UTF-8".'),
-    )
-  }
 }
 
 /** A title or `1,23,456` misleads a guess at a text's delimiter, so `likeliest` judges by the headings. */
@@ -92,13 +93,16 @@ export async function readSheets(
   if (/^(504b0304|d0cf11e0|(efbbbf)?3c)/.test(bytes.toString('hex', 0, 4)))
     return oneAtATime(runReader, bytes)
 
-  const text = decoded(bytes)
-  const start = text.slice(0, START_OF_TEXT).replace(/\r\n?/g, '\n')
+  const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8'
+  const start = new TextDecoder(encoding)
+    .decode(bytes.subarray(0, START_OF_TEXT))
+    .replace(/\r\n?/g, '\n')
   const readings: Sheet[] = DELIMITERS.map((delimiter) => ({
     name: '',
     rows: Papa.parse<string[]>(start, { delimiter }).data,
   }))
-  return oneAtATime(runReader, text, DELIMITERS[readings.indexOf(likeliest(readings))])
+  const delimiter = DELIMITERS[readings.indexOf(likeliest(readings))]
+  return oneAtATime(runReader, bytes, { encoding, delimiter })
 }
 
 export const isCutShort = ({ rows }: Sheet): boolean =>

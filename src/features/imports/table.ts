@@ -50,8 +50,24 @@ function findHeader(
   return best
 }
 
-const isTotal = (cells: string[]): boolean =>
-  /^(grand |sub ?-?)?totals? ?:?$/i.test(cells.find(Boolean) ?? '')
+const isTotal = (first: string): boolean => /^(grand |sub ?-?)?totals? ?:?$/i.test(first)
+
+interface Line {
+  number: number
+  cells: string[]
+}
+
+/** Rows are counted by their first value, so a file that is too long is refused before it is tidied. */
+function linesBelow(sheet: Sheet, at: number, header: string[]): Line[] {
+  const [firstHeading, headings] = [header.find(Boolean), header.join()]
+  const lines = sheet.rows.flatMap((row, index) => {
+    const first = tidy(row.find(tidy) ?? '')
+    const repeatsHeadings = first === firstHeading && row.map(tidy).join() === headings
+    return index <= at || !first || isTotal(first) || repeatsHeadings ? [] : [{ index, row }]
+  })
+  if (lines.length > MAX_IMPORT_ROWS || isCutShort(sheet)) throw tooManyRows()
+  return lines.map(({ index, row }) => ({ number: index + 1, cells: row.map(tidy) }))
+}
 
 export interface Table extends Pick<ImportPreview, 'sheets' | 'sheet' | 'headings' | 'fields'> {
   rows: FileRow[]
@@ -68,11 +84,7 @@ export async function readTable(request: ImportRequest, fields: Fields): Promise
     sheets.filter(({ name }) => !request.sheet || name === request.sheet),
     fields,
   )
-  const lines = sheet.rows
-    .map((row, index) => ({ number: index + 1, cells: row.map(tidy) }))
-    .slice(at + 1)
-    .filter(({ cells }) => cells.some(Boolean) && !isTotal(cells) && cells.join() !== header.join())
-  if (lines.length > MAX_IMPORT_ROWS || isCutShort(sheet)) throw tooManyRows()
+  const lines = linesBelow(sheet, at, header)
 
   const faults: RowRemark[] = []
   if (sheet.brokenRow)
@@ -98,7 +110,7 @@ export async function readTable(request: ImportRequest, fields: Fields): Promise
     return { key, title, column }
   })
 
-  const rowOf = ({ number, cells }: (typeof lines)[number]): FileRow => {
+  const rowOf = ({ number, cells }: Line): FileRow => {
     const cellOf = (title: string, column: number | null): { heading: string; value?: string } =>
       column === null
         ? { heading: title }

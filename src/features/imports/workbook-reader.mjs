@@ -1,14 +1,28 @@
 // A process of its own, since a small file can be made to take any amount of memory or time.
-// It reads a workbook, or text with the given delimiter, from its input, and prints the sheets as JSON.
+// It reads a workbook, or text of the given form, from its input, and prints the sheets as JSON.
 import { buffer } from 'node:stream/consumers'
 import { inflateRawSync } from 'node:zlib'
 
-const { delimiter, most, tooLarge } = JSON.parse(process.argv[2])
+const { text, most, exits } = JSON.parse(process.argv[2])
 const left = { ...most }
 
 function spend(what, amount) {
   left[what] -= amount
-  if (left[what] < 0) process.exit(tooLarge)
+  if (left[what] < 0) process.exit(exits.tooLarge)
+}
+
+function checkRows(filledRows) {
+  if (filledRows > most.filledRows) process.exit(exits.tooManyRows)
+}
+
+/** Counting a sheet's values takes a small part of the time and memory that parsing them would. */
+function skim(xml) {
+  let [cells, filledRows, isFilled] = [0, 0, false]
+  for (const [, endsRow] of xml.matchAll(/<\/(?:(row)|(?<!>..)[vt])>/g)) {
+    if (!endsRow && !isFilled) checkRows(++filledRows)
+    if (!endsRow && ++cells > most.cells) process.exit(exits.tooLarge)
+    isFilled = !endsRow
+  }
 }
 
 /** In the shape in which SheetJS calls zlib. A zip's own word on its size is not trusted. */
@@ -17,10 +31,11 @@ class InflateRaw {
     try {
       const unpacked = inflateRawSync(packed, { info: true, maxOutputLength: left.bytes + 1 })
       spend('bytes', unpacked.buffer.length)
+      skim(unpacked.buffer.toString('latin1'))
       this.bytesRead = unpacked.engine.bytesWritten
       return unpacked.buffer
     } catch (error) {
-      if (error.code === 'ERR_BUFFER_TOO_LARGE') process.exit(tooLarge)
+      if (error.code === 'ERR_BUFFER_TOO_LARGE') process.exit(exits.tooLarge)
       throw error
     }
   }
@@ -28,7 +43,7 @@ class InflateRaw {
 
 function counted(cells) {
   const row = cells.slice(0, cells.findLastIndex(Boolean) + 1)
-  if (row.length > most.columns) process.exit(tooLarge)
+  if (row.length > most.columns) process.exit(exits.tooLarge)
   spend('cells', row.length)
   for (const cell of row) spend('characters', cell.length)
   return row
@@ -67,10 +82,13 @@ async function workbookSheets(bytes) {
 
 async function textSheets(bytes) {
   const { default: Papa } = await import('papaparse')
-  const text = bytes.toString().replace(/\r\n?/g, '\n')
-  const { data, errors } = Papa.parse(text, { delimiter, preview: most.rows })
-  return [{ name: '', rows: data.map(counted), brokenRow: errors[0] && (errors[0].row ?? 0) + 1 }]
+  const { encoding, delimiter } = text
+  const lines = new TextDecoder(encoding, { fatal: true }).decode(bytes).replace(/\r\n?/g, '\n')
+  const { data, errors } = Papa.parse(lines, { delimiter, preview: most.rows })
+  const rows = data.map(counted)
+  checkRows(rows.filter((row) => row.length).length)
+  return [{ name: '', rows, brokenRow: errors[0] && (errors[0].row ?? 0) + 1 }]
 }
 
-const sheets = await (delimiter ? textSheets : workbookSheets)(await buffer(process.stdin))
+const sheets = await (text ? textSheets : workbookSheets)(await buffer(process.stdin))
 process.stdout.write(JSON.stringify(sheets))
