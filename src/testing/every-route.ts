@@ -5,21 +5,23 @@ import { rows } from '../db/sql'
 import { enterDemo, SAMPLE_LOGINS } from '../demo/demo'
 import { caller, signUp, withLine } from './test-books'
 
-export async function writeRoutes(server) {
+export async function everyRoute(server) {
   const { paths } = await caller(server).get('/openapi.json')
   return Object.entries(paths).flatMap(([path, methods]) =>
-    Object.entries(methods)
-      .filter(([method]) => method !== 'get')
-      .map(([method, operation]) => ({
-        method: method.toUpperCase(),
-        path,
-        name: `${method.toUpperCase()} ${path}`,
-        summary: operation.summary,
-        inCompany: !['anyone', 'user'].includes(operation['x-needs']),
-        pattern: new RegExp(`^${server.url}${path.replace(/\{\w+\}/g, '[^/]+')}(\\?|$)`),
-      })),
+    Object.entries(methods).map(([method, operation]) => ({
+      method: method.toUpperCase(),
+      path,
+      name: `${method.toUpperCase()} ${path}`,
+      summary: operation.summary,
+      operation,
+      inCompany: !['anyone', 'user'].includes(operation['x-needs']),
+      pattern: new RegExp(`^${server.url}${path.replace(/\{(\w+)\}/g, '(?<$1>[^/?]+)')}(\\?|$)`),
+    })),
   )
 }
+
+export const writeRoutes = async (server) =>
+  (await everyRoute(server)).filter(({ method }) => method !== 'GET')
 
 const credentials = { username: 'user', password: 'secret' }
 
