@@ -3,6 +3,7 @@ import type { Item, Unit } from '@textile/core/item'
 import { workedLine } from '@textile/core/job-outcome'
 import type {
   Grade,
+  JobIssueInput,
   JobReceipt,
   LineOutcome,
   LotView,
@@ -11,7 +12,7 @@ import type {
 } from '@textile/core/job-work'
 import { exact, plain, sum, typed } from '@textile/core/money'
 import { BLANK_MEASURE } from '@/components/document/measure-fields'
-import { draftOf } from '@/lib/form'
+import { draftOf, type RecordForm } from '@/lib/form'
 import { dotted } from '@/lib/i18n'
 import { newId } from '@/lib/new-id'
 import { BLANK_TRANSPORT } from '../invoices/invoice-draft'
@@ -51,6 +52,7 @@ const BLANK_ISSUE = {
   lines: [BLANK_LOT],
 }
 export type IssueDraft = typeof BLANK_ISSUE
+export type IssueForm = RecordForm<IssueDraft, JobIssueInput>
 
 export const lotDraft = (values?: object): typeof BLANK_LOT => typedDraft(BLANK_LOT, values)
 
