@@ -97,10 +97,10 @@ const statement = z.object({
 
 export const gstr2bFile = z
   .looseObject({})
-  .refine(
-    (file) => typeof file.data === 'object',
-    label('This is not a GSTR-2B file. Download its JSON from the portal.'),
-  )
+  .refine((file) => typeof file.data === 'object', {
+    error: label('This is not a GSTR-2B file. Download its JSON from the portal.'),
+    path: ['data'],
+  })
   .pipe(z.object({ data: statement }))
   .transform(({ data }) => ({
     gstin: data.gstin,
