@@ -18,6 +18,11 @@ async function type({ page }, ...strokes) {
   }
 }
 
+const latest = async ({ user, at }, collection) => {
+  await expect.poll(async () => (await user.get(at(collection))).rows.length).toBe(1)
+  return user.get(`/${collection}/${(await user.get(at(collection))).rows[0].id}`)
+}
+
 test('on a desk, a two-line bill is entered with the keyboard alone', async () => {
   const books = await openBooks(server)
   await books.party('customer', '27', { name: 'Ambika Cloth' })
@@ -29,6 +34,7 @@ test('on a desk, a two-line bill is entered with the keyboard alone', async () =
   await desk.see('Maharashtra (27)')
   await type(
     desk,
+    '5/6/26',
     '{Enter}',
     '30',
     '{Enter}',
@@ -48,19 +54,42 @@ test('on a desk, a two-line bill is entered with the keyboard alone', async () =
 
   const [{ id }] = (await books.user.get(books.at('invoices'))).rows
   expect(await books.reread({ id })).toMatchObject({
+    date: '2026-06-05',
     creditDays: 30,
     lines: [{ itemName: 'Rayon printed' }, { itemName: 'Rayon plain' }],
   })
-  await desk.tap('Close')
+  await type(desk, '{Alt+KeyN}')
+  await desk.see('Add line')
   await desk.tap('Sales')
   await desk.see('Number')
   await desk.shot('desk-sales')
 })
 
-const latest = async ({ user, at }, collection) => {
-  await expect.poll(async () => (await user.get(at(collection))).rows.length).toBe(1)
-  return user.get(`/${collection}/${(await user.get(at(collection))).rows[0].id}`)
-}
+test('on a desk, a failed save goes to the field at fault, and takas are typed in a run', async () => {
+  const books = await openBooks(server)
+  await books.party('customer', '24', { name: 'Ambika' })
+  await books.item({ name: 'Rayon plain' })
+  const desk = await newPhone(books, { ...DESK, path: '/invoices/new?kind=sale' })
+  const focused = () => desk.page.evaluate(() => globalThis.document.activeElement.ariaLabel)
+  await desk.see('Add line')
+
+  await desk.fill({ Date: '31/2' })
+  await type(desk, '{Enter}', '{Enter}', 'rayon', '{Enter}', '{Enter}', '50', '{Enter}')
+  await type(desk, '{Tab}', '{Enter}', '{Tab}', '{Enter}', '{Enter}', '{Enter}')
+  await type(desk, '102.5', '{Enter}', '97.5', '{Enter}', '{Enter}')
+  await desk.see('2 takas, 200 m')
+
+  await type(desk, '{Control+KeyS}')
+  await expect.poll(focused).toBe('Customer')
+  await type(desk, 'amb', '{Enter}', '{Control+KeyS}')
+  await desk.see('Type the day first')
+  await expect.poll(focused).toBe('Date')
+  await type(desk, '050626', '{Control+KeyS}')
+  expect(await latest(books, 'invoices')).toMatchObject({
+    date: '2026-06-05',
+    lines: [{ qty: '200.000', rate: '50.000' }],
+  })
+})
 
 test('on a desk, a receipt against bills is entered with the keyboard alone', async () => {
   const books = await openBooks(server)
@@ -195,6 +224,7 @@ test.each([
     `/vouchers/new?partyId=${buyer.id}`,
     '/orders/new',
     '/job-issues/new',
+    '/job-work',
     '/portal',
     '/audit',
     '/reports',

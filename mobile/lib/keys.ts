@@ -1,7 +1,7 @@
 import type { TextInputProps } from 'react-native'
 
-/** `save` is Ctrl+S or Ctrl+Enter; `addLine` is Alt+N, and `addPartyLine` Alt+P. */
-export type Shortcut = 'save' | 'addLine' | 'addPartyLine' | 'up' | 'down'
+/** `save` is Ctrl+S or Ctrl+Enter; `addLine` and, after a save, `another` are Alt+N; `addPartyLine` is Alt+P. */
+export type Shortcut = 'save' | 'addLine' | 'addPartyLine' | 'another' | 'up' | 'down'
 
 // A phone has no such keys. The browser's twin does the work.
 
@@ -18,6 +18,9 @@ export function useControlKeys(): void {}
 export function moveOn(_card?: string): void {}
 
 export function startAtFirstField(): void {}
+
+/** Focuses the first field with an error, which may be a picker or a date. */
+export function goToFault(): void {}
 
 /** For a field whose text is replaced by what is typed next. */
 export const SELECT_ON_FOCUS: TextInputProps = { selectTextOnFocus: true }

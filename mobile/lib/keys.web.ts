@@ -10,6 +10,7 @@ const KEYS: Record<Shortcut, (event: KeyboardEvent) => boolean> = {
     (event.ctrlKey || event.metaKey) && ['KeyS', 'Enter'].includes(event.code) && !sheetIsOpen(),
   addLine: (event) => event.altKey && event.code === 'KeyN' && !sheetIsOpen(),
   addPartyLine: (event) => event.altKey && event.code === 'KeyP' && !sheetIsOpen(),
+  another: (event) => event.altKey && event.code === 'KeyN',
   up: (event) => event.key === 'ArrowUp',
   down: (event) => event.key === 'ArrowDown',
 }
@@ -114,6 +115,14 @@ export function moveOn(card?: string): void {
 
 export function startAtFirstField(): void {
   setTimeout(() => stopsInFront()[0]?.focus())
+}
+
+export function goToFault(): void {
+  const marked = '[aria-invalid="true"], [data-invalid="true"]'
+  if (document.activeElement?.matches(marked)) return
+  stopsInFront()
+    .find((stop) => stop.matches(marked))
+    ?.focus()
 }
 
 // The library's own selecting waits for a timer, by when it would take in the first digits typed.

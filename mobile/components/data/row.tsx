@@ -18,7 +18,7 @@ export interface RowProps {
   children?: ReactNode
 }
 
-const BOX = 'min-h-12 flex-row items-center gap-3 rounded-control border px-4 py-3'
+const BOX = 'min-h-12 grow flex-row items-center gap-3 rounded-control border px-4 py-3'
 
 /** The outlined row of every list. */
 export function Row({

@@ -1,6 +1,8 @@
+import { formatDay, type Day } from '@textile/core/dates'
 import clsx from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
+import { t } from '@/lib/i18n'
 import { Badges } from '../ui/badge'
 import { Text } from '../ui/text'
 import type { RowProps } from './row'
@@ -14,13 +16,31 @@ export interface Column<Item> {
 }
 
 export const titleCell = (_item: unknown, row: RowProps): ReactNode => (
-  <Text strong numberOfLines={1}>
+  <Text strong numberOfLines={2}>
     {row.title}
   </Text>
 )
 export const badgesCell = (_item: unknown, row: RowProps): ReactNode => (
   <Badges badges={row.badges ?? []} />
 )
+
+export const dateColumn = (): Column<{ date: Day }> => ({
+  title: t('Date'),
+  share: 2.4,
+  cell: ({ date }) => formatDay(date),
+})
+export const numberColumn = (): Column<{ number: string | null }> => ({
+  title: t('Number'),
+  share: 2.8,
+  cell: ({ number }) => number,
+})
+/** The row's own figure. */
+export const figureColumn = (title: string): Column<unknown> => ({
+  title,
+  share: 2.8,
+  figure: true,
+  cell: (_item, row) => row.figure,
+})
 
 const LINE = 'flex-row items-center gap-4 border-b border-line px-3'
 

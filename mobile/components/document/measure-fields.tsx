@@ -6,7 +6,7 @@ import { draftOf, setField } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { NumberField, TextField } from '../form/fields'
 import { useHasError } from '../form/use-field'
-import { FieldRow, Fold } from '../layout/section'
+import { Columns, FieldRow, Fold } from '../layout/section'
 import { TakaField } from './taka-field'
 
 export const BLANK_MEASURE = {
@@ -87,48 +87,59 @@ export function MeasureFields<Draft extends FieldValues>({
   const byTaka = measure.takas.length > 0
   return (
     <Fold
+      slim
       title={t('Pieces, takas and design')}
       summary={describeMeasure({ ...draft, ...measure })}
       open={usual || hasError}
     >
-      <FieldRow>
-        <NumberField
-          grow
-          whole
-          form={form}
-          name={`${line}.pieces`}
-          label={t('Pieces')}
-          readOnly={byTaka}
-          onChanged={workOut}
-        />
-        {!byTaka && (
-          <NumberField grow form={form} name={`${line}.cut`} label={t('Cut')} onChanged={workOut} />
-        )}
-        <NumberField
-          grow
-          form={form}
-          name={`${line}.fold`}
-          label={t('Fold (L)')}
-          placeholder="100"
-          onChanged={workOut}
-        />
-      </FieldRow>
-      <TakaField
-        form={form}
-        name={`${line}.takas`}
-        label={t('Taka list')}
-        unit={unit}
-        onChanged={takeTakas}
-        hint={
-          folded && measure.fold
-            ? t('{{qty}} {{unit}} before fold', { qty: formatQty(folded), unit })
-            : undefined
-        }
-      />
-      <FieldRow>
-        <TextField grow form={form} name={`${line}.design`} label={t('Design')} />
-        <TextField grow form={form} name={`${line}.shade`} label={t('Shade')} />
-      </FieldRow>
+      <Columns>
+        <FieldRow>
+          <NumberField
+            grow
+            whole
+            form={form}
+            name={`${line}.pieces`}
+            label={t('Pieces')}
+            readOnly={byTaka}
+            onChanged={workOut}
+          />
+          {!byTaka && (
+            <NumberField
+              grow
+              form={form}
+              name={`${line}.cut`}
+              label={t('Cut')}
+              onChanged={workOut}
+            />
+          )}
+          <NumberField
+            grow
+            form={form}
+            name={`${line}.fold`}
+            label={t('Fold (L)')}
+            placeholder="100"
+            onChanged={workOut}
+          />
+        </FieldRow>
+        <Columns>
+          <TakaField
+            form={form}
+            name={`${line}.takas`}
+            label={t('Taka list')}
+            unit={unit}
+            onChanged={takeTakas}
+            hint={
+              folded && measure.fold
+                ? t('{{qty}} {{unit}} before fold', { qty: formatQty(folded), unit })
+                : undefined
+            }
+          />
+          <FieldRow>
+            <TextField grow form={form} name={`${line}.design`} label={t('Design')} />
+            <TextField grow form={form} name={`${line}.shade`} label={t('Shade')} />
+          </FieldRow>
+        </Columns>
+      </Columns>
     </Fold>
   )
 }

@@ -2,6 +2,7 @@ import { formatQty, plain, sum } from '@textile/core/money'
 import { useRef, useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { FlatList, Pressable, View, type TextInput } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { spoken, t } from '@/lib/i18n'
 import { FigureStrip } from '../data/facts'
 import type { FieldProps } from '../form/fields'
@@ -28,6 +29,7 @@ function TakaSheet({ title, takas, unit, onChange, onClose }: TakaSheetProps): R
   /** The taka being corrected; else the next one is being typed. */
   const [editing, setEditing] = useState<number | null>(null)
   const input = useRef<TextInput>(null)
+  const isDesk = useIsDesk()
   const grid = useRef<FlatList<string>>(null)
 
   function take(typed: string): boolean {
@@ -98,7 +100,7 @@ function TakaSheet({ title, takas, unit, onChange, onClose }: TakaSheetProps): R
         value={text}
         error={error}
         onChangeText={change}
-        onSubmitEditing={() => take(text)}
+        onSubmitEditing={() => (isDesk && editing === null && !text ? onClose() : take(text))}
       />
       <ButtonRow>
         {editing === null ? (

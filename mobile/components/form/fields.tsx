@@ -4,6 +4,7 @@ import { STATES, stateName } from '@textile/core/states'
 import { useState, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
 import { Platform } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { SELECT_ON_FOCUS } from '@/lib/keys'
 import { Chips, type Option } from '../ui/chips'
@@ -28,6 +29,20 @@ export function TextField<Draft extends FieldValues>({
 }: TypedProps<Draft>): ReactElement {
   const { value, onChange, ...field } = useField<string, Draft>({ form, name }, onChanged)
   return <Input {...input} {...field} value={value} onChangeText={onChange} />
+}
+
+/** One line high on a desk, where a taller box would push the document's lines out of view. */
+export function RemarksField<Draft extends FieldValues>(
+  props: Omit<TypedProps<Draft>, 'label'>,
+): ReactElement {
+  return (
+    <TextField
+      multiline
+      numberOfLines={useIsDesk() ? 1 : undefined}
+      label={t('Remarks')}
+      {...props}
+    />
+  )
 }
 
 /** Codes and numbers that are written in capitals, such as a PAN or a vehicle's. */

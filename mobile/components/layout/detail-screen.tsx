@@ -1,5 +1,5 @@
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 import type { Stored } from '@textile/core/fields'
 import { useCan, useCanEnter, useCompany } from '@/lib/company'
 import { t } from '@/lib/i18n'
@@ -7,6 +7,7 @@ import { goBack } from '@/lib/navigation'
 import { remove, type Removable } from '../data/removal'
 import { Button, IconButton } from '../ui/button'
 import { Screen, type ScreenProps } from './screen'
+import { Beside } from './section'
 
 interface DetailScreenProps extends ScreenProps {
   collection: string
@@ -14,6 +15,8 @@ interface DetailScreenProps extends ScreenProps {
   /** Whether the record can be edited at all; the user's right is checked here. */
   editable?: boolean
   removal?: Removable['how'] | false
+  /** Its details and next steps, which a desk shows beside the record. */
+  aside?: ReactNode
 }
 
 /** A record's own screen, with Edit, its history, and Cancel or Delete for those who may. */
@@ -23,6 +26,7 @@ export function DetailScreen({
   editable,
   removal: how,
   actions,
+  aside,
   children,
   ...screen
 }: DetailScreenProps): ReactElement {
@@ -52,18 +56,34 @@ export function DetailScreen({
       )}
     </>
   )
+  const removing = how && canDelete && (
+    <Button
+      look="danger"
+      icon="trash-outline"
+      label={how === 'cancel' ? t('Cancel this document') : t('Delete')}
+      onPress={async () =>
+        (await remove({ collection, id, version, name: screen.title, how })) && goBack()
+      }
+    />
+  )
   return (
-    <Screen {...screen} actions={headerActions}>
-      {children}
-      {how && canDelete && (
-        <Button
-          look="danger"
-          icon="trash-outline"
-          label={how === 'cancel' ? t('Cancel this document') : t('Delete')}
-          onPress={async () =>
-            (await remove({ collection, id, version, name: screen.title, how })) && goBack()
+    <Screen {...screen} wide={Boolean(aside)} actions={headerActions}>
+      {aside ? (
+        <Beside
+          aside={
+            <>
+              {aside}
+              {removing}
+            </>
           }
-        />
+        >
+          {children}
+        </Beside>
+      ) : (
+        <>
+          {children}
+          {removing}
+        </>
       )}
     </Screen>
   )

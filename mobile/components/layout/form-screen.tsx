@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { useIsDesk } from '@/lib/desk'
 import type { FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
-import { startAtFirstField, useEnterMovesOn, useShortcut } from '@/lib/keys'
+import { goToFault, startAtFirstField, useEnterMovesOn, useShortcut } from '@/lib/keys'
 import { isAddressOf, useWarnOnClose } from '@/lib/warn-on-close'
 import { Button } from '../ui/button'
 import { confirm } from '../ui/confirm'
@@ -52,13 +52,12 @@ export function FormFault({ form }: { form: FormStatus }): ReactElement | null {
   const [message, setMessage] = useState<string | null>(null)
   useEffect(() => {
     // A moment later: the fault may still be opening the step or the fold that holds its field.
-    const timer = setTimeout(
-      () =>
-        setMessage(
-          fault && (reveal(fault.field) ? t('Mend the marked field to go on.') : fault.message),
-        ),
-      30,
-    )
+    const timer = setTimeout(() => {
+      if (!fault) return setMessage(null)
+      const isMarked = reveal(fault.field)
+      if (isMarked) goToFault()
+      setMessage(isMarked ? t('Mend the marked field to go on.') : fault.message)
+    }, 30)
     return () => clearTimeout(timer)
   }, [fault, reveal])
   return fault && message ? <Notice tone="danger" message={message} /> : null
@@ -70,6 +69,10 @@ interface FormScreenProps extends ScreenProps {
   saveLabel?: string
   /** Above the button, such as live totals. */
   summary?: ReactNode
+  /** On a desk, a second way to finish, next to the button. */
+  beside?: ReactNode
+  /** Saving cancels or destroys something. */
+  danger?: boolean
 }
 
 export function FormScreen({
@@ -77,6 +80,8 @@ export function FormScreen({
   onSave,
   saveLabel,
   summary,
+  beside,
+  danger,
   ...screen
 }: FormScreenProps): ReactElement {
   useLeaveGuard(form)
@@ -84,13 +89,14 @@ export function FormScreen({
   const save = (
     <Button
       label={saveLabel ?? t('Save')}
+      look={danger ? 'danger' : 'filled'}
       keys="Ctrl+S"
       busy={form.busy}
       onPress={() => onSave()}
     />
   )
   const actions = useIsDesk() ? (
-    <View className="flex-row items-center gap-6">
+    <View className="flex-row items-center gap-3">
       <View className="flex-1">
         {summary ?? (
           <Text size="label" color="muted">
@@ -98,7 +104,8 @@ export function FormScreen({
           </Text>
         )}
       </View>
-      <View className="min-w-56">{save}</View>
+      {beside}
+      <View className="min-w-48">{save}</View>
     </View>
   ) : (
     <>
@@ -112,5 +119,5 @@ export function FormScreen({
       {actions}
     </>
   )
-  return <Screen {...screen} footer={footer} />
+  return <Screen {...screen} wideFooter footer={footer} />
 }

@@ -12,7 +12,7 @@ import { remove, type Removable } from '../data/removal'
 import type { RowProps } from '../data/row'
 import { EmptyBox, Waiting } from '../data/states'
 import { SwipeRow, type SwipeAction } from '../data/swipe-row'
-import { badgesCell, TableHead, TableRow, titleCell, type Column } from '../data/table'
+import { TableHead, TableRow, type Column } from '../data/table'
 import { Button } from '../ui/button'
 import { Chips, type Option } from '../ui/chips'
 import { Input } from '../ui/input'
@@ -41,16 +41,9 @@ interface ListScreenProps<Item> extends Pick<
   searchHint: string
   above?: ReactNode
   row(item: Item): ListRow
-  /** The table on a desk; else its columns are the parts of the row. */
-  columns?: Column<Item>[]
+  /** The table on a desk. */
+  columns: Column<Item>[]
 }
-
-const usualColumns = (): Column<unknown>[] => [
-  { title: t('Name'), share: 3, cell: titleCell },
-  { title: t('Details'), share: 4, cell: (_item, row) => row.subtitle },
-  { title: t('Status'), share: 3, cell: badgesCell },
-  { title: '', share: 2, figure: true, cell: (_item, row) => row.figure },
-]
 
 function useSettled(text: string): string {
   const [settled, setSettled] = useState(text)
@@ -70,7 +63,7 @@ export function ListScreen<Item extends { id: string; version?: number }>({
   searchHint,
   above,
   row,
-  columns = usualColumns(),
+  columns,
   add,
   ...screen
 }: ListScreenProps<Item>): ReactElement {

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../ui/button'
 import { Icon } from '../ui/icon'
 import { Text } from '../ui/text'
 import { BannerSlot } from './banner-slot'
+import { ASIDE } from './section'
 
 export interface ScreenProps {
   title: string
@@ -25,6 +26,10 @@ export interface ScreenProps {
   underTitle?: ReactNode
   /** Pinned above the keyboard. */
   footer?: ReactNode
+  /** On a desk the footer runs across the page, and does not keep to its right. */
+  wideFooter?: boolean
+  /** It lays things side by side on a desk, and so takes a table's width. */
+  wide?: boolean
   /** The round button; on a desk, where it would hide a table's figures, a button in the header. */
   add?: { label: string; href: string } | false
   /** The child scrolls by itself, and takes the whole width. */
@@ -40,8 +45,12 @@ export interface ScreenProps {
 /** Keeps a line readable on a tablet or a desk. */
 export const COLUMN = 'w-full max-w-[1040px] self-center'
 
-/** In characters: more than fits a phone's header beside its actions. */
-const LONG_TITLE = 22
+/** A single column is narrower, so that the eye gets from a label to its figure. */
+const columnOf = ({ wide, fixed }: Pick<ScreenProps, 'wide' | 'fixed'>): string =>
+  wide || fixed ? COLUMN : 'w-full max-w-[720px] self-center'
+
+/** In characters: what fits one line of a phone's header. */
+const TITLE_ROOM = { alone: 26, besideActions: 19 }
 
 function Header({
   title,
@@ -52,18 +61,20 @@ function Header({
   underTitle,
   add,
   onBack = goBack,
+  ...width
 }: ScreenProps): ReactElement {
   const { top } = useSafeAreaInsets()
   const isDesk = useIsDesk()
+  const isLong = !isDesk && title.length > (actions ? TITLE_ROOM.besideActions : TITLE_ROOM.alone)
   const blue = kind === 'entry'
   return (
     <View
       className={blue ? 'bg-primary' : 'bg-page'}
-      style={{ paddingTop: top + (kind === 'tab' ? 12 : 4) }}
+      style={{ paddingTop: top + (kind === 'tab' || isDesk ? 12 : 4) }}
     >
       <View
         className={clsx(
-          COLUMN,
+          columnOf(width),
           'min-h-14 flex-row items-center gap-1 pb-1 pr-2',
           kind === 'tab' ? 'pl-4' : 'pl-1',
         )}
@@ -81,9 +92,7 @@ function Header({
             <Text
               role="heading"
               strong
-              size={
-                kind === 'tab' ? 'tab' : title.length > LONG_TITLE && !isDesk ? 'section' : 'title'
-              }
+              size={kind === 'tab' ? 'tab' : isLong ? 'section' : 'title'}
               color={blue ? 'page' : 'ink'}
               numberOfLines={2}
             >
@@ -91,7 +100,7 @@ function Header({
             </Text>
           )}
           {subtitle ? (
-            <Text size="label" color={blue ? 'page' : 'muted'} numberOfLines={1}>
+            <Text size="label" color={blue ? 'page' : 'muted'} numberOfLines={2}>
               {subtitle}
             </Text>
           ) : null}
@@ -103,7 +112,7 @@ function Header({
           </View>
         )}
       </View>
-      {underTitle && <View className={COLUMN}>{underTitle}</View>}
+      {underTitle && <View className={columnOf(width)}>{underTitle}</View>}
     </View>
   )
 }
@@ -111,7 +120,8 @@ function Header({
 /** The one page frame: safe areas, header, scrolling, keyboard, footer and add button. */
 export function Screen(props: ScreenProps): ReactElement {
   const { kind = 'stack', footer, fixed, page, children } = props
-  const add = !useIsDesk() && props.add
+  const isDesk = useIsDesk()
+  const add = !isDesk && props.add
   const insets = useSafeAreaInsets()
   const focused = useIsFocused()
   const banner = useContext(BannerSlot)
@@ -133,7 +143,7 @@ export function Screen(props: ScreenProps): ReactElement {
         ) : (
           <ScrollView key={page} keyboardShouldPersistTaps="handled">
             <View
-              className={clsx(COLUMN, 'gap-6 px-4 pt-4')}
+              className={clsx(columnOf(props), 'gap-6 px-4 pt-4')}
               style={{ paddingBottom: (footer ? 0 : bottom) + (add ? 88 : 24) }}
             >
               {children}
@@ -142,7 +152,11 @@ export function Screen(props: ScreenProps): ReactElement {
         )}
         {footer && (
           <View className="border-t border-line" style={{ paddingBottom: bottom + 12 }}>
-            <View className={clsx(COLUMN, 'gap-2 px-4 pt-2')}>{footer}</View>
+            <View className={clsx(columnOf(props), 'px-4 pt-2')}>
+              <View className={clsx('gap-2', isDesk && !props.wideFooter && `${ASIDE} self-end`)}>
+                {footer}
+              </View>
+            </View>
           </View>
         )}
         {add && (

@@ -1,3 +1,4 @@
+import clsx from 'clsx'
 import { Children, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { useIsDesk } from '@/lib/desk'
@@ -22,7 +23,8 @@ export function Section({
         <Text role="heading" size="section" strong className="flex-1">
           {title}
         </Text>
-        {action}
+        {/* Its target is taller than the heading, and must not push the section down. */}
+        {action ? <View className="-my-3">{action}</View> : null}
       </View>
       {children}
     </View>
@@ -35,34 +37,43 @@ interface FoldProps {
   summary?: string
   /** Opens it each time this becomes true, as when a field inside has an error. */
   open?: boolean
+  /** On a desk it is one line without a box, so that a document's lines stay low. */
+  slim?: boolean
   children: ReactNode
 }
 
 /** Rare fields stay folded away. */
-export function Fold({ title, summary, open = false, children }: FoldProps): ReactElement {
+export function Fold({ title, summary, open = false, slim, children }: FoldProps): ReactElement {
   const [state, setState] = useState({ asked: open, shown: open })
   if (state.asked !== open) setState({ asked: open, shown: open || state.shown })
   const { shown } = state
+  const isSlim = useIsDesk() && slim
   return (
-    <View className="rounded-control border border-line">
+    <View className={isSlim ? '-my-2' : 'rounded-control border border-line'}>
       <Pressable
         role="button"
         aria-label={title}
         aria-expanded={shown}
+        hitSlop={isSlim ? 6 : 0}
         onPress={() => setState({ ...state, shown: !shown })}
-        className="min-h-12 flex-row items-center gap-3 px-3 py-2 active:opacity-60"
+        className={clsx(
+          'flex-row items-center active:opacity-60',
+          isSlim ? 'min-h-8 max-w-full gap-1 self-start' : 'min-h-12 gap-3 px-3 py-2',
+        )}
       >
-        <View className="flex-1">
-          <Text strong>{title}</Text>
+        <View className={isSlim ? 'shrink flex-row gap-2' : 'flex-1'}>
+          <Text strong size={isSlim ? 'label' : 'body'} color={isSlim ? 'primary-deep' : 'ink'}>
+            {title}
+          </Text>
           {summary && !shown ? (
-            <Text size="label" color="muted" numberOfLines={1}>
+            <Text size="label" color="muted" numberOfLines={1} className="shrink">
               {summary}
             </Text>
           ) : null}
         </View>
         <Icon name={shown ? 'chevron-up' : 'chevron-down'} size={18} color="muted" />
       </Pressable>
-      {shown && <View className="gap-3 px-3 pb-3">{children}</View>}
+      {shown && <View className={clsx('gap-3 pb-3', !isSlim && 'px-3')}>{children}</View>}
     </View>
   )
 }
@@ -86,6 +97,36 @@ export function Columns({ children }: { children: ReactNode }): ReactElement {
         children,
         (child) => child && <View className={isDesk ? 'flex-1 gap-3' : 'gap-3'}>{child}</View>,
       )}
+    </View>
+  )
+}
+
+/** As wide as a phone, so that what fits there fits here. */
+export const ASIDE = 'w-[360px]'
+
+/** A page's sections. On a desk `aside` stands at their right; on a phone it follows them. */
+export function Beside({
+  aside,
+  children,
+}: {
+  aside: ReactNode
+  children: ReactNode
+}): ReactElement {
+  const isDesk = useIsDesk()
+  return (
+    <View className={clsx('gap-6', isDesk && 'flex-row items-start')}>
+      <View className={clsx('gap-6', isDesk && 'flex-1')}>{children}</View>
+      <View className={clsx('gap-6', isDesk && ASIDE)}>{aside}</View>
+    </View>
+  )
+}
+
+/** Rows that lead somewhere: one under another on a phone, and three across on a desk. */
+export function Grid({ children }: { children: ReactNode }): ReactElement {
+  if (!useIsDesk()) return <Stacked>{children}</Stacked>
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {Children.map(children, (child) => child && <View className="w-1/3 p-1.5">{child}</View>)}
     </View>
   )
 }

@@ -24,7 +24,7 @@ interface SteppedScreenProps extends Pick<ScreenProps, 'title' | 'subtitle' | 'a
   /** Live totals, on the steps between the first and the last. */
   summary?: ReactNode
   saveLabel: string
-  /** What the review offers besides saving. A desk has no review, so it shows this under the form. */
+  /** What the review offers besides saving. A desk has no review, so it shows this in the footer. */
   beside?: ReactNode
   onSave(): unknown
 }
@@ -135,17 +135,21 @@ function StepByStep({
 /** A document's form: in steps on a phone, and on one page on a desk, where a review would only repeat it. */
 export function SteppedScreen(props: SteppedScreenProps): ReactElement {
   if (!useIsDesk()) return <StepByStep {...props} />
-  const { steps, beside, startAt: _first, ...screen } = props
+  const {
+    steps: [first, ...rest],
+    startAt: _first,
+    ...screen
+  } = props
   return (
-    <FormScreen {...screen}>
-      {steps
-        .filter(({ fields }, index) => index === 0 || fields)
+    <FormScreen {...screen} wide>
+      {first?.content}
+      {rest
+        .filter(({ fields }) => fields)
         .map(({ title, content }) => (
           <Section key={title} title={title}>
             {content}
           </Section>
         ))}
-      {beside}
     </FormScreen>
   )
 }

@@ -1,11 +1,13 @@
 import { formatDay, isDay } from '@textile/core/dates'
 import { useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { colors, textSizes } from '@/theme/tokens'
 import type { DateInputProps } from './date-input'
 import { boxClasses, Labelled } from './input'
 import { Text, textStyle } from './text'
+import { TypedDate } from './typed-date.web'
 
 const STYLE = {
   flex: 1,
@@ -16,16 +18,10 @@ const STYLE = {
   outline: 0,
   background: 'none',
   color: colors.ink,
-
   fontSize: textSizes.body,
 }
 
-export function DateInput({
-  value,
-  onChange,
-  clearable: _always,
-  ...labelling
-}: DateInputProps): ReactElement {
+function BrowserDate({ value, onChange, ...labelling }: DateInputProps): ReactElement {
   const [focused, setFocused] = useState(false)
   return (
     <Labelled {...labelling}>
@@ -59,4 +55,8 @@ export function DateInput({
       </View>
     </Labelled>
   )
+}
+
+export function DateInput({ clearable: _always, ...props }: DateInputProps): ReactElement {
+  return useIsDesk() ? <TypedDate {...props} /> : <BrowserDate {...props} />
 }

@@ -62,6 +62,8 @@ export interface InputProps extends Labelling, Omit<TextInputProps, 'className' 
   icon?: IconName
   /** A unit, shown inside the box. */
   suffix?: string
+  /** A control at the end of the box. */
+  trailing?: ReactNode
   mask?: Mask
 }
 
@@ -73,6 +75,7 @@ export function Input({
   bare,
   icon,
   suffix,
+  trailing,
   mask,
   onChangeText,
   ...props
@@ -82,7 +85,7 @@ export function Input({
   const size: TextStyle = {
     flex: 1,
     minWidth: 0,
-    minHeight: props.multiline ? 86 : 46,
+    minHeight: props.multiline && props.numberOfLines !== 1 ? 86 : 46,
     paddingHorizontal: 0,
     paddingVertical: props.multiline ? 12 : 0,
     outlineWidth: 0,
@@ -124,6 +127,7 @@ export function Input({
             {suffix}
           </Text>
         ) : null}
+        {trailing}
       </View>
     </Labelled>
   )
@@ -156,7 +160,7 @@ export function Opener({
         aria-haspopup="dialog"
         aria-label={text ? `${labelling.label}: ${text}` : labelling.label}
         disabled={disabled}
-        {...{ dataSet: { answered } }}
+        {...{ dataSet: { answered, invalid: Boolean(labelling.error) } }}
         onPress={onPress}
         className={clsx(boxClasses(labelling.error), 'active:bg-quiet')}
       >

@@ -1,8 +1,15 @@
-import type { AgencyBill, AgencyPayment } from '@textile/core/agency'
+import type { AgencyBill, AgencyPayment, PairNames } from '@textile/core/agency'
 import { formatDay } from '@textile/core/dates'
 import { exact, formatRupees } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { Shortcuts, type Shortcut } from '@/components/data/shortcuts'
+import {
+  badgesCell,
+  dateColumn,
+  figureColumn,
+  numberColumn,
+  type Column,
+} from '@/components/data/table'
 import { ListScreen } from '@/components/layout/list-screen'
 import { useCompany } from '@/lib/company'
 import { dotted, t } from '@/lib/i18n'
@@ -26,6 +33,11 @@ function useShortcuts(): Shortcut[] {
     })
   return shortcuts
 }
+
+const pairColumns = (): Column<PairNames>[] => [
+  { title: t('Supplier'), share: 4, cell: ({ supplierName }) => supplierName },
+  { title: t('Buyer'), share: 4, cell: ({ buyerName }) => buyerName },
+]
 
 export function AgencyBookScreen(): ReactElement {
   return (
@@ -52,6 +64,19 @@ export function AgencyBookScreen(): ReactElement {
         editable: true,
         removal: 'delete',
       })}
+      columns={[
+        dateColumn(),
+        numberColumn(),
+        ...pairColumns(),
+        { title: t('LR'), share: 2, cell: (bill, row) => bill.lrNo ?? badgesCell(bill, row) },
+        figureColumn(t('Total')),
+        {
+          title: t('Outstanding'),
+          share: 2.8,
+          figure: true,
+          cell: ({ balanceDue }) => formatRupees(balanceDue),
+        },
+      ]}
     />
   )
 }
@@ -71,6 +96,12 @@ export function AgencyPaymentsScreen(): ReactElement {
         editable: true,
         removal: 'delete',
       })}
+      columns={[
+        dateColumn(),
+        ...pairColumns(),
+        { title: t('Cheque or UTR'), share: 3, cell: ({ reference }) => reference },
+        figureColumn(t('Paid')),
+      ]}
     />
   )
 }

@@ -4,10 +4,13 @@ import { formatDay, formatMoment } from '@textile/core/dates'
 import { formatRupees } from '@textile/core/money'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
-import { Row } from '@/components/data/row'
+import { View } from 'react-native'
+import { Row, type RowProps } from '@/components/data/row'
+import { badgesCell, figureColumn, TableRow, titleCell, type Column } from '@/components/data/table'
 import type { BadgeProps } from '@/components/ui/badge'
 import { Text } from '@/components/ui/text'
 import type { Tone } from '@/components/ui/tone'
+import { useIsDesk } from '@/lib/desk'
 import { dotted, spoken, t } from '@/lib/i18n'
 
 const TONES: Record<string, Tone> = {
@@ -45,23 +48,10 @@ export function entryBadges({
   return badges
 }
 
-export function EntryRow({
-  entry,
-  withCompany,
-}: {
-  entry: AuditRow
-  withCompany?: boolean
-}): ReactElement {
-  const { changes, changeCount, reason, party, number, value } = entry
+function Changes({ entry: { changes, changeCount, reason } }: { entry: AuditRow }): ReactElement {
   const shown = changes.slice(0, SENTENCES_SHOWN)
   return (
-    <Row
-      title={entryTitle(entry)}
-      subtitle={dotted(withCompany && entry.company, party !== number && party) || undefined}
-      figure={value ? formatRupees(value) : undefined}
-      badges={entryBadges(entry)}
-      onPress={() => router.push(entryHref(entry))}
-    >
+    <>
       {shown.map((change, index) => (
         <Text key={index} numberOfLines={2}>
           {changeSentence(change, spoken)}
@@ -73,6 +63,69 @@ export function EntryRow({
         </Text>
       )}
       {reason ? <Text>{t('Reason: {{reason}}', { reason })}</Text> : null}
+    </>
+  )
+}
+
+export const entryColumns = (): Column<AuditRow>[] => [
+  {
+    title: t('Time'),
+    share: 3.4,
+    cell: ({ at, user }) => (
+      <>
+        <Text>{formatMoment(at)}</Text>
+        <Text size="label" color="muted" numberOfLines={1}>
+          {user}
+        </Text>
+      </>
+    ),
+  },
+  {
+    title: t('Record'),
+    share: 5.4,
+    cell: (entry, row) => (
+      <>
+        {titleCell(entry, row)}
+        {row.subtitle && (
+          <Text size="label" color="muted">
+            {row.subtitle}
+          </Text>
+        )}
+      </>
+    ),
+  },
+  {
+    title: t('Changes'),
+    share: 6,
+    cell: (entry, row) => (
+      <View className="gap-1 py-1">
+        {badgesCell(entry, row)}
+        <Changes entry={entry} />
+      </View>
+    ),
+  },
+  figureColumn(t('Value')),
+]
+
+export function EntryRow({
+  entry,
+  withCompany,
+}: {
+  entry: AuditRow
+  withCompany?: boolean
+}): ReactElement {
+  const { party, number, value } = entry
+  const row: RowProps = {
+    title: entryTitle(entry),
+    subtitle: dotted(withCompany && entry.company, party !== number && party) || undefined,
+    figure: value ? formatRupees(value) : undefined,
+    badges: entryBadges(entry),
+    onPress: () => router.push(entryHref(entry)),
+  }
+  if (useIsDesk()) return <TableRow columns={entryColumns()} item={entry} row={row} />
+  return (
+    <Row {...row}>
+      <Changes entry={entry} />
       <Text size="label" color="muted">
         {dotted(formatMoment(entry.at), entry.user)}
       </Text>

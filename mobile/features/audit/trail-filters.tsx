@@ -1,4 +1,5 @@
 import { actionName, entityName, type AuditFacets } from '@textile/core/audit'
+import { isDay } from '@textile/core/dates'
 import { useState, type ReactElement } from 'react'
 import { PartyPicker } from '@/components/form/master-fields'
 import { FieldRow } from '@/components/layout/section'
@@ -46,7 +47,8 @@ export function TrailFilterForm({
   const companies = (useCompanies().data?.rows ?? [])
     .filter(({ membership }) => membership.canViewReports && !membership.brokerPartyId)
     .map(({ id, name }) => ({ value: id, label: name }))
-  const isBackwards = Boolean(draft.from && draft.to) && draft.from > draft.to
+  const isBackwards = isDay(draft.from) && isDay(draft.to) && draft.from > draft.to
+  const isUnread = [draft.from, draft.to].some((day) => day && !isDay(day))
 
   return (
     <>
@@ -108,7 +110,7 @@ export function TrailFilterForm({
         <Button
           grow
           label={t('Show entries')}
-          disabled={isBackwards}
+          disabled={isBackwards || isUnread}
           onPress={() => onApply(draft)}
         />
       </ButtonRow>

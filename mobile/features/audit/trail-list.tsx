@@ -6,10 +6,12 @@ import clsx from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 import { EmptyBox, Waiting } from '@/components/data/states'
+import { TableHead } from '@/components/data/table'
 import { COLUMN } from '@/components/layout/screen'
+import { useIsDesk } from '@/lib/desk'
 import { api } from '@/lib/session'
 import { useAction } from '@/lib/use-action'
-import { EntryRow } from './entry-row'
+import { entryColumns, EntryRow } from './entry-row'
 
 const PATH = '/reports/audit-trail'
 
@@ -36,12 +38,14 @@ export function TrailList({ query, empty, above }: TrailListProps): ReactElement
     gcTime: 0,
   })
   const [refreshing, run] = useAction()
+  const isDesk = useIsDesk()
+  const isTable = isDesk && Boolean(list.data?.length)
   return (
     <FlashList
       data={list.data}
       keyExtractor={({ companyId, seq }) => `${companyId} ${seq}`}
       renderItem={({ item }) => (
-        <View className={clsx(COLUMN, 'px-4 pb-3')}>
+        <View className={clsx(COLUMN, 'px-4', !isDesk && 'pb-3')}>
           <EntryRow entry={item} withCompany={query.companyId === 'all'} />
         </View>
       )}
@@ -51,7 +55,10 @@ export function TrailList({ query, empty, above }: TrailListProps): ReactElement
       refreshing={refreshing}
       onRefresh={() => run(list.refetch)}
       ListHeaderComponent={
-        <View className={clsx(COLUMN, 'gap-3 px-4', above ? 'py-3' : 'pt-3')}>{above}</View>
+        <View className={clsx(COLUMN, 'gap-3 px-4 pt-3', Boolean(above) && !isTable && 'pb-3')}>
+          {above}
+          {isTable && <TableHead columns={entryColumns()} />}
+        </View>
       }
       ListEmptyComponent={
         <View className={clsx(COLUMN, 'px-4')}>

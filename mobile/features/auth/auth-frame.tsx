@@ -73,7 +73,14 @@ export function AuthFrame({
     </View>
   )
   return (
-    <Screen kind="tab" title={title} heading={brand} footer={<ServerChoice />} clearsHomeBar>
+    <Screen
+      kind="tab"
+      title={title}
+      heading={brand}
+      footer={<ServerChoice />}
+      wideFooter
+      clearsHomeBar
+    >
       <View className="gap-1 pt-4">
         <Text role="heading" size="hero" strong>
           {title}

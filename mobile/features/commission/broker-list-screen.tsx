@@ -2,6 +2,7 @@ import { formatRupees, plain, sum } from '@textile/core/money'
 import type { Party } from '@textile/core/party'
 import { Redirect, router } from 'expo-router'
 import type { ReactElement } from 'react'
+import { figureColumn, titleCell } from '@/components/data/table'
 import { ListScreen } from '@/components/layout/list-screen'
 import { useCompany } from '@/lib/company'
 import { dotted, t } from '@/lib/i18n'
@@ -31,6 +32,16 @@ export function BrokerListScreen(): ReactElement {
           onPress: () => router.push(`/brokers/${id}`),
         }
       }}
+      columns={[
+        { title: t('Broker'), share: 4, cell: titleCell },
+        { title: t('City'), share: 3, cell: ({ city }) => city },
+        {
+          title: t('Commission %'),
+          share: 2,
+          cell: ({ commissionPct }) => commissionPct && plain(commissionPct),
+        },
+        figureColumn(t('Due in all')),
+      ]}
     />
   )
 }

@@ -71,7 +71,7 @@ function Figures({ broker, from, to }: { broker: Party; from: string; to: string
 function Statement({ broker }: { broker: Party }): ReactElement {
   const [from, setFrom] = useState(yearStart(today()))
   const [to, setTo] = useState(today())
-  const isBackwards = isDay(to) && to < from
+  const isBackwards = isDay(from) && isDay(to) && to < from
   return (
     <Screen title={t('Commission statement')} subtitle={broker.name}>
       <FieldRow>

@@ -1,6 +1,6 @@
 import { ROLE_NAMES } from '@textile/core/access'
 import clsx from 'clsx'
-import { router, usePathname } from 'expo-router'
+import { router, useGlobalSearchParams, usePathname } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -14,20 +14,28 @@ import { t } from '@/lib/i18n'
 import { useLinks } from '../areas'
 import { useTabs } from './tabs-layout'
 
+/** A link also stands for the screens under it; two links to one form differ by their `kind`. */
+function useIsHere(href: string): boolean {
+  const [pathname, { kind }] = [usePathname(), useGlobalSearchParams<{ kind?: string }>()]
+  const [path = '', query] = href.split('?')
+  if (path.endsWith('/new')) return pathname === path && (!query || query === `kind=${kind}`)
+  return pathname === path || (pathname.startsWith(`${path}/`) && !pathname.endsWith('/new'))
+}
+
 function SideLink({
   title,
   icon,
   href,
   onPress,
 }: Shortcut & { onPress(href: string): void }): ReactElement {
-  const isHere = usePathname() === href
+  const isHere = useIsHere(href)
   return (
     <Pressable
       role="link"
       aria-current={isHere ? 'page' : undefined}
       onPress={() => onPress(href)}
       className={clsx(
-        'min-h-9 flex-row items-center gap-3 rounded-control px-3 active:bg-quiet',
+        'min-h-8 flex-row items-center gap-3 rounded-control px-3 active:bg-quiet',
         isHere ? 'bg-primary-tint' : 'hover:bg-quiet',
       )}
     >
@@ -58,7 +66,7 @@ function Sidebar(): ReactElement {
       style={{ paddingTop: top }}
     >
       <ScrollView>
-        <View className="gap-0.5 p-3">
+        <View className="p-3">
           <View className="pb-2">
             <Row
               title={name}
@@ -78,7 +86,7 @@ function Sidebar(): ReactElement {
           {groups
             .filter(({ links }) => links.length)
             .map(({ title, links }) => (
-              <View key={title} className="gap-0.5 pt-3">
+              <View key={title} className="pt-3">
                 <Text size="label" strong color="muted" className="px-3">
                   {title}
                 </Text>

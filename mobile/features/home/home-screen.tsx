@@ -115,6 +115,7 @@ export function HomeScreen(): ReactElement {
   )
   return (
     <Screen
+      wide
       kind="tab"
       title={company.name}
       heading={heading}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react'
 import { Row } from '@/components/data/row'
 import { Shortcuts } from '@/components/data/shortcuts'
 import { Screen } from '@/components/layout/screen'
-import { Section } from '@/components/layout/section'
+import { Grid, Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { useCompany } from '@/lib/company'
 import { dotted, t } from '@/lib/i18n'
@@ -18,7 +18,7 @@ export function MoreScreen(): ReactElement {
   const email = useStore(session)?.user.email
   const settings = useLinks('settings')
   return (
-    <Screen kind="tab" title={t('More')}>
+    <Screen wide kind="tab" title={t('More')}>
       <Row
         icon="business-outline"
         title={name}
@@ -27,9 +27,11 @@ export function MoreScreen(): ReactElement {
       />
       <Shortcuts shortcuts={useLinks('more')} />
       <Section icon="settings-outline" title={t('Settings')}>
-        {settings.map(({ href, ...link }) => (
-          <Row key={href} {...link} onPress={() => router.push(href)} />
-        ))}
+        <Grid>
+          {settings.map(({ href, ...link }) => (
+            <Row key={href} {...link} onPress={() => router.push(href)} />
+          ))}
+        </Grid>
       </Section>
       <Section icon="language-outline" title={t('Language')}>
         <LanguageChoice />

@@ -90,6 +90,7 @@ function Card({ form, index, billed, onRemove }: InvoiceLineCardProps): ReactEle
   return (
     <LineCard
       title={billed?.itemName ?? t('Line {{number}}', { number: index + 1 })}
+      number={billed ? undefined : index + 1}
       figure={<LineValue control={control} at={at} />}
       onRemove={onRemove && (() => onRemove(index))}
     >
@@ -107,34 +108,36 @@ function Card({ form, index, billed, onRemove }: InvoiceLineCardProps): ReactEle
             onChanged={pick}
           />
         )}
-        <FieldRow>
-          <NumberField
-            grow
-            form={form}
-            name={`${at}.qty`}
-            label={t('Quantity')}
-            suffix={unit}
-            readOnly={isMeasured}
-          />
-          <NumberField
-            grow
-            form={form}
-            name={`${at}.rate`}
-            label={isRateNote ? t('Rate difference') : t('Rate')}
-            suffix="₹"
-          />
-          {!isRateNote && (
-            <View className="w-[68px]">
-              <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
-            </View>
-          )}
-        </FieldRow>
+        <>
+          <FieldRow>
+            <NumberField
+              grow
+              form={form}
+              name={`${at}.qty`}
+              label={t('Quantity')}
+              suffix={unit}
+              readOnly={isMeasured}
+            />
+            <NumberField
+              grow
+              form={form}
+              name={`${at}.rate`}
+              label={isRateNote ? t('Rate difference') : t('Rate')}
+              suffix="₹"
+            />
+            {!isRateNote && (
+              <View className="w-[68px]">
+                <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
+              </View>
+            )}
+          </FieldRow>
+          {last ? (
+            <Text size="label" color="muted">
+              {last}
+            </Text>
+          ) : null}
+        </>
       </Columns>
-      {last ? (
-        <Text size="label" color="muted">
-          {last}
-        </Text>
-      ) : null}
       {!isRateNote && !item?.isService && (
         <MeasureFields form={form} line={at} unit={unit} usual={hint?.measure?.usesTradeFields} />
       )}

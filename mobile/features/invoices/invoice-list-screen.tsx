@@ -1,10 +1,16 @@
-import { formatDay } from '@textile/core/dates'
 import type { InvoiceKind, InvoiceSummary } from '@textile/core/invoice'
 import type { ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
-import { badgesCell, titleCell } from '@/components/data/table'
+import {
+  badgesCell,
+  dateColumn,
+  figureColumn,
+  numberColumn,
+  titleCell,
+  type Column,
+} from '@/components/data/table'
 import { ListScreen, type ListRow } from '@/components/layout/list-screen'
-import { dotted, t } from '@/lib/i18n'
+import { t } from '@/lib/i18n'
 import { useLinks } from '../areas'
 import { invoiceRow } from './invoice-row'
 
@@ -27,6 +33,11 @@ function InvoiceList({ kind }: { kind: InvoiceKind }): ReactElement {
     notes: t('Returns and notes'),
     cancelled: t('Cancelled'),
   }
+  const supplierNumber: Column<InvoiceSummary> = {
+    title: t("Supplier's bill"),
+    share: 2.4,
+    cell: ({ supplierNo }) => supplierNo,
+  }
   return (
     <ListScreen<InvoiceSummary>
       kind="tab"
@@ -46,15 +57,12 @@ function InvoiceList({ kind }: { kind: InvoiceKind }): ReactElement {
       ]}
       row={listRow}
       columns={[
-        { title: t('Date'), share: 2.4, cell: ({ date }) => formatDay(date) },
-        {
-          title: t('Number'),
-          share: 2.5,
-          cell: ({ number, supplierNo }) => dotted(number, supplierNo),
-        },
+        dateColumn(),
+        numberColumn(),
+        ...(isSale ? [] : [supplierNumber]),
         { title: t('Party'), share: 4, cell: titleCell },
         { title: t('Status'), share: 4.6, cell: badgesCell },
-        { title: t('Total'), share: 2.5, figure: true, cell: (_invoice, { figure }) => figure },
+        figureColumn(t('Total')),
       ]}
     />
   )

@@ -13,6 +13,7 @@ import { Sheet } from '@/components/ui/sheet'
 import { useCan, useCanEnter } from '@/lib/company'
 import { useParties } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
+import { useShortcut } from '@/lib/keys'
 import { AREAS } from '../areas'
 import { BillBody, BillHeading } from './bill-view'
 import { InvoicePrint } from './invoice-print'
@@ -26,6 +27,8 @@ function PostedSheet({ invoice }: { invoice: Invoice }): ReactElement {
     close()
     router.replace(`/invoices/new?kind=${invoice.kind}`)
   }
+  const offersAnother = invoice.type === 'invoice'
+  useShortcut('another', posted === '1' && offersAnother ? another : null)
   return (
     <Sheet
       open={posted === '1'}
@@ -39,8 +42,8 @@ function PostedSheet({ invoice }: { invoice: Invoice }): ReactElement {
         label={invoice.kind === 'sale' ? t('View, e-invoice and e-way bill') : t('View')}
         onPress={close}
       />
-      {invoice.type === 'invoice' && (
-        <Button look="outlined" label={t('Make another')} onPress={another} />
+      {offersAnother && (
+        <Button look="outlined" label={t('Make another')} keys="Alt+N" onPress={another} />
       )}
     </Sheet>
   )
@@ -130,6 +133,16 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
       editable={isFree}
       removal={isFree && !invoice.outcomeUnknown && (status === 'draft' ? 'delete' : 'cancel')}
       footer={footer}
+      aside={
+        <>
+          {invoice.number &&
+            AREAS.flatMap((area) => area.invoicePanels ?? []).map((Panel, index) => (
+              <Panel key={index} invoice={invoice} />
+            ))}
+          <Details invoice={invoice} />
+          {isNumbered && invoice.type === 'invoice' && <NotesPanel bill={invoice} />}
+        </>
+      }
     >
       <BillHeading bill={invoice} badges={invoiceBadges(invoice)} />
       {invoice.cancelReason && (
@@ -139,12 +152,6 @@ function InvoiceDetail({ invoice }: { invoice: Invoice }): ReactElement {
         />
       )}
       <BillBody brief bill={invoice} />
-      {invoice.number &&
-        AREAS.flatMap((area) => area.invoicePanels ?? []).map((Panel, index) => (
-          <Panel key={index} invoice={invoice} />
-        ))}
-      <Details invoice={invoice} />
-      {isNumbered && invoice.type === 'invoice' && <NotesPanel bill={invoice} />}
       <PostedSheet invoice={invoice} />
     </DetailScreen>
   )

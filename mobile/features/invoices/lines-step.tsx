@@ -5,7 +5,7 @@ import { useFieldArray, useWatch } from 'react-hook-form'
 import { FigureStrip } from '@/components/data/facts'
 import { AddLine } from '@/components/document/add-line'
 import { LineCards } from '@/components/document/line-card'
-import { NumberField, TextField } from '@/components/form/fields'
+import { NumberField, RemarksField } from '@/components/form/fields'
 import { useHasError } from '@/components/form/use-field'
 import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { dotted, t } from '@/lib/i18n'
@@ -52,7 +52,7 @@ function ChargesFold({ form, bill }: InvoiceEntry): ReactElement {
             hint={t('Taxed with the goods.')}
           />
         </FieldRow>
-        <TextField multiline form={form} name="remarks" label={t('Remarks')} />
+        <RemarksField form={form} name="remarks" />
       </Fold>
       {kind === 'purchase' && (
         <Fold title={t('Tax as the supplier printed it')} open={printedIsWrong}>

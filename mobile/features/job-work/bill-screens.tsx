@@ -129,10 +129,19 @@ export function NewBillScreen(): ReactElement {
           type={ownGoods ? 'processHouse' : 'customer'}
           newRecord={false}
         />
-        <FieldRow>
-          <DateField grow form={form} name="date" label={t('Date')} />
-          {ownGoods && <CodeField grow form={form} name="supplierNo" label={t('Their bill no.')} />}
-        </FieldRow>
+        {ownGoods && (
+          <FieldRow>
+            <CodeField grow form={form} name="supplierNo" label={t('Their bill no.')} />
+            <DateField
+              grow
+              clearable
+              form={form}
+              name="supplierDate"
+              label={t('Date of their bill')}
+            />
+          </FieldRow>
+        )}
+        <DateField form={form} name="date" label={ownGoods ? t('Booked on') : t('Date')} />
       </Stacked>
       {partyId !== '' && (
         <Section icon="layers-outline" title={t('Unbilled job work')}>
@@ -200,9 +209,6 @@ export function NewBillScreen(): ReactElement {
             ...JOB_GST_RATES.map((value) => ({ value, label: `${value}%` })),
           ]}
         />
-        {ownGoods && (
-          <DateField clearable form={form} name="supplierDate" label={t('Date of their bill')} />
-        )}
         {ownGoods && (
           <SwitchField
             form={form}

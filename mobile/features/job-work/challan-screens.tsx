@@ -13,6 +13,7 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Card, Fact } from '@/components/data/facts'
 import { Row, type RowProps } from '@/components/data/row'
+import { badgesCell, dateColumn, numberColumn, titleCell } from '@/components/data/table'
 import { describeMeasure } from '@/components/document/measure-fields'
 import { PrintActions } from '@/components/document/print-actions'
 import { PartyPicker } from '@/components/form/master-fields'
@@ -33,6 +34,7 @@ import {
   issueTitle,
   measured,
   Outcome,
+  partyTitle,
   receiptTitle,
   sideOf,
   useOwnGoods,
@@ -50,6 +52,18 @@ function IssueDetail({ issue }: { issue: JobIssue }): ReactElement {
       subtitle={dotted(issue.process, issue.party.name)}
       editable={isLive}
       removal={isLive && 'cancel'}
+      aside={
+        <>
+          <ChallanFacts challan={issue}>
+            <Fact
+              label={t('Weaver')}
+              value={issue.weaver}
+              onPress={purchaseId ? () => router.push(`/invoices/${purchaseId}`) : undefined}
+            />
+          </ChallanFacts>
+          {number ? <EwayPanel path="job-issues" document={issue} /> : null}
+        </>
+      }
       footer={
         number ? (
           <PrintActions fileName={`${number} ${issue.party.name}`} html={() => issueHtml(issue)} />
@@ -64,7 +78,7 @@ function IssueDetail({ issue }: { issue: JobIssue }): ReactElement {
             subtitle={dotted(
               describeMeasure(lot),
               lot.millLotNo,
-              t('Job rate {{rate}}', { rate: formatRate(lot.jobRate) }),
+              t('Job rate {{rate}}', { rate: `₹${formatRate(lot.jobRate)}` }),
               lot.chargeOn !== 'output' && t(CHARGE_BASIS_NAMES[lot.chargeOn]),
             )}
             figure={measured(lot.qty, lot.unit)}
@@ -83,14 +97,6 @@ function IssueDetail({ issue }: { issue: JobIssue }): ReactElement {
           }
         />
       ) : null}
-      <ChallanFacts challan={issue}>
-        <Fact
-          label={t('Weaver')}
-          value={issue.weaver}
-          onPress={purchaseId ? () => router.push(`/invoices/${purchaseId}`) : undefined}
-        />
-      </ChallanFacts>
-      {number ? <EwayPanel path="job-issues" document={issue} /> : null}
     </DetailScreen>
   )
 }
@@ -150,6 +156,28 @@ function ReceiptDetail({ receipt }: { receipt: JobReceipt }): ReactElement {
       subtitle={receipt.party.name}
       editable={isLive && receipt.lots.length > 0}
       removal={isLive && 'cancel'}
+      aside={
+        <>
+          <ChallanFacts challan={receipt}>
+            {receipt.bills.map((bill) => (
+              <Fact
+                key={bill.id}
+                label={billTitle(receipt.ownGoods)}
+                value={bill.number}
+                onPress={() => router.push(`/job-bills/${bill.id}`)}
+              />
+            ))}
+            {sale && (
+              <Fact
+                label={t('Sold straight from the mill')}
+                value={sale.number ?? t('Draft')}
+                onPress={() => router.push(`/invoices/${sale.id}`)}
+              />
+            )}
+          </ChallanFacts>
+          {number ? <EwayPanel path="job-receipts" document={receipt} /> : null}
+        </>
+      }
       footer={
         number ? (
           <PrintActions
@@ -187,24 +215,6 @@ function ReceiptDetail({ receipt }: { receipt: JobReceipt }): ReactElement {
         )
       })}
       {useCan('canAdd') && isLive && number ? <WhatNext receipt={receipt} /> : null}
-      <ChallanFacts challan={receipt}>
-        {receipt.bills.map((bill) => (
-          <Fact
-            key={bill.id}
-            label={billTitle(receipt.ownGoods)}
-            value={bill.number}
-            onPress={() => router.push(`/job-bills/${bill.id}`)}
-          />
-        ))}
-        {sale && (
-          <Fact
-            label={t('Sold straight from the mill')}
-            value={sale.number ?? t('Draft')}
-            onPress={() => router.push(`/invoices/${sale.id}`)}
-          />
-        )}
-      </ChallanFacts>
-      {number ? <EwayPanel path="job-receipts" document={receipt} /> : null}
     </DetailScreen>
   )
 }
@@ -248,9 +258,16 @@ function ChallanList({
       title={title}
       query={{ ownGoods: String(ownGoods) }}
       empty={t('No challans yet.')}
-      searchHint={t('Number or party')}
+      searchHint={t('Search party or number')}
       add={useCan('canAdd') && { label: add, href: `/${collection}/new?${sideOf(ownGoods)}` }}
       row={(challan) => challanRow(challan, open)}
+      columns={[
+        dateColumn(),
+        numberColumn(),
+        { title: partyTitle(ownGoods), share: 4, cell: titleCell },
+        { title: t('Quality'), share: 4, cell: ({ itemNames }) => itemNames },
+        { title: t('Status'), share: 2, cell: badgesCell },
+      ]}
     />
   )
 }

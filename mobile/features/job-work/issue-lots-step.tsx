@@ -120,6 +120,7 @@ function LotCard({
         />
       </Columns>
       <Fold
+        slim
         title={t('Lot number, value and consumption')}
         summary={lot.millLotNo}
         open={item?.unit === 'kg' || hasError}

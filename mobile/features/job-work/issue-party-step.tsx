@@ -1,7 +1,7 @@
 import { label } from '@textile/core/phrase'
 import type { ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
-import { CodeField, DateField, TextField } from '@/components/form/fields'
+import { CodeField, DateField, RemarksField, TextField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
 import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
@@ -52,27 +52,31 @@ export function PartyStep({ form }: { form: IssueForm }): ReactElement {
           />
         </>
       </Columns>
-      <FieldRow>
-        <DateField grow form={form} name="date" label={t('Date')} />
-        {(isOpening || !ownGoods) && (
-          <CodeField
-            grow
-            form={form}
-            name="challanNo"
-            label={isOpening ? t('Original challan no.') : t('Their challan no.')}
-          />
-        )}
-      </FieldRow>
-      {(!ownGoods || purchaseId !== '') && (
-        <TextField form={form} name="weaver" label={t('Weaver')} autoCapitalize="words" />
-      )}
+      <Columns>
+        <>
+          <FieldRow>
+            <DateField grow form={form} name="date" label={t('Date')} />
+            {(isOpening || !ownGoods) && (
+              <CodeField
+                grow
+                form={form}
+                name="challanNo"
+                label={isOpening ? t('Original challan no.') : t('Their challan no.')}
+              />
+            )}
+          </FieldRow>
+          {(!ownGoods || purchaseId !== '') && (
+            <TextField form={form} name="weaver" label={t('Weaver')} autoCapitalize="words" />
+          )}
+        </>
+        <RemarksField form={form} name="remarks" />
+      </Columns>
       <Fold
         title={t('Transport')}
         open={useHasError(form, Object.keys(BLANK_TRANSPORT) as (keyof IssueDraft)[])}
       >
         <TransportFields form={form} />
       </Fold>
-      <TextField multiline form={form} name="remarks" label={t('Remarks')} />
     </Stacked>
   )
 }

@@ -9,7 +9,7 @@ import { Shortcuts, type Shortcut } from '@/components/data/shortcuts'
 import { EmptyBox, Loaded } from '@/components/data/states'
 import { saveOrShare } from '@/components/document/save-or-share'
 import { Screen } from '@/components/layout/screen'
-import { Section } from '@/components/layout/section'
+import { Grid, Section } from '@/components/layout/section'
 import { Chips } from '@/components/ui/chips'
 import { Picker } from '@/components/ui/picker'
 import { useCan, useCompany } from '@/lib/company'
@@ -137,7 +137,7 @@ export function JobWorkScreen(): ReactElement {
   ]
   const [canAdd, canViewReports] = [useCan('canAdd'), useCan('canViewReports')]
   return (
-    <Screen title={t('Job work')}>
+    <Screen wide title={t('Job work')}>
       <Chips
         options={[
           { value: 'own', label: t('Our goods') },
@@ -165,9 +165,11 @@ export function JobWorkScreen(): ReactElement {
       </Section>
       {canViewReports && (
         <Section icon="bar-chart-outline" title={t('Reports')}>
-          {Object.entries(ownGoods ? OWN_REPORTS : CUSTOMER_REPORTS).map(([type, title]) => (
-            <Row key={type} title={t(title)} onPress={() => router.push(`/reports/${type}`)} />
-          ))}
+          <Grid>
+            {Object.entries(ownGoods ? OWN_REPORTS : CUSTOMER_REPORTS).map(([type, title]) => (
+              <Row key={type} title={t(title)} onPress={() => router.push(`/reports/${type}`)} />
+            ))}
+          </Grid>
           {ownGoods && <Itc04File />}
         </Section>
       )}

@@ -16,11 +16,12 @@ import type { ReactElement } from 'react'
 import { Card, Fact, FigureStrip, TotalsPanel } from '@/components/data/facts'
 import { Row } from '@/components/data/row'
 import { Loaded } from '@/components/data/states'
+import { badgesCell, figureColumn, titleCell } from '@/components/data/table'
 import { ChoiceField, CodeField, optionsOf } from '@/components/form/fields'
 import { FormFault } from '@/components/layout/form-screen'
 import { ListScreen } from '@/components/layout/list-screen'
 import { Screen } from '@/components/layout/screen'
-import { Section } from '@/components/layout/section'
+import { Beside, Section } from '@/components/layout/section'
 import { Badges } from '@/components/ui/badge'
 import { Button, ButtonRow } from '@/components/ui/button'
 import { useCan } from '@/lib/company'
@@ -33,6 +34,7 @@ import {
   lotBadges,
   lotRow,
   measured,
+  partyTitle,
   receiptTitle,
   sideOf,
   useOwnGoods,
@@ -137,8 +139,32 @@ function LotBody({ story }: { story: LotStory }): ReactElement {
   const { unit } = lot
   const canAdd = useCan('canAdd') && lot.status === 'posted'
   const from = (origin: string): void => router.push(`/job-issues/new?from=${origin}&id=${lot.id}`)
-  return (
+  const history = (
     <>
+      <Section icon="time-outline" title={t('History')}>
+        {story.events.map((event, index) => (
+          <EventRow key={index} event={event} unit={unit} />
+        ))}
+      </Section>
+      {canAdd && (
+        <ButtonRow>
+          {lot.ownGoods && exact(lot.pendingQty).gt(0) && (
+            <Button
+              grow
+              look="outlined"
+              label={t('Move to another mill')}
+              onPress={() => from('transfer')}
+            />
+          )}
+          {exact(story.clearedQty).gt(0) && (
+            <Button grow look="outlined" label={t('Reprocess')} onPress={() => from('reprocess')} />
+          )}
+        </ButtonRow>
+      )}
+    </>
+  )
+  return (
+    <Beside aside={history}>
       <Badges badges={lotBadges(lot)} />
       <FigureStrip
         figures={[
@@ -177,27 +203,7 @@ function LotBody({ story }: { story: LotStory }): ReactElement {
       </Card>
       {canAdd && <LotNote lot={lot} />}
       {cost && <CostPanel cost={cost} story={story} />}
-      <Section icon="time-outline" title={t('History')}>
-        {story.events.map((event, index) => (
-          <EventRow key={index} event={event} unit={unit} />
-        ))}
-      </Section>
-      {canAdd && (
-        <ButtonRow>
-          {lot.ownGoods && exact(lot.pendingQty).gt(0) && (
-            <Button
-              grow
-              look="outlined"
-              label={t('Move to another mill')}
-              onPress={() => from('transfer')}
-            />
-          )}
-          {exact(story.clearedQty).gt(0) && (
-            <Button grow look="outlined" label={t('Reprocess')} onPress={() => from('reprocess')} />
-          )}
-        </ButtonRow>
-      )}
-    </>
+    </Beside>
   )
 }
 
@@ -215,6 +221,7 @@ export function LotScreen(): ReactElement {
   )
   return (
     <Screen
+      wide
       title={lot?.number ?? t('Lot')}
       subtitle={dotted(lot?.process, lot?.partyName)}
       footer={footer || undefined}
@@ -226,14 +233,23 @@ export function LotScreen(): ReactElement {
 
 export function LotListScreen(): ReactElement {
   const { partyId } = useLocalSearchParams<{ partyId?: string }>()
+  const ownGoods = useOwnGoods()
   return (
     <ListScreen<LotView>
       collection="job-lots"
       title={t('Pending lots')}
-      query={{ ownGoods: String(useOwnGoods()), partyId }}
+      query={{ ownGoods: String(ownGoods), partyId }}
       empty={t('No lots are pending.')}
       searchHint={t('Challan, lot number, quality or party')}
       row={lotRow}
+      columns={[
+        { title: t('Lot'), share: 3, cell: ({ number, millLotNo }) => dotted(number, millLotNo) },
+        { title: t('Quality'), share: 4, cell: titleCell },
+        { title: partyTitle(ownGoods), share: 4, cell: ({ partyName }) => partyName },
+        { title: t('Process'), share: 2, cell: ({ process }) => process },
+        { title: t('Status'), share: 3, cell: badgesCell },
+        figureColumn(t('Pending')),
+      ]}
     />
   )
 }

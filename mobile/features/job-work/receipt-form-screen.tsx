@@ -8,10 +8,10 @@ import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { EmptyBox, Waiting } from '@/components/data/states'
-import { CodeField, DateField, TextField } from '@/components/form/fields'
+import { CodeField, DateField, RemarksField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
-import { FieldRow, Fold, Section, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Fold, Section, Stacked } from '@/components/layout/section'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
@@ -81,18 +81,22 @@ function ReceiptForm({
     place < 0 ? append(lineFor(lot), { shouldFocus: false }) : remove(place)
   const heading = (
     <Stacked>
-      <PartyField
-        form={form}
-        name="partyId"
-        label={partyTitle(ownGoods)}
-        type={ownGoods ? 'processHouse' : 'customer'}
-        newRecord={false}
-        onChanged={() => replace([])}
-      />
-      <FieldRow>
-        <DateField grow form={form} name="date" label={t('Date')} />
-        {ownGoods && <CodeField grow form={form} name="challanNo" label={t('Their challan no.')} />}
-      </FieldRow>
+      <Columns>
+        <PartyField
+          form={form}
+          name="partyId"
+          label={partyTitle(ownGoods)}
+          type={ownGoods ? 'processHouse' : 'customer'}
+          newRecord={false}
+          onChanged={() => replace([])}
+        />
+        <FieldRow>
+          <DateField grow form={form} name="date" label={t('Date')} />
+          {ownGoods && (
+            <CodeField grow form={form} name="challanNo" label={t('Their challan no.')} />
+          )}
+        </FieldRow>
+      </Columns>
       {partyId !== '' && (
         <Section icon="layers-outline" title={t('Pending lots')}>
           {lots.map((lot) => {
@@ -137,7 +141,7 @@ function ReceiptForm({
         )}
         <TransportFields form={form} />
       </Fold>
-      <TextField multiline form={form} name="remarks" label={t('Remarks')} />
+      <RemarksField form={form} name="remarks" />
     </Stacked>
   )
   const goods = (

@@ -3,6 +3,7 @@ import { ACCOUNT_GROUPS, type Account, type AccountGroup } from '@textile/core/a
 import { exact, toAmount, typed } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { Card, Fact } from '@/components/data/facts'
+import { figureColumn, titleCell } from '@/components/data/table'
 import {
   ChoiceField,
   NumberField,
@@ -170,6 +171,11 @@ export function AccountListScreen(): ReactElement {
         editable: true,
         removal: removalOf(account),
       })}
+      columns={[
+        { title: t('Account'), share: 5, cell: titleCell },
+        { title: t('Group'), share: 4, cell: ({ group }) => groupName(group) },
+        figureColumn(t('Opening balance')),
+      ]}
     />
   )
 }

@@ -106,6 +106,7 @@ export function JournalForm({
   const title = kind === 'journal' ? t('Journal') : t('Contra')
   return (
     <FormScreen
+      wide={!isTransfer}
       form={form}
       onSave={form.save}
       title={title}
@@ -132,6 +133,7 @@ export function JournalForm({
               <LineCard
                 key={id}
                 title={t('Line {{number}}', { number: index + 1 })}
+                number={index + 1}
                 onRemove={() => remove(index)}
               >
                 <Columns>

@@ -154,6 +154,7 @@ export function MoneyForm({
   const filled = fillTicks(draft.ticks, bills, typedMoney(draft))
   return (
     <FormScreen
+      wide
       form={form}
       onSave={form.save}
       title={titleOf(kind, voucher !== null)}

@@ -5,6 +5,7 @@ import { openingBillInput, type OpeningBill } from '@textile/core/settlement'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Card, Fact, FigureStrip } from '@/components/data/facts'
+import { dateColumn, numberColumn, figureColumn } from '@/components/data/table'
 import { DateField, NumberField, TextField } from '@/components/form/fields'
 import { DetailScreen } from '@/components/layout/detail-screen'
 import { FormScreen } from '@/components/layout/form-screen'
@@ -156,6 +157,12 @@ export function OpeningBillListScreen(): ReactElement {
         editable: true,
         removal: 'delete',
       })}
+      columns={[
+        dateColumn(),
+        numberColumn(),
+        { title: t('Due date'), share: 2.4, cell: ({ dueDate }) => dueDate && formatDay(dueDate) },
+        figureColumn(t('Unpaid amount')),
+      ]}
     />
   )
 }

@@ -1,4 +1,4 @@
-import { latestDay, today, yearStart } from '@textile/core/dates'
+import { isDay, latestDay, today, yearStart } from '@textile/core/dates'
 import type { Page } from '@textile/core/fields'
 import type { Party } from '@textile/core/party'
 import {
@@ -44,13 +44,22 @@ export function StatementPanel({ party }: { party: Party }): ReactElement | null
     ])
     return statementHtml(company, party, { from, to, entries, receivable, payable })
   }
+  const isBackwards = isDay(from) && isDay(to) && to < from
   return (
     <Section icon="document-text-outline" title={t('Statement')}>
       <FieldRow>
-        <DateInput grow label={t('From')} value={from} onChange={(day) => day && setFrom(day)} />
-        <DateInput grow label={t('To')} value={to} onChange={(day) => day && setTo(day)} />
+        <DateInput grow label={t('From')} value={from} onChange={setFrom} />
+        <DateInput
+          grow
+          label={t('To')}
+          value={to}
+          onChange={setTo}
+          error={isBackwards ? t('The period ends before it begins.') : undefined}
+        />
       </FieldRow>
-      <PrintActions html={html} fileName={`Statement ${party.name} ${to}`} />
+      {isDay(from) && isDay(to) && !isBackwards && (
+        <PrintActions html={html} fileName={`Statement ${party.name} ${to}`} />
+      )}
     </Section>
   )
 }

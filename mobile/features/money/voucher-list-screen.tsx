@@ -9,7 +9,13 @@ import {
 } from '@textile/core/voucher'
 import type { ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
-import { badgesCell, titleCell } from '@/components/data/table'
+import {
+  badgesCell,
+  dateColumn,
+  figureColumn,
+  numberColumn,
+  titleCell,
+} from '@/components/data/table'
 import { ListScreen } from '@/components/layout/list-screen'
 import type { BadgeProps } from '@/components/ui/badge'
 import type { IconName } from '@/components/ui/icon'
@@ -75,11 +81,12 @@ export function VoucherListScreen(): ReactElement {
         removal: voucher.status === 'posted' && 'cancel',
       })}
       columns={[
-        { title: t('Date'), share: 2.4, cell: ({ date }) => formatDay(date) },
-        { title: t('Number'), share: 2.6, cell: ({ number }) => number },
+        dateColumn(),
+        numberColumn(),
         { title: t('Particulars'), share: 4, cell: titleCell },
+        { title: t('Type'), share: 3, cell: (_voucher, { figureNote }) => figureNote },
         { title: t('Status'), share: 4.5, cell: badgesCell },
-        { title: t('Amount'), share: 2.5, figure: true, cell: (_record, { figure }) => figure },
+        figureColumn(t('Amount')),
       ]}
     />
   )

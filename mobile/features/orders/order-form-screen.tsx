@@ -6,7 +6,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { FigureStrip } from '@/components/data/facts'
 import { Waiting } from '@/components/data/states'
-import { DateField, TextField } from '@/components/form/fields'
+import { DateField, RemarksField, TextField } from '@/components/form/fields'
 import { PartyField } from '@/components/form/master-fields'
 import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
@@ -75,7 +75,7 @@ function PartyStep({ form }: StepProps): ReactElement {
         </>
         <TextField form={form} name="reference" label={t("Party's order no.")} />
       </Columns>
-      <TextField multiline form={form} name="remarks" label={t('Remarks')} />
+      <RemarksField form={form} name="remarks" />
     </Stacked>
   )
 }

@@ -49,6 +49,7 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
   return (
     <LineCard
       title={t('Line {{number}}', { number: index + 1 })}
+      number={index + 1}
       figure={formatRupees(typedValue(line))}
       onRemove={onRemove}
     >
@@ -60,38 +61,41 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
           hint={item && describeItem(item)}
           onChanged={() => setPicked(true)}
         />
-        <FieldRow>
-          <NumberField
-            grow
-            form={form}
-            name={`${at}.qty`}
-            label={t('Quantity')}
-            suffix={item?.unit}
-          />
-          <NumberField grow form={form} name={`${at}.rate`} label={t('Rate')} suffix="₹" />
-          <View className="w-[68px]">
-            <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
-          </View>
-        </FieldRow>
+        <>
+          <FieldRow>
+            <NumberField
+              grow
+              form={form}
+              name={`${at}.qty`}
+              label={t('Quantity')}
+              suffix={item?.unit}
+            />
+            <NumberField grow form={form} name={`${at}.rate`} label={t('Rate')} suffix="₹" />
+            <View className="w-[68px]">
+              <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
+            </View>
+          </FieldRow>
+          {last && (
+            <Text size="label" color="muted">
+              {t('Last rate to this party: ₹{{rate}} on {{day}}', {
+                rate: formatRate(last.rate),
+                day: formatDay(last.date),
+              })}
+            </Text>
+          )}
+          <Fold
+            slim
+            title={t('Design and shade')}
+            summary={dotted(line.design, line.shade)}
+            open={useHasError(form, [`${at}.design`, `${at}.shade`])}
+          >
+            <FieldRow>
+              <TextField grow form={form} name={`${at}.design`} label={t('Design')} />
+              <TextField grow form={form} name={`${at}.shade`} label={t('Shade')} />
+            </FieldRow>
+          </Fold>
+        </>
       </Columns>
-      {last && (
-        <Text size="label" color="muted">
-          {t('Last rate to this party: ₹{{rate}} on {{day}}', {
-            rate: formatRate(last.rate),
-            day: formatDay(last.date),
-          })}
-        </Text>
-      )}
-      <Fold
-        title={t('Design and shade')}
-        summary={dotted(line.design, line.shade)}
-        open={useHasError(form, [`${at}.design`, `${at}.shade`])}
-      >
-        <FieldRow>
-          <TextField grow form={form} name={`${at}.design`} label={t('Design')} />
-          <TextField grow form={form} name={`${at}.shade`} label={t('Shade')} />
-        </FieldRow>
-      </Fold>
     </LineCard>
   )
 }

@@ -1,8 +1,13 @@
-import { formatDay } from '@textile/core/dates'
 import type { OrderSummary } from '@textile/core/order'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { badgesCell, titleCell } from '@/components/data/table'
+import {
+  badgesCell,
+  dateColumn,
+  figureColumn,
+  numberColumn,
+  titleCell,
+} from '@/components/data/table'
 import { ListScreen } from '@/components/layout/list-screen'
 import { IconButton } from '@/components/ui/button'
 import { Chips } from '@/components/ui/chips'
@@ -58,11 +63,11 @@ export function OrderListScreen(): ReactElement {
         removal: order.status === 'open' && 'cancel',
       })}
       columns={[
-        { title: t('Date'), share: 2.4, cell: ({ date }) => formatDay(date) },
-        { title: t('Number'), share: 2.6, cell: ({ number }) => number },
+        dateColumn(),
+        numberColumn(),
         { title: t('Party'), share: 4, cell: titleCell },
         { title: t('Status'), share: 4.5, cell: badgesCell },
-        { title: t('Value'), share: 2.5, figure: true, cell: (_record, { figure }) => figure },
+        figureColumn(t('Value')),
       ]}
     />
   )

@@ -63,6 +63,38 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
       title={number || t('Number pending')}
       editable={status !== 'cancelled'}
       removal={status !== 'cancelled' && !bills.length && 'cancel'}
+      aside={
+        <>
+          <Section icon="information-circle-outline" title={t('Details')}>
+            <Card>
+              <Fact
+                label={t('Party')}
+                value={order.party.name}
+                onPress={() => router.push(`/parties/${order.partyId}`)}
+              />
+              <Fact label={t("Party's order no.")} value={order.reference} />
+              <Fact label={t('Broker')} value={order.brokerName} />
+              <Fact label={t('Remarks')} value={order.remarks} />
+            </Card>
+          </Section>
+          {canEdit && number && isPending(order) ? (
+            <Button
+              look="outlined"
+              icon="stop-circle-outline"
+              label={t('Close short')}
+              onPress={() => closeShort(order)}
+            />
+          ) : null}
+          {canEdit && order.closedShortOn ? (
+            <Button
+              look="outlined"
+              icon="refresh"
+              label={t('Reopen')}
+              onPress={() => send({ method: 'POST', path: `/orders/${id}/reopen` })}
+            />
+          ) : null}
+        </>
+      }
       footer={toBill ? <BillOrder order={order} /> : print}
     >
       <OrderBody order={order} />
@@ -81,34 +113,6 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
           ))}
         </Section>
       )}
-      <Section icon="information-circle-outline" title={t('Details')}>
-        <Card>
-          <Fact
-            label={t('Party')}
-            value={order.party.name}
-            onPress={() => router.push(`/parties/${order.partyId}`)}
-          />
-          <Fact label={t("Party's order no.")} value={order.reference} />
-          <Fact label={t('Broker')} value={order.brokerName} />
-          <Fact label={t('Remarks')} value={order.remarks} />
-        </Card>
-      </Section>
-      {canEdit && number && isPending(order) ? (
-        <Button
-          look="outlined"
-          icon="stop-circle-outline"
-          label={t('Close short')}
-          onPress={() => closeShort(order)}
-        />
-      ) : null}
-      {canEdit && order.closedShortOn ? (
-        <Button
-          look="outlined"
-          icon="refresh"
-          label={t('Reopen')}
-          onPress={() => send({ method: 'POST', path: `/orders/${id}/reopen` })}
-        />
-      ) : null}
     </DetailScreen>
   )
 }

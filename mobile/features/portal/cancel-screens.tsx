@@ -54,6 +54,7 @@ function CancelForm({
       )
   return (
     <FormScreen
+      danger
       form={form}
       onSave={save}
       saveLabel={

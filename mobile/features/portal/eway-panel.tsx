@@ -5,6 +5,7 @@ import { mayCancel, mayExtend, type EwayBill, type PortalStatus } from '@textile
 import { ewayBillHtml } from '@textile/core/print/eway-bill-html'
 import { router } from 'expo-router'
 import { useState, type ReactElement, type ReactNode } from 'react'
+import { View } from 'react-native'
 import { Card, Fact } from '@/components/data/facts'
 import { Section } from '@/components/layout/section'
 import { Badges, type BadgeProps } from '@/components/ui/badge'
@@ -89,21 +90,23 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
       {canAdd && direct && mayExtend(validUntil, now) && (
         <Button look="tinted" label={t('Extend validity')} onPress={open('extend')} />
       )}
-      {canAdd && (typed || !direct) && (
-        <Button look="link" label={t('Correct the number or validity')} onPress={open('typed')} />
-      )}
-      {canAdd && direct && (
-        <Button look="link" label={t('Refresh from the portal')} onPress={refresh} />
-      )}
-      {canDelete &&
-        (live || !direct) &&
-        (typed || !direct || !validUntil || mayCancel(bill.madeAt, now)) && (
-          <Button
-            look="link"
-            label={t('Cancel the e-way bill only')}
-            onPress={open('cancel-eway')}
-          />
+      <View>
+        {canAdd && (typed || !direct) && (
+          <Button look="link" label={t('Correct the number or validity')} onPress={open('typed')} />
         )}
+        {canAdd && direct && (
+          <Button look="link" label={t('Refresh from the portal')} onPress={refresh} />
+        )}
+        {canDelete &&
+          (live || !direct) &&
+          (typed || !direct || !validUntil || mayCancel(bill.madeAt, now)) && (
+            <Button
+              look="link"
+              label={t('Cancel the e-way bill only')}
+              onPress={open('cancel-eway')}
+            />
+          )}
+      </View>
     </>
   )
 }

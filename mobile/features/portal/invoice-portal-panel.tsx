@@ -3,6 +3,7 @@ import { isHeldByPortal, type Invoice } from '@textile/core/invoice'
 import { cancelDeadline, irnBar, IRN_DAYS, mayCancel, needsIrn } from '@textile/core/portal'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
+import { View } from 'react-native'
 import { Card, Fact } from '@/components/data/facts'
 import { Section, Stacked } from '@/components/layout/section'
 import { Badges } from '@/components/ui/badge'
@@ -32,7 +33,12 @@ function Registered({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <Card>
       <Badges badges={[standing, ...testBadges(portalTest)]} />
-      <Fact label={t('IRN')} value={irn} />
+      <View>
+        <Text color="muted">{t('IRN')}</Text>
+        <Text selectable size="label">
+          {irn}
+        </Text>
+      </View>
       <Fact strong label={t('Ack number')} value={ackNo} />
       <Fact label={t('Ack date')} value={ackDate && formatMoment(ackDate)} />
     </Card>

@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReportColumn, ReportRow } from '@textile/core/report'
 import { isFigure, lineTexts, type TableLine } from '@textile/core/report-table'
+import clsx from 'clsx'
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import {
   Animated,
@@ -12,6 +13,7 @@ import {
 } from 'react-native'
 import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
+import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
 import { colors, type Color } from '@/theme/tokens'
 import { layOut, type Layout } from './report-layout'
@@ -26,6 +28,7 @@ const FILLS: Record<TableLine['kind'], Color> = {
 interface Grid extends Layout {
   columns: ReportColumn[]
   room: number
+  isDesk: boolean
   /** How far the table is scrolled sideways. The first column moves by as much, and so stays in view. */
   offset: Animated.Value
 }
@@ -66,7 +69,7 @@ function Cells({
   }
   return (
     <View
-      className="min-h-11 flex-row border-b border-line"
+      className={clsx('flex-row border-b border-line', grid.isDesk ? 'min-h-9' : 'min-h-11')}
       style={{ backgroundColor: colors[fill] }}
     >
       <Pinned grid={grid} style={{ ...cell, ...edge, width: grid.widths[0] }}>
@@ -232,11 +235,13 @@ export function ReportTable({
   const { width: windowWidth, fontScale } = useWindowDimensions()
   const [laidOut, setLaidOut] = useState<number | null>(null)
   const [offset] = useState(() => new Animated.Value(0))
+  const isDesk = useIsDesk()
   const room = laidOut || windowWidth
   const grid = useMemo(
     () => ({
       columns,
       room,
+      isDesk,
       offset,
       ...layOut(columns, total ? [...lines, total] : lines, {
         room,
@@ -244,7 +249,7 @@ export function ReportTable({
         groupBy,
       }),
     }),
-    [columns, lines, total, room, offset, fontScale, groupBy],
+    [columns, lines, total, room, isDesk, offset, fontScale, groupBy],
   )
   const onScroll = useMemo(
     () =>

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react'
 import { Row } from '@/components/data/row'
 import { EmptyBox, Loaded } from '@/components/data/states'
 import { Screen } from '@/components/layout/screen'
-import { Section, Stacked } from '@/components/layout/section'
+import { Grid, Section, Stacked } from '@/components/layout/section'
 import { Chips } from '@/components/ui/chips'
 import type { IconName } from '@/components/ui/icon'
 import { Input } from '@/components/ui/input'
@@ -82,30 +82,34 @@ function Reports({
       </Stacked>
       {views.length > 0 && (
         <Section title={t('Saved views')} icon="bookmark-outline">
-          {views.map(({ view, listing }) => (
-            <Row
-              key={view.id}
-              title={view.name}
-              subtitle={t(listing.title)}
-              onPress={() => open(listing.type, viewParams(view))}
-            />
-          ))}
+          <Grid>
+            {views.map(({ view, listing }) => (
+              <Row
+                key={view.id}
+                title={view.name}
+                subtitle={t(listing.title)}
+                onPress={() => open(listing.type, viewParams(view))}
+              />
+            ))}
+          </Grid>
         </Section>
       )}
       {groupsOf(found).map((group) => (
         <Section key={group} title={t(REPORT_GROUPS[group])} icon={ICONS[group]}>
-          {group === 'gst' && files && (
-            <Row
-              title={t('GST returns')}
-              subtitle={t('Upload files, GSTR-2B and filing')}
-              onPress={() => router.push('/gst-returns')}
-            />
-          )}
-          {found
-            .filter((listing) => listing.group === group)
-            .map(({ type, title, about }) => (
-              <Row key={type} title={t(title)} subtitle={t(about)} onPress={() => open(type)} />
-            ))}
+          <Grid>
+            {group === 'gst' && files && (
+              <Row
+                title={t('GST returns')}
+                subtitle={t('Upload files, GSTR-2B and filing')}
+                onPress={() => router.push('/gst-returns')}
+              />
+            )}
+            {found
+              .filter((listing) => listing.group === group)
+              .map(({ type, title, about }) => (
+                <Row key={type} title={t(title)} subtitle={t(about)} onPress={() => open(type)} />
+              ))}
+          </Grid>
         </Section>
       ))}
       {!found.length && !views.length && <EmptyBox message={t('Nothing matches this search.')} />}
@@ -120,7 +124,7 @@ export function ReportsHubScreen(): ReactElement {
   const chosen = isAll ? reporting : reporting.filter(({ id }) => id === company.id)
   const listings = useListings()
   return (
-    <Screen title={t('Reports')} subtitle={isAll ? t('All companies') : company.name}>
+    <Screen wide title={t('Reports')} subtitle={isAll ? t('All companies') : company.name}>
       {reporting.length > 1 && (
         <Chips
           options={[

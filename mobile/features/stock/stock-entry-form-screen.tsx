@@ -11,7 +11,7 @@ import { LineCard } from '@/components/document/line-card'
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '@/components/form/fields'
 import { describeItem, ItemField } from '@/components/form/master-fields'
 import { FormScreen } from '@/components/layout/form-screen'
-import { FieldRow, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { AddLine } from '@/components/document/add-line'
 import { useItems } from '@/lib/data'
@@ -55,38 +55,51 @@ function EntryLine({
     { value: 'in', label: t('Add in') },
   ]
   return (
-    <LineCard title={t('Line {{number}}', { number: index + 1 })} onRemove={onRemove}>
-      <ItemField
-        only="goods"
-        form={form}
-        name={`${at}.itemId`}
-        label={t('Item')}
-        hint={item && describeItem(item)}
-      />
-      {kind === 'adjust' && (
-        <ChoiceField form={form} name={`${at}.direction`} label={t('Stock')} options={directions} />
-      )}
-      <FieldRow>
-        <NumberField
-          grow
+    <LineCard
+      title={t('Line {{number}}', { number: index + 1 })}
+      number={index + 1}
+      onRemove={onRemove}
+    >
+      <Columns>
+        <ItemField
+          only="goods"
           form={form}
-          name={`${at}.qty`}
-          label={t('Quantity')}
-          suffix={item?.unit}
+          name={`${at}.itemId`}
+          label={t('Item')}
+          hint={item && describeItem(item)}
         />
-        {item?.unit !== 'pcs' && (
-          <NumberField grow whole form={form} name={`${at}.pieces`} label={t('Pieces')} />
-        )}
-      </FieldRow>
-      {comesIn(kind, line) && (
-        <NumberField
-          form={form}
-          name={`${at}.rate`}
-          label={t('Cost')}
-          suffix={item ? `₹/${item.unit}` : '₹'}
-          hint={t('Leave it blank to use the average cost.')}
-        />
-      )}
+        <>
+          {kind === 'adjust' && (
+            <ChoiceField
+              form={form}
+              name={`${at}.direction`}
+              label={t('Stock')}
+              options={directions}
+            />
+          )}
+          <FieldRow>
+            <NumberField
+              grow
+              form={form}
+              name={`${at}.qty`}
+              label={t('Quantity')}
+              suffix={item?.unit}
+            />
+            {item?.unit !== 'pcs' && (
+              <NumberField grow whole form={form} name={`${at}.pieces`} label={t('Pieces')} />
+            )}
+          </FieldRow>
+          {comesIn(kind, line) && (
+            <NumberField
+              form={form}
+              name={`${at}.rate`}
+              label={t('Cost')}
+              suffix={item ? `₹/${item.unit}` : '₹'}
+              hint={t('Leave it blank to use the average cost.')}
+            />
+          )}
+        </>
+      </Columns>
     </LineCard>
   )
 }
@@ -113,7 +126,7 @@ function StockEntryForm({ entry }: { entry: StockEntry | null }): ReactElement {
   })
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' })
   return (
-    <FormScreen form={form} onSave={form.save} title={entry?.number ?? t('New stock entry')}>
+    <FormScreen wide form={form} onSave={form.save} title={entry?.number ?? t('New stock entry')}>
       <Stacked>
         <ChoiceField
           form={form}

@@ -5,6 +5,13 @@ import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Card, Fact } from '@/components/data/facts'
 import { Row } from '@/components/data/row'
+import {
+  badgesCell,
+  dateColumn,
+  numberColumn,
+  figureColumn,
+  titleCell,
+} from '@/components/data/table'
 import { DetailScreen } from '@/components/layout/detail-screen'
 import { ListScreen, type ListRow } from '@/components/layout/list-screen'
 import { Section } from '@/components/layout/section'
@@ -35,13 +42,22 @@ function entryRow({ kind, number, date, reason, status, lines }: StockEntry): Li
 
 export function StockEntryListScreen(): ReactElement {
   return (
-    <ListScreen
-      title={t('Shrinkage and adjustments')}
+    <ListScreen<StockEntry>
+      title={t('Stock entries')}
+      subtitle={t('Shrinkage and adjustments')}
       collection="stock-entries"
       searchHint={t('Search item, reason or number')}
       empty={t('No stock entries yet. Record shrinkage, damage or a difference in the count.')}
       add={{ label: t('New stock entry'), href: '/stock-entries/new' }}
       row={entryRow}
+      columns={[
+        dateColumn(),
+        numberColumn(),
+        { title: t('Items'), share: 4, cell: titleCell },
+        { title: t('Reason'), share: 4, cell: ({ reason }) => reason },
+        { title: t('Status'), share: 2.4, cell: badgesCell },
+        figureColumn(t('Quantity')),
+      ]}
     />
   )
 }
