@@ -1,9 +1,14 @@
 import { z } from 'zod'
 import * as field from './fields'
 
-export const signInInput = z.object({ email: field.email, password: z.string().min(1).max(128) })
+export const LONGEST_PASSWORD = 128
 
-const newPassword = z.string().min(8).max(128)
+export const signInInput = z.object({
+  email: field.email,
+  password: z.string().min(1).max(LONGEST_PASSWORD),
+})
+
+const newPassword = z.string().min(8).max(LONGEST_PASSWORD)
 
 /** An invitation's or a password reset's code, however it was spaced or cased when typed. */
 export const oneTimeCode = field

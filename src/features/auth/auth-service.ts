@@ -1,4 +1,9 @@
-import type { Session, signInInput, signUpInput } from '@textile/core/auth'
+import {
+  LONGEST_PASSWORD,
+  type Session,
+  type signInInput,
+  type signUpInput,
+} from '@textile/core/auth'
 import { say } from '@textile/core/phrase'
 import { invalid, Refusal } from '@textile/core/refusal'
 import { drizzleAdapter } from 'better-auth/adapters/drizzle'
@@ -44,7 +49,8 @@ export function accountsOn(db: Db, tokens: SessionTokens): Accounts {
         verification: authVerifications,
       },
     }),
-    emailAndPassword: { enabled: true, password: hashing },
+    // Our schemas count an emoji as one character, and Better Auth counts it as two.
+    emailAndPassword: { enabled: true, password: hashing, maxPasswordLength: 2 * LONGEST_PASSWORD },
     session: { expiresIn: SESSION_SECONDS },
     advanced: { database: { generateId: 'uuid' } },
     plugins: [bearer({ requireSignature: true })],

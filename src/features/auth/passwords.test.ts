@@ -34,6 +34,13 @@ test('changing a password signs the other devices out, and needs the old one', a
   ]).toEqual([401, 200])
 })
 
+test('a password may have 128 characters of any kind, and no more', async () => {
+  const { email, password } = await signUp(server, { password: '🧵'.repeat(128) })
+  expect((await signIn(email, password)).status).toBe(200)
+  const longer = { email: `other.${email}`, password: `${password}🧵` }
+  expectRefusal(await anyone.send('POST', '/auth/signup', longer), 422, 'invalid', 'password')
+})
+
 test('a mailed code resets its own account once', async () => {
   const [user, other] = [await signUp(server), await signUp(server)]
   const code = await mailedCode(user.email)
