@@ -96,6 +96,11 @@ export const name = text(200)
 export const flag = orElse(z.boolean(), false)
 export const email = z.string().trim().toLowerCase().max(200).pipe(z.email())
 export const day = z.string().refine(Boolean, needed).refine(isDay, label('Enter a real date.'))
+/** In UTC, and within the years and the microseconds that the database holds. */
+export const moment = z.iso
+  .datetime()
+  .max('2026-04-01T00:00:00.000000Z'.length)
+  .refine((at) => isDay(at.slice(0, 10)), label('Enter a real date.'))
 export const stateCode = z.string().refine(isStateCode, label('Choose a state.'))
 export const pin = matching(/^[1-9]\d{5}$/, label('A PIN code has six digits.'))
 export const pan = matching(/^[A-Z]{5}\d{4}[A-Z]$/, label('A PAN looks like AAQCA8719H.'))

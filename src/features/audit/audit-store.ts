@@ -35,7 +35,7 @@ function olderThan([at, lastCompanyId, seq]: Key, companyId: string): SQL {
 
 function companyPage(db: Db, companyId: string, query: TrailQuery): Promise<AuditEntry[]> {
   const { view, user, entity, action, entityId, partyId, number } = query
-  const after = cursorOf(query, z.tuple([z.iso.datetime(), field.id, z.int32()]))
+  const after = cursorOf(query, z.tuple([field.moment, field.id, z.int32()]))
   const filters = [
     eq(entries.companyId, companyId),
     inPeriod(query),

@@ -91,7 +91,7 @@ export async function listInvoices(
   query: ListQuery,
 ): Promise<field.Page<InvoiceSummary>> {
   const { kind, show, partyId, againstId, orderId } = parsed(listFilters, query)
-  const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
+  const after = cursorOf(query, z.tuple([field.day, field.moment, field.id]))
   const {
     id,
     type,

@@ -312,12 +312,19 @@ scenario(
       next: null,
     })
     expect(ids(await user.get(at('invoices?q=100%25')))).toEqual([sales[0].id])
-    expectRefusal(
-      await user.send('GET', at('invoices?cursor=nonsense')),
-      422,
-      'badCursor',
-      'cursor',
-    )
+    const enteredAt = (moment) =>
+      Buffer.from(JSON.stringify(['2026-05-02', moment, silk.id])).toString('base64url')
+    for (const cursor of [
+      'nonsense',
+      enteredAt('0000-01-01T00:00:00Z'),
+      enteredAt(`2026-05-02T00:00:00.${'9'.repeat(200)}Z`),
+    ])
+      expectRefusal(
+        await user.send('GET', at(`invoices?cursor=${cursor}`)),
+        422,
+        'badCursor',
+        'cursor',
+      )
   },
 )
 

@@ -168,7 +168,7 @@ export async function listChallans(
   query: ListQuery,
 ): Promise<field.Page<ChallanSummary>> {
   const { ownGoods, partyId, purchaseId } = parsed(challanQuery, query)
-  const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
+  const after = cursorOf(query, z.tuple([field.day, field.moment, field.id]))
   const found = await rows<ChallanSummary & { enteredAt: string }>(
     db,
     sql`select d.id, d.number, d.challan_no as "challanNo", d.date, d.status, d.own_goods as "ownGoods", d.entered_at as "enteredAt",

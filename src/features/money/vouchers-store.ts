@@ -140,7 +140,7 @@ export async function listVouchers(
   query: ListQuery,
 ): Promise<field.Page<VoucherSummary>> {
   const { kind, partyId } = parsed(listFilters, query)
-  const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
+  const after = cursorOf(query, z.tuple([field.day, field.moment, field.id]))
   const { date, enteredAt, id } = vouchers
 
   const filters = [

@@ -70,7 +70,7 @@ export async function listOrders(
   query: ListQuery,
 ): Promise<field.Page<OrderSummary>> {
   const wanted = parsed(listFilters, query)
-  const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
+  const after = cursorOf(query, z.tuple([field.day, field.moment, field.id]))
   const { id, kind, number, status, date, dueDate, partyId, total, closedShortOn, enteredAt } =
     orders
   const shown = {

@@ -34,7 +34,7 @@ export async function listStockEntries(
   { db, companyId }: Access,
   query: ListQuery,
 ): Promise<field.Page<StockEntry>> {
-  const after = cursorOf(query, z.tuple([field.day, z.iso.datetime(), field.id]))
+  const after = cursorOf(query, z.tuple([field.day, field.moment, field.id]))
   const pattern = containing(query.q ?? '')
   const where = and(
     eq(stockEntries.companyId, companyId),
