@@ -128,7 +128,8 @@ test('on a desk, a journal is entered with the keyboard alone', async () => {
   const desk = await newPhone(books, { ...DESK, path: '/vouchers/new?kind=journal' })
   await desk.see('Account line')
 
-  await type(desk, '{Enter}', 'discount allowed', '{Enter}', '750')
+  // A search that finds nothing stays open to be corrected.
+  await type(desk, '{Enter}', 'discount allowedd', '{Enter}', '{Backspace}', '{Enter}', '750')
   await type(desk, '{Alt+KeyP}', 'amb', '{Enter}')
   await desk.shot('desk-journal')
   await type(desk, '{Control+KeyS}')
@@ -199,6 +200,15 @@ test('a repeat bill takes at most eight taps from Home to sharing', async () => 
   await phone.see('is saved')
   await phone.tap('Share on WhatsApp')
   expect(await phone.page.evaluate(() => globalThis.taps)).toBe(8)
+})
+
+test('a bill that needs an e-way bill says so as soon as it is saved', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party('customer', '27'), await books.item()]
+  const { id } = await books.sell(buyer, [[cloth, '300', '200']])
+  const phone = await newPhone(books, { path: `/invoices/${id}?posted=1` })
+  await phone.see('is saved')
+  await phone.see('E-way bill · Needed')
 })
 
 test.each([

@@ -94,8 +94,11 @@ function focusNext(card?: string): void {
       ? stop.closest('[role="group"]')?.ariaLabel === card
       : from.compareDocumentPosition(stop) & Node.DOCUMENT_POSITION_FOLLOWING
   const next = stopsInFront().find(isNext)
-  next?.focus()
-  next?.scrollIntoView({ block: 'nearest' })
+  if (!next) return
+  next.focus()
+  // Its label and its hint come into view with it.
+  next.style.scrollMarginBlock = '72px'
+  next.scrollIntoView({ block: 'nearest' })
 }
 
 export function useEnterMovesOn(on: boolean): void {

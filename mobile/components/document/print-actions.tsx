@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { requireConnection } from '@/lib/data'
 import { printHtml, sharePdf } from '@/lib/files'
 import { t } from '@/lib/i18n'
@@ -26,11 +27,13 @@ export function PrintActions({ html, copies, fileName }: PrintActionsProps): Rea
         onPress={async () => printHtml(await html())}
       />
       {copies && (
-        <IconButton
-          icon="print-outline"
-          label={t('Print all copies')}
-          onPress={() => printHtml(copies())}
-        />
+        <View className="justify-center">
+          <IconButton
+            icon="print-outline"
+            label={t('Print all copies')}
+            onPress={() => printHtml(copies())}
+          />
+        </View>
       )}
       <Button grow icon="logo-whatsapp" label={t('Share on WhatsApp')} onPress={share} />
     </ButtonRow>

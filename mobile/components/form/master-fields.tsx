@@ -75,6 +75,7 @@ export function ItemPicker({ only, newRecord, ...picker }: MasterProps & ItemCho
     () =>
       (items ?? [])
         .filter((item) => !item.archived && (!only || item.isService === (only === 'services')))
+        .sort((a, b) => Number(a.isService) - Number(b.isService))
         .map((item) => ({ value: item.id, label: item.name, detail: describeItem(item) })),
     [items, only],
   )

@@ -13,7 +13,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   return (
     <View
       className={clsx(
-        'min-h-[22px] justify-center self-start rounded-full border px-2',
+        'min-h-[22px] max-w-full justify-center self-start rounded-control border px-2',
         TONES[tone].box,
       )}
     >

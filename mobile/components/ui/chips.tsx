@@ -9,6 +9,8 @@ export interface Option<Value extends string = string> {
   label: string
   /** A second line, in a picker. */
   detail?: string
+  /** A picker's search also finds it by this: the English of a translated name. */
+  alias?: string
 }
 
 interface ChipsProps<Value extends string> {

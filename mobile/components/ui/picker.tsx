@@ -29,7 +29,9 @@ export interface PickerProps<Value extends string> extends Labelling {
 function searcher<Value extends string>(
   options: readonly Option<Value>[],
 ): (search: string) => Option<Value>[] {
-  const texts = options.map(({ label, detail = '' }) => `${label} ${detail}`.toLowerCase())
+  const texts = options.map(({ label, detail = '', alias = '' }) =>
+    `${label} ${detail} ${alias}`.toLowerCase(),
+  )
   return (search) => {
     const words = search.toLowerCase().trim().split(/\s+/)
     const [first, rest]: [Option<Value>[], Option<Value>[]] = [[], []]
@@ -81,6 +83,9 @@ function Choices<Value extends string>({
           setMarked(0)
           list.current?.scrollToOffset({ offset: 0, animated: false })
         }}
+        // With nothing found, Enter must leave the search open to correct.
+        submitBehavior="submit"
+        blurOnSubmit={false}
         onSubmitEditing={() => shown[marked] && onChange(shown[marked].value)}
       />
       <FlatList

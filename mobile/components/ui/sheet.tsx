@@ -46,7 +46,13 @@ export function Sheet({
           )}
           style={{ paddingTop: top + 24 }}
         >
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            className="absolute inset-0"
+            style={{ outlineWidth: 0, outlineStyle: 'solid' }}
+          />
           <View
             className={clsx(
               'w-full max-w-[640px] shrink rounded-t-sheet bg-page pt-2',
@@ -55,7 +61,7 @@ export function Sheet({
             )}
             style={{ paddingBottom: bottom + 16 }}
           >
-            <View className="h-[5px] w-12 self-center rounded-full bg-line-strong" />
+            {!isDesk && <View className="h-[5px] w-12 self-center rounded-full bg-line-strong" />}
             <View className="flex-row items-center gap-3 px-4 py-2">
               <Text role="heading" size="sheet" strong className="flex-1">
                 {title}

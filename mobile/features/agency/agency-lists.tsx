@@ -66,16 +66,16 @@ export function AgencyBookScreen(): ReactElement {
       })}
       columns={[
         dateColumn(),
-        numberColumn(),
+        { ...numberColumn(), least: 72 },
         ...pairColumns(),
-        { title: t('LR'), share: 2, cell: (bill, row) => bill.lrNo ?? badgesCell(bill, row) },
-        figureColumn(t('Total')),
         {
-          title: t('Outstanding'),
-          share: 2.8,
-          figure: true,
-          cell: ({ balanceDue }) => formatRupees(balanceDue),
+          title: t('LR'),
+          share: 2,
+          least: 56,
+          cell: (bill, row) => bill.lrNo ?? badgesCell(bill, row),
         },
+        figureColumn(t('Total')),
+        { ...figureColumn(t('Outstanding')), cell: ({ balanceDue }) => formatRupees(balanceDue) },
       ]}
     />
   )

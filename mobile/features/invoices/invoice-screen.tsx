@@ -15,6 +15,7 @@ import { useParties } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
 import { useShortcut } from '@/lib/keys'
 import { AREAS } from '../areas'
+import { PapersDue } from '../portal/papers-due'
 import { BillBody, BillHeading } from './bill-view'
 import { InvoicePrint } from './invoice-print'
 import { invoiceBadges } from './invoice-row'
@@ -36,6 +37,7 @@ function PostedSheet({ invoice }: { invoice: Invoice }): ReactElement {
       onClose={close}
     >
       <Notice tone="success" message={dotted(invoice.party.name, formatRupees(invoice.total))} />
+      {invoice.kind === 'sale' && invoice.number && <PapersDue invoice={invoice} />}
       <InvoicePrint invoice={invoice} />
       <Button
         look="outlined"

@@ -184,6 +184,7 @@ export function NewBillScreen(): ReactElement {
                             form={form}
                             name={`lines.${place}.rate`}
                             label={t('Billed rate')}
+                            suffix="₹"
                           />
                         </FieldRow>
                       )}

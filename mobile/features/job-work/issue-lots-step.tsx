@@ -103,7 +103,7 @@ function LotCard({
       <MeasureFields form={form} line={at} unit={item?.unit ?? ''} />
       <Columns>
         <FieldRow>
-          <NumberField grow form={form} name={`${at}.jobRate`} label={t('Job rate')} />
+          <NumberField grow form={form} name={`${at}.jobRate`} label={t('Job rate')} suffix="₹" />
           <NumberField
             grow
             form={form}

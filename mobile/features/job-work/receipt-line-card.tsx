@@ -13,7 +13,7 @@ import { LineCard } from '@/components/document/line-card'
 import { NumberField, NumberInput } from '@/components/form/fields'
 import { ItemField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
-import { FieldRow, Fold, Stacked } from '@/components/layout/section'
+import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { Button, ButtonRow } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
 import { Toggle } from '@/components/ui/toggle'
@@ -147,34 +147,47 @@ export function ReceiptLineCard({
         }[grade] as [string, string]
         return (
           <Stacked key={key}>
-            <ItemField
-              only="goods"
-              form={form}
-              name={`${output}.itemId`}
-              label={labels[0]}
-              newRecord={{
-                hsn,
-                unit,
-                gstRate,
-                ...(grade !== 'fresh' && { name: `${name} ${grade}` }),
-              }}
-            />
-            <FieldRow>
-              <NumberField
-                grow
+            <Columns>
+              <ItemField
+                only="goods"
                 form={form}
-                name={`${output}.qty`}
-                label={labels[1]}
-                suffix={itemOf(line.outputs[place]?.itemId)?.unit}
-                onChanged={() => setField(form, `${output}.takas`, [])}
+                name={`${output}.itemId`}
+                label={labels[0]}
+                newRecord={{
+                  hsn,
+                  unit,
+                  gstRate,
+                  ...(grade !== 'fresh' && { name: `${name} ${grade}` }),
+                }}
               />
-              {grade !== 'fresh' && lot.ownGoods ? (
-                <NumberField grow form={form} name={`${output}.rate`} label={t('Worth per unit')} />
-              ) : null}
-              {grade === 'fresh' || lot.chargeOn === 'pieces' ? (
-                <NumberField grow whole form={form} name={`${output}.pieces`} label={t('Pieces')} />
-              ) : null}
-            </FieldRow>
+              <FieldRow>
+                <NumberField
+                  grow
+                  form={form}
+                  name={`${output}.qty`}
+                  label={labels[1]}
+                  suffix={itemOf(line.outputs[place]?.itemId)?.unit}
+                  onChanged={() => setField(form, `${output}.takas`, [])}
+                />
+                {grade !== 'fresh' && lot.ownGoods ? (
+                  <NumberField
+                    grow
+                    form={form}
+                    name={`${output}.rate`}
+                    label={t('Worth per unit')}
+                  />
+                ) : null}
+                {grade === 'fresh' || lot.chargeOn === 'pieces' ? (
+                  <NumberField
+                    grow
+                    whole
+                    form={form}
+                    name={`${output}.pieces`}
+                    label={t('Pieces')}
+                  />
+                ) : null}
+              </FieldRow>
+            </Columns>
             {place > 0 && (
               <Button
                 look="link"

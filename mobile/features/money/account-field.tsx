@@ -30,6 +30,7 @@ export function AccountField<Draft extends FieldValues>({
     .map((account) => ({
       value: account.id,
       label: accountName(account),
+      alias: account.name,
       detail: t(ACCOUNT_GROUPS[account.group].name),
     }))
   const chosen = accounts.find(({ id }) => id === field.value)

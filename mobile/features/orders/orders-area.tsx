@@ -1,3 +1,4 @@
+import { formatDay } from '@textile/core/dates'
 import type { OrderSummary } from '@textile/core/order'
 import type { Party } from '@textile/core/party'
 import { label } from '@textile/core/phrase'
@@ -20,6 +21,8 @@ function PendingOrders({ party }: { party: Party }): ReactElement | null {
         <Row
           key={order.id}
           {...orderRow(order)}
+          title={order.number || t('Number pending')}
+          subtitle={formatDay(order.date)}
           onPress={() => router.push(`/orders/${order.id}`)}
         />
       ))}

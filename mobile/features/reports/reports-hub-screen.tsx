@@ -47,7 +47,7 @@ function Reports({
 
   const offered = listings.filter(({ group }) => search || !only || group === only)
   const found = offered.filter(({ title, about, group }) =>
-    matches(t(title), t(about), t(REPORT_GROUPS[group])),
+    matches(title, t(title), t(about), t(REPORT_GROUPS[group])),
   )
   const views = useViews().flatMap((view) => {
     const listing = offered.find(({ type }) => type === view.reportType)

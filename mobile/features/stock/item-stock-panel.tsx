@@ -92,7 +92,7 @@ function Ledger({ item }: { item: Item }): ReactElement {
                 <Row
                   key={place}
                   title={dotted(t(movement), party)}
-                  subtitle={dotted(formatDay(date), reference)}
+                  subtitle={dotted(reference, formatDay(date))}
                   figure={
                     inQty
                       ? `+${formatQty(inQty)}`
