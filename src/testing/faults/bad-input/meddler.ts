@@ -100,12 +100,14 @@ export async function meddleWith(server, firstSeed) {
     /** Before each new form of request that would succeed, tries `count` spoilt copies and undoes them. */
     rehearsing: (count, walk) =>
       meddling(async (request) => {
-        if (!forms.has(formOf(request)) && (await tryOut(request))) {
+        // A read changes nothing, so it need not be tried first.
+        const read = request.route.method === 'GET' ? await send(request) : null
+        if (!forms.has(formOf(request)) && (read?.ok ?? (await tryOut(request)))) {
           forms.add(formOf(request))
           for (const copy of copiesOf(request, count)) await tryOut(copy)
           covered.add(nameOf(request))
         }
-        return send(request)
+        return read ?? send(request)
       }, walk),
 
     /** A spoilt copy of a write stands in its place if it is accepted, so later requests meet odd books. */
