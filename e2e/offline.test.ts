@@ -42,7 +42,7 @@ test('acceptance 10: a bill saved with no connection is pending, then syncs and 
 
   await phone.open('/')
   await phone.see('No connection')
-  await phone.see(/Figures as of \d+ \w+ \d{4}/)
+  await phone.see(/Figures as of \d+\s\w+\s\d{4}/)
   await phone.shot('offline-home')
   await phone.tap('New Invoice')
   await phone.tap('Customer')

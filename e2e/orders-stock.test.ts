@@ -84,7 +84,7 @@ test('an order is closed short, and reopened', async () => {
     lines: [{ itemId: cloth.id, qty: '500', rate: '80' }],
   })
   const phone = await newPhone(books, { path: `/parties/${buyer.id}` })
-  await phone.tap(new RegExp(`^${buyer.name} .*SO/`))
+  await phone.tapRow('SO/')
   await phone.see('Only 200 m in stock')
   await phone.shot('order-overdue')
   await phone.tap('Close short')
@@ -109,7 +109,7 @@ test('a sale is blocked for stock, and goes through once the stock is adjusted',
   await clerk.fill({ Quantity: '100' })
   await clerk.tap('Next')
   await clerk.tap('Save')
-  await clerk.see(/Printed Rayon would be short by 20 m on \d+ \w+ \d{4}/)
+  await clerk.see(/Printed Rayon would be short by 20 m on \d+\s\w+\s\d{4}/)
   await clerk.shot('sale-blocked')
   expect((await books.user.get(books.at('invoices'))).rows).toEqual([])
 

@@ -70,14 +70,9 @@ function Rows({
   change,
   result,
   report,
-  columns: chosen,
+  columns,
   query,
 }: RowsProps): ReactElement {
-  // A group's heading already says what its column would repeat on every row.
-  const columns = useMemo(
-    () => chosen.filter(({ key }, index) => index === 0 || key !== query.groupBy),
-    [chosen, query.groupBy],
-  )
   const lines = useMemo(
     () => tableLines(result.data ?? [], query.groupBy ?? null, t),
     [result.data, query.groupBy],
