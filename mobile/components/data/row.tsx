@@ -1,3 +1,4 @@
+import clsx from 'clsx'
 import type { ReactElement, ReactNode } from 'react'
 import { Pressable, View } from 'react-native'
 import { Badges, type BadgeProps } from '../ui/badge'
@@ -14,11 +15,13 @@ export interface RowProps {
   badges?: BadgeProps[]
   /** The one that Enter would choose. */
   marked?: boolean
+  /** In a `Grid`: as tall as its neighbours. */
+  grow?: boolean
   onPress?(): void
   children?: ReactNode
 }
 
-const BOX = 'min-h-12 grow flex-row items-center gap-3 rounded-control border px-4 py-3'
+const BOX = 'min-h-12 flex-row items-center gap-3 rounded-control border px-4 py-3'
 
 /** The outlined row of every list. */
 export function Row({
@@ -29,10 +32,15 @@ export function Row({
   icon,
   badges = [],
   marked,
+  grow,
   onPress,
   children,
 }: RowProps): ReactElement {
-  const box = `${BOX} ${marked ? 'border-primary bg-primary-tint' : 'border-line bg-page'}`
+  const box = clsx(
+    BOX,
+    marked ? 'border-primary bg-primary-tint' : 'border-line bg-page',
+    grow && 'grow',
+  )
   const note = figure && figureNote
   const content = (
     <>

@@ -29,7 +29,7 @@ export function MoreScreen(): ReactElement {
       <Section icon="settings-outline" title={t('Settings')}>
         <Grid>
           {settings.map(({ href, ...link }) => (
-            <Row key={href} {...link} onPress={() => router.push(href)} />
+            <Row grow key={href} {...link} onPress={() => router.push(href)} />
           ))}
         </Grid>
       </Section>

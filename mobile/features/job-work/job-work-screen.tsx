@@ -167,7 +167,12 @@ export function JobWorkScreen(): ReactElement {
         <Section icon="bar-chart-outline" title={t('Reports')}>
           <Grid>
             {Object.entries(ownGoods ? OWN_REPORTS : CUSTOMER_REPORTS).map(([type, title]) => (
-              <Row key={type} title={t(title)} onPress={() => router.push(`/reports/${type}`)} />
+              <Row
+                grow
+                key={type}
+                title={t(title)}
+                onPress={() => router.push(`/reports/${type}`)}
+              />
             ))}
           </Grid>
           {ownGoods && <Itc04File />}

@@ -85,6 +85,7 @@ function Reports({
           <Grid>
             {views.map(({ view, listing }) => (
               <Row
+                grow
                 key={view.id}
                 title={view.name}
                 subtitle={t(listing.title)}
@@ -99,6 +100,7 @@ function Reports({
           <Grid>
             {group === 'gst' && files && (
               <Row
+                grow
                 title={t('GST returns')}
                 subtitle={t('Upload files, GSTR-2B and filing')}
                 onPress={() => router.push('/gst-returns')}
@@ -107,7 +109,13 @@ function Reports({
             {found
               .filter((listing) => listing.group === group)
               .map(({ type, title, about }) => (
-                <Row key={type} title={t(title)} subtitle={t(about)} onPress={() => open(type)} />
+                <Row
+                  grow
+                  key={type}
+                  title={t(title)}
+                  subtitle={t(about)}
+                  onPress={() => open(type)}
+                />
               ))}
           </Grid>
         </Section>
