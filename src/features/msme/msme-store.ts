@@ -19,8 +19,9 @@ export const supplierBills = (
   dues = sql`dues`,
 ): SQL => sql`select d.*, coalesce(i.accepted_on, o.accepted_on, d.date) as accepted_on,
     coalesce(i.supplier_no, d.reference) as number, coalesce(i.disputed, false) as disputed,
-    case when i.no_credit or i.company ->> 'gstin' is null then i.taxable + i.freight + i.cgst + i.sgst + i.igst
-      else coalesce(i.taxable + i.freight, d.amount) end as cost
+    case when i.id is null then d.amount
+      when i.no_credit or i.company ->> 'gstin' is null then i.taxable + i.freight + i.cgst + i.sgst + i.igst
+      else i.taxable + i.freight end as cost
   from ${dues} d left join invoices i on i.id = d.id left join opening_bills o on o.id = d.id
   where d.side = 'payable' and d.kind = 'bill' and d.source in ('invoice', 'openingBill', 'party')`
 

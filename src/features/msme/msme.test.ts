@@ -237,6 +237,16 @@ scenario(
   },
 )
 
+scenario('an opening balance is allowed in the year it is paid', async (books) => {
+  const { weaver, pay, report } = books
+  server.setClock('2026-07-01T06:00Z')
+  const { id } = await weaver({ openingBalance: '9000' })
+  await pay({ id, partyId: id }, '2026-06-01', '9000')
+  expect((await report('msme-disallowance', { to: '2026-07-01' })).totals).toMatchObject({
+    allowedNow: '9000.00',
+  })
+})
+
 scenario('a fixed asset is not disallowed', async ({ weaver, buy, item, report, user, at }) => {
   server.setClock('2027-06-01T06:00Z')
   const machinery = await user.post(at('accounts'), { name: 'Looms', group: 'fixedAssets' })
