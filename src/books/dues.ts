@@ -104,11 +104,14 @@ export async function replaceDues(
  * `balance_then` at the end of that day. It undoes later settlements, so settled years are never read.
  */
 export function duesOpenSince(companyIds: string[], side: string, day: Day): SQL {
-  const since = sql`from settlements s where ${ofCompanies('s', companyIds)} and s.date > ${day}`
-  const later = sql`(select id, sum(undone) as undone from (
-    select s.bill_id as id, s.settled as undone ${since} union all select s.credit_id, s.amount ${since}) parts group by 1) later`
-  const ours = sql`${ofCompanies('d', companyIds)} and d.side = ${side}`
-  return sql`(select d.*, coalesce(d.balance + later.undone, d.balance) as balance_then
-    from dues d left join ${later} using (id) where ${ours} and d.balance <> 0
-    union all select d.*, later.undone from dues d join ${later} using (id) where ${ours} and d.balance = 0)`
+  // Kind by kind, so that the planner can count the rows, and skip a kind that is not asked for.
+  const ofKind = (kind: 'bill' | 'credit', undone: SQL): SQL => {
+    const later = sql`(select ${sql.identifier(`${kind}_id`)} as id, sum(${undone}) as undone
+      from settlements s where ${ofCompanies('s', companyIds)} and s.date > ${day} group by 1) later`
+    const ours = sql`${ofCompanies('d', companyIds)} and d.side = ${side} and d.kind = ${sql.raw(`'${kind}'`)}`
+    return sql`select d.*, coalesce(d.balance + later.undone, d.balance) as balance_then
+      from dues d left join ${later} using (id) where ${ours} and d.balance <> 0
+      union all select d.*, later.undone from dues d join ${later} using (id) where ${ours} and d.balance = 0`
+  }
+  return sql`(${ofKind('bill', sql`settled`)} union all ${ofKind('credit', sql`amount`)})`
 }
