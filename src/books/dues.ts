@@ -104,14 +104,12 @@ export async function replaceDues(
  * `balance_then` at the end of that day. It undoes later settlements, so settled years are never read.
  */
 export function duesOpenSince(companyIds: string[], side: string, day: Day): SQL {
-  // Kind by kind, so that the planner can count the rows, and skip a kind that is not asked for.
-  const ofKind = (kind: 'bill' | 'credit', undone: SQL): SQL => {
-    const later = sql`(select ${sql.identifier(`${kind}_id`)} as id, sum(${undone}) as undone
-      from settlements s where ${ofCompanies('s', companyIds)} and s.date > ${day} group by 1) later`
-    const ours = sql`${ofCompanies('d', companyIds)} and d.side = ${side} and d.kind = ${sql.raw(`'${kind}'`)}`
-    return sql`select d.*, coalesce(d.balance + later.undone, d.balance) as balance_then
-      from dues d left join ${later} using (id) where ${ours} and d.balance <> 0
-      union all select d.*, later.undone from dues d join ${later} using (id) where ${ours} and d.balance = 0`
-  }
-  return sql`(${ofKind('bill', sql`settled`)} union all ${ofKind('credit', sql`amount`)})`
+  const since = sql`from settlements s where ${ofCompanies('s', companyIds)} and s.date > ${day}`
+  // Added up kind by kind, so that the planner can count the rows, and skip a kind that is not asked for.
+  const later = sql`(select bill_id as id, 'bill'::text as kind, sum(settled) as undone ${since} group by 1
+    union all select credit_id, 'credit', sum(amount) ${since} group by 1) later`
+  const ours = sql`${ofCompanies('d', companyIds)} and d.side = ${side}`
+  return sql`(select d.*, coalesce(d.balance + later.undone, d.balance) as balance_then
+    from dues d left join ${later} using (id, kind) where ${ours} and d.balance <> 0
+    union all select d.*, later.undone from dues d join ${later} using (id, kind) where ${ours} and d.balance = 0)`
 }
