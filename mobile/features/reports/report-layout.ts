@@ -31,7 +31,8 @@ function forPhone(columns: ReportColumn[], groupBy?: string): Omit<Layout, 'widt
   const figure = others.findIndex(
     (index) => isFigure(columns[index] as ReportColumn) && columns[index]?.type !== 'count',
   )
-  if (figure > 1) others.unshift(...others.splice(figure, 1))
+  // A log's row is about what happened, not how much.
+  if (figure > 1 && first.type !== 'moment') others.unshift(...others.splice(figure, 1))
   return { pinned, others }
 }
 

@@ -2,6 +2,7 @@ import { financialYear, yearEnd, yearStart, type Day } from '@textile/core/dates
 import { PORTAL_UNITS, type Unit } from '@textile/core/item'
 import { label, say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
+import type { ReportColumn } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Access } from '../../books/books'
 import { anyOf, onlyRow, rows } from '../../db/sql'
@@ -34,6 +35,14 @@ function itc04Rows(companyIds: string[], from: Day, to: Day): SQL {
     where l.company_id = ${anyOf(companyIds)} and r.own_goods and r.date between ${from} and ${to} and back.qty + back.loss > 0`
 }
 
+const TABLE_TITLES = {
+  '4': label('4: sent'),
+  '5A': label('5A: back from the same mill'),
+  '5B': label('5B: back from another mill'),
+  '5C': label('5C: sold from the mill'),
+}
+const VALUE: ReportColumn = { key: 'value', label: label('Value'), type: 'amount' }
+
 export const itc04Report: ReportDefinition = {
   type: 'itc-04',
   title: label('ITC-04'),
@@ -42,25 +51,28 @@ export const itc04Report: ReportDefinition = {
     'Goods sent for job work (table 4), received back (5A, 5B) and sold from the mill (5C).',
   ),
   filters: ['period', 'partyId'],
-  groupedBy: 'part',
+  groupedBy: 'table',
+  figures: [VALUE],
   order: ['part', 'date', 'number', 'backNo', 'item'],
   columns: [
     { key: 'number', label: label('Challan'), type: 'text' },
     { key: 'qty', label: label('Quantity'), type: 'qty' },
     { key: 'unit', label: label('Unit'), type: 'text' },
     { key: 'item', label: label('Item'), type: 'text' },
-    { key: 'part', label: label('Table'), type: 'text', groupable: true },
+    { key: 'table', label: label('Table'), type: 'label', groupable: true },
+    { key: 'part', label: label('Table number'), type: 'text', optional: true, groupable: true },
     { key: 'date', label: label('Date'), type: 'date' },
     { key: 'party', label: label('Mill'), type: 'text', groupable: true },
     { key: 'gstin', label: label('GSTIN'), type: 'text' },
     { key: 'process', label: label('Process'), type: 'text' },
-    { key: 'value', label: label('Value'), type: 'amount' },
+    VALUE,
     { key: 'backNo', label: label('Returned or sold on'), type: 'text' },
     { key: 'backDate', label: label('Return date'), type: 'date' },
     { key: 'loss', label: label('Loss'), type: 'qty' },
   ],
   rows: ({ companyIds, from, to, partyId }) =>
-    sql`select * from (${itc04Rows(companyIds, from, to)}) itc where true ${filteredBy('"partyId"', partyId)}`,
+    sql`select *, ${JSON.stringify(TABLE_TITLES)}::json ->> part as "table"
+      from (${itc04Rows(companyIds, from, to)}) itc where true ${filteredBy('"partyId"', partyId)}`,
 }
 
 interface Row extends Record<

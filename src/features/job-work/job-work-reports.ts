@@ -38,6 +38,8 @@ const SHRINKAGE = column('shrinkagePct', label('Shrinkage %'), 'percent')
 const EXCESS = column('excessQty', label('Excess shrinkage'), 'qty')
 const MILL_LOT = column('millLotNo', label("Mill's lot number"), 'text')
 const CHARGES = column('charges', label('Job charges'), 'amount')
+const EXCESS_COST = column('excessValue', label('Cost of excess'), 'amount')
+const LOT_COST = column('total', label('Total'), 'amount')
 
 const GOODS: ReportChoice = {
   key: 'goods',
@@ -96,6 +98,7 @@ export const jobWorkReports: ReportDefinition[] = [
     about: label('What lies at each mill, and since when.'),
     groupedBy: 'party',
     columns: [NUMBER, PENDING, DAYS, ITEM, UNIT, VALUE, MILL, DATE, PROCESS, MILL_LOT, ISSUED],
+    figures: [VALUE],
     rows: (scope) => valued(scope, pending(scope, true)),
   },
   {
@@ -175,8 +178,9 @@ export const jobWorkReports: ReportDefinition[] = [
       column('shrinkageQty', label('Shrinkage'), 'qty'),
       EXCESS,
       UNIT,
-      column('excessValue', label('Cost of excess'), 'amount'),
+      EXCESS_COST,
     ],
+    figures: [EXCESS_COST],
     rows: (scope) =>
       valued(
         scope,
@@ -203,11 +207,12 @@ export const jobWorkReports: ReportDefinition[] = [
       CHARGES,
       column('excess', label('Cost of excess'), 'amount'),
       column('byProducts', label('Seconds and fents'), 'amount'),
-      column('total', label('Total'), 'amount'),
+      LOT_COST,
       ITEM,
       MILL,
       DATE,
     ],
+    figures: [CHARGES, LOT_COST],
     rows: (scope) =>
       valued(
         scope,

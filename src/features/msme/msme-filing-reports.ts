@@ -7,6 +7,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import type { ReportDefinition } from '../reports/report-definition'
 import {
   BILL_COLUMNS,
+  BILL_NUMBER,
   billRow,
   DUE_DATE,
   money,
@@ -46,6 +47,7 @@ const disallowance: ReportDefinition = {
   filters: ['asOf', 'partyId'],
   columns: [
     SUPPLIER,
+    BILL_NUMBER,
     DISALLOWED,
     { key: 'state', label: label('Status'), type: 'label', groupable: true },
     money('unpaid', label('Unpaid at year end')),

@@ -24,7 +24,6 @@ export const money = (key: string, name: string): ReportColumn => ({
 })
 
 export const BILL_COLUMNS: ReportColumn[] = [
-  BILL_NUMBER,
   { key: 'acceptedOn', label: label('Accepted on'), type: 'date' },
   money('amount', label('Bill amount')),
   { key: 'disputed', label: label('Disputed'), type: 'label' },

@@ -33,6 +33,7 @@ const over45Days: ReportDefinition = {
   filters: ['asOf', 'partyId'],
   columns: [
     SUPPLIER,
+    BILL_NUMBER,
     UNPAID,
     { key: 'days', label: label('Days'), type: 'count' },
     ...BILL_COLUMNS,
@@ -84,6 +85,7 @@ const byDueDate: ReportDefinition = {
   ],
   columns: [
     SUPPLIER,
+    BILL_NUMBER,
     DUE_DATE,
     UNPAID,
     { key: 'daysLate', label: label('Days late'), type: 'count' },
@@ -126,6 +128,7 @@ const interestByBill: ReportDefinition = {
   filters: ['asOf', 'partyId'],
   columns: [
     SUPPLIER,
+    BILL_NUMBER,
     INTEREST,
     { key: 'daysLate', label: label('Days late'), type: 'count' },
     DUE_DATE,

@@ -1,4 +1,5 @@
 import { label } from '@textile/core/phrase'
+import type { ReportColumn } from '@textile/core/report'
 import { sql, type SQL } from 'drizzle-orm'
 import { anyOf } from '../../db/sql'
 import {
@@ -27,6 +28,8 @@ function pendingLines(scope: ReportScope): SQL {
       offset 0
     ) lines where billed < qty)`
 }
+
+const PENDING_VALUE: ReportColumn = { key: 'value', label: label('Pending value'), type: 'amount' }
 
 const pendingOrders: ReportDefinition = {
   type: 'pending-orders',
@@ -69,8 +72,9 @@ const pendingOrders: ReportDefinition = {
     { key: 'qty', label: label('Ordered'), type: 'qty' },
     { key: 'billedQty', label: label('Billed'), type: 'qty' },
     { key: 'rate', label: label('Rate'), type: 'rate' },
-    { key: 'value', label: label('Pending value'), type: 'amount' },
+    PENDING_VALUE,
   ],
+  figures: [PENDING_VALUE],
   order: ['dueDate', 'date', 'number', 'position'],
   brokers: true,
   rows: async (

@@ -41,6 +41,7 @@ const stockSummary: ReportDefinition = {
     { key: 'openingValue', label: label('Opening value'), type: 'amount', optional: true },
     { key: 'hsn', label: label('HSN'), type: 'text', optional: true, groupable: true },
   ],
+  figures: [{ key: 'value', label: label('Stock value'), type: 'amount' }],
   order: ['item', 'itemId'],
   rows: async (
     scope,
