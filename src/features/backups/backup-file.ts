@@ -27,7 +27,7 @@ import {
 
 const FORMAT = 'textile-erp backup'
 const VERSION = 1
-const ROWS_AT_ONCE = 1000
+const ROWS_AT_ONCE = 250
 const CHUNK_BYTES = 256 * 1024
 /** In characters. Far above the longest row: an audit entry with a document before and after. */
 const LONGEST_LINE = 32 * 1024 * 1024
@@ -96,6 +96,11 @@ export async function writeBackupFile(
 
 export const damaged = (): Refusal =>
   invalid('damagedBackup', say('This backup file is damaged or missing. Nothing was changed.'))
+const unpacked = (): Refusal =>
+  invalid(
+    'damagedBackup',
+    say('This is not a gzip file. If the backup was unpacked, pack it again with gzip.'),
+  )
 const tooNew = (): Refusal =>
   invalid('newerBackup', say('This backup is from a newer version. Update the server first.'))
 
@@ -121,8 +126,8 @@ async function* linesOf(file: string): AsyncGenerator<string[]> {
       hash.update(lines.join('\n')).update('\n')
       yield lines
     }
-  } catch {
-    throw damaged()
+  } catch (error) {
+    throw (error as Error).message === 'incorrect header check' ? unpacked() : damaged()
   } finally {
     text.destroy()
   }

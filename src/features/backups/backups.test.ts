@@ -101,6 +101,9 @@ test('a damaged file is refused, and nothing changes', async () => {
       'damagedBackup',
     )
   }
+  writeFileSync(file, text)
+  const unpacked = await books.user.send('POST', books.at(`backups/${backup.id}/restore`))
+  expect(unpacked.body.error).toMatch(/pack it again with gzip/)
   expect(await books.reread(sale)).toEqual(sale)
   expect((await listOf(books)).rows).toEqual([backup])
   expectRefusal(
