@@ -1,3 +1,4 @@
+import { completeGstin } from '@textile/core/gstin'
 import { expect } from 'vitest'
 import { openBooks } from '../test-books'
 import { chanceOf } from './chance'
@@ -27,7 +28,7 @@ export class Office {
   constructor(
     readonly server,
     readonly tally,
-    seed,
+    readonly seed,
   ) {
     this.chance = chanceOf(seed, this.clock)
     this.nextDay(0)
@@ -37,6 +38,8 @@ export class Office {
     const { server, chance } = this
     const { company, user, at, member } = await openBooks(server, {
       ...{ ...firm(chance, '24'), id: chance.id(), fyStart: FIRST_DAY, agencyBook: true },
+      // The portal knows a bill by its GSTIN and number, so no two companies may share one.
+      gstin: completeGstin(`24ZZZFS${1000 + (this.seed % 9000)}A1Z`),
       allowNegativeStock: chance.odds(25),
       commissionBasis: chance.pick(['sales', 'receipts']),
     })
