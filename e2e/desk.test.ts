@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright'
+import { addDays, today } from '@textile/core/dates'
 import { expect, test } from 'vitest'
 import { openBooks } from '../src/testing/test-books'
 import { useServer } from '../src/testing/test-server'
@@ -180,6 +181,33 @@ test('on a desk, an order and a challan are entered with the keyboard alone', as
   })
 })
 
+test('a slip at the keyboard costs neither the place nor the bill', async () => {
+  const books = await openBooks(server)
+  await books.party('customer', '24', { name: 'Ambika Cloth' })
+  await books.item({ name: 'Rayon plain' })
+  const desk = await newPhone(books, { ...DESK, path: '/orders/new?kind=sale' })
+  await desk.see('Add line')
+  await type(desk, 'x', '{Escape}', 'amb', '{Enter}')
+  await desk.see('Ambika Cloth')
+
+  const nextMonth = addDays(today(), 40)
+  await desk.fill({ Date: nextMonth, 'Due date': nextMonth })
+  await desk.tap('Item')
+  await type(desk, 'rayon', '{Enter}', '10', '{Enter}', '50', '{Alt+KeyN}', '{Control+KeyS}')
+  await desk.see('That day has not come yet.')
+  await desk.tap('Go back')
+  await desk.fill({ Date: '5/6/26' })
+  await type(desk, '{Control+KeyS}')
+  expect(await latest(books, 'orders')).toMatchObject({
+    date: '2026-06-05',
+    lines: [{ qty: '10.000', rate: '50.000' }],
+  })
+
+  await desk.see('SO/26-27/1')
+  await type(desk, '{Alt+KeyN}')
+  await desk.see('Add line')
+})
+
 test('a repeat bill takes at most eight taps from Home to sharing', async () => {
   const books = await openBooks(server)
   const [buyer, cloth] = [await books.party(), await books.item()]
@@ -195,7 +223,7 @@ test('a repeat bill takes at most eight taps from Home to sharing', async () => 
   for (const name of ['New Invoice', buyer.name, 'Next', 'Item']) await phone.tap(name)
   await phone.tapRow(cloth.name)
   await phone.see('Last rate to this party')
-  await phone.fill({ Quantity: '100' })
+  await type(phone, '100')
   for (const name of ['Next', 'Save']) await phone.tap(name)
   await phone.see('is saved')
   await phone.tap('Share on WhatsApp')

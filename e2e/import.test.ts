@@ -16,6 +16,7 @@ test('parties are imported after a fault is mended and a column is matched', asy
     ])
     const text = `Party list\nName;State;Lena\nશ્રી અંબિકા;Gujarat;1,23,456.50 Dr\nRangoli Sarees;8;${amount}`
     await chooser.setFiles({ name: 'parties.csv', mimeType: 'text/csv', buffer: Buffer.from(text) })
+    await phone.control('Type, for rows without one').waitFor()
     await phone.pick('Type, for rows without one', 'Customer')
     await phone.see('These columns will be left out: Lena.')
     if (!(await phone.control(/^Opening balance/).count())) await phone.tap('Columns')

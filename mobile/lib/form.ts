@@ -1,3 +1,4 @@
+import { formatDay, isDay, today } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
 import { fieldFaults, Refusal } from '@textile/core/refusal'
 import { router, useLocalSearchParams } from 'expo-router'
@@ -11,6 +12,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form'
 import { z } from 'zod'
+import { confirm } from '@/components/ui/confirm'
 import { useCompanyPath, write } from './data'
 import { spoken, t } from './i18n'
 import { goBack, handBack } from './navigation'
@@ -29,6 +31,19 @@ export function draftOf<Draft extends object>(
     return [key, typeof empty === 'string' ? String(value ?? '') : (value ?? empty)]
   })
   return Object.fromEntries(entries) as Draft
+}
+
+/** Leaves out last lines that were added and never touched. The others keep their places, and so their faults. */
+export function withoutBlankEnd<Draft extends { lines: object[] }>(
+  draft: Draft,
+  blank: Record<string, unknown>,
+): Draft {
+  const isTouched = (line: object): boolean =>
+    Object.entries(line).some(
+      ([key, value]) =>
+        key !== 'id' && typeof value !== 'boolean' && String(value) !== String(blank[key]),
+    )
+  return { ...draft, lines: draft.lines.slice(0, draft.lines.findLastIndex(isTouched) + 1 || 1) }
 }
 
 /** The fields in the address's `prefill`, as `prefilled` wrote them. */
@@ -216,7 +231,7 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
     else router.replace(`/${collection}/${id}`)
   }
 
-  const save = (change?: Partial<Input>): Promise<void> =>
+  const store = (change?: Partial<Input>): Promise<void> =>
     form.submit(async (input) => {
       const body = { ...input, ...change, id, version }
       const target = version
@@ -243,6 +258,16 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
         goBack()
       }
     })
+
+  /** A slip in the year would take a number in that year's series, and no edit can move it back. */
+  async function save(change?: Partial<Input>): Promise<void> {
+    const { date = '' } = form.getValues() as { date?: string }
+    const isKept = version && date === options.initial.date
+    if (isKept || !isDay(date) || date <= today() || !form.check()) return store(change)
+    const title = t('Date it {{day}}?', { day: formatDay(date) })
+    if (await confirm({ title, message: t('That day has not come yet.'), yes: t('Save') }))
+      await store(change)
+  }
 
   return { ...form, save }
 }

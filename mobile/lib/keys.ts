@@ -17,6 +17,9 @@ export function useControlKeys(): void {}
 /** Focuses the field after the one in focus or, given a card's title, that card's first. */
 export function moveOn(_card?: string): void {}
 
+/** Gives the focus back to the form's own place, if a closed sheet left it nowhere. */
+export function comeBack(): void {}
+
 export function startAtFirstField(): void {}
 
 /** Focuses the first field with an error, which may be a picker or a date. */

@@ -116,6 +116,10 @@ export function moveOn(card?: string): void {
   queueMicrotask(() => focusNext(card))
 }
 
+export function comeBack(): void {
+  setTimeout(() => document.activeElement === document.body && (from as HTMLElement).focus())
+}
+
 export function startAtFirstField(): void {
   setTimeout(() => stopsInFront()[0]?.focus())
 }

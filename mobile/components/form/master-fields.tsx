@@ -3,8 +3,11 @@ import { formatQty } from '@textile/core/money'
 import { PARTY_TYPE_NAMES, type Party, type PartyType } from '@textile/core/party'
 import { useCallback, type ReactElement } from 'react'
 import type { FieldValues } from 'react-hook-form'
+import { Platform } from 'react-native'
 import { useCan } from '@/lib/company'
 import { useItems, useParties } from '@/lib/data'
+import { useIsDesk } from '@/lib/desk'
+import { fieldsShownBy } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { addAndReturn } from '@/lib/navigation'
 import { Picker, type PickerProps } from '../ui/picker'
@@ -112,12 +115,24 @@ export function PartyField<Draft extends FieldValues>({
   return <PartyPicker {...picker} {...field} />
 }
 
+/** Android shows no keyboard until the closed sheet has given up the window's focus. */
+const SHEET_GONE_MS = Platform.OS === 'android' ? 150 : 0
+
+/** A line's item. On a phone, picking one opens the keypad at that line's quantity. */
 export function ItemField<Draft extends FieldValues>({
   form,
   name,
   onChanged,
   ...picker
 }: MasterField<Draft> & ItemChoice): ReactElement {
-  const { ref: _none, ...field } = useField<string, Draft>({ form, name }, onChanged)
+  const isDesk = useIsDesk()
+  const toQuantity = (): void =>
+    fieldsShownBy(form.control)
+      .get(name.replace(/itemId$/, 'qty'))
+      ?.current?.focus()
+  const { ref: _none, ...field } = useField<string, Draft>({ form, name }, (itemId) => {
+    onChanged?.(itemId)
+    if (!isDesk) setTimeout(toQuantity, SHEET_GONE_MS)
+  })
   return <ItemPicker {...picker} {...field} />
 }

@@ -1,8 +1,9 @@
-import { router } from 'expo-router'
+import { router, useIsFocused } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import type { Stored } from '@textile/core/fields'
 import { useCan, useCanEnter, useCompany } from '@/lib/company'
 import { t } from '@/lib/i18n'
+import { useShortcut } from '@/lib/keys'
 import { goBack } from '@/lib/navigation'
 import { remove, type Removable } from '../data/removal'
 import { Button, IconButton } from '../ui/button'
@@ -17,6 +18,8 @@ interface DetailScreenProps extends ScreenProps {
   removal?: Removable['how'] | false
   /** Its details and next steps, which a desk shows beside the record. */
   aside?: ReactNode
+  /** The address of the form for the next one of its kind. */
+  another?: string
 }
 
 /** A record's own screen, with Edit, its history, and Cancel or Delete for those who may. */
@@ -27,6 +30,7 @@ export function DetailScreen({
   removal: how,
   actions,
   aside,
+  another,
   children,
   ...screen
 }: DetailScreenProps): ReactElement {
@@ -37,9 +41,13 @@ export function DetailScreen({
   ]
   const isBroker = useCompany().membership.role === 'broker'
   const { id, version } = record
+  const makeAnother =
+    useCanEnter('canAdd', collection) && another ? () => router.replace(another) : null
+  useShortcut('another', useIsFocused() ? makeAnother : null)
   const headerActions = (
     <>
       {actions}
+      {makeAnother && <IconButton icon="add" label={t('Make another')} onPress={makeAnother} />}
       {canView && !isBroker && (
         <IconButton
           icon="time-outline"

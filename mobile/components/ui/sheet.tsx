@@ -1,9 +1,10 @@
 import clsx from 'clsx'
-import type { ReactElement, ReactNode } from 'react'
+import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useIsDesk } from '@/lib/desk'
 import { t } from '@/lib/i18n'
+import { comeBack } from '@/lib/keys'
 import { Button } from './button'
 import { Text } from './text'
 import { Toasts } from './toasts'
@@ -29,6 +30,7 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { top, bottom } = useSafeAreaInsets()
   const isDesk = useIsDesk()
+  useEffect(() => (open && isDesk ? comeBack : undefined), [open, isDesk])
   if (!open) return null
   return (
     <Modal

@@ -55,7 +55,7 @@ export function TypedDate({
       {...SELECT_ON_FOCUS}
       autoComplete="off"
       placeholder={t('Day/month/year')}
-      error={isUnread ? t('Type the day first, as 19/7/26.') : error}
+      error={isUnread ? t('There is no such day. Type the day first, as 19/7/26.') : error}
       value={typing?.text ?? (isDay(value) ? formatDay(value) : value)}
       onChangeText={type}
       onBlur={() => setTyping(null)}

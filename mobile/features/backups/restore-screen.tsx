@@ -69,7 +69,7 @@ export function RestoreScreen(): ReactElement {
 
   async function restore(): Promise<void> {
     const sure = await confirm({
-      title: t('Go back to {{moment}}?', { moment }),
+      title: t('Restore the backup of {{moment}}?', { moment }),
       message: t(
         'This changes the books for every user. They are backed up first, so you can undo it.',
       ),

@@ -133,6 +133,8 @@ export function ImportScreen(): ReactElement {
         'tooLarge',
         say('A file can be {{megabytes}} MB at most.', { megabytes: MAX_IMPORT_MEGABYTES }),
       )
+    // The last file's preview must not be worked on, or imported, while this one is read.
+    show(null)
     await examine(file.name, {
       kind,
       file: toBase64(await file.bytes()),
@@ -177,7 +179,14 @@ export function ImportScreen(): ReactElement {
     return (
       <Screen
         title={t('Import from Excel or CSV')}
-        footer={<Button icon="folder-open-outline" label={t('Choose a file')} onPress={choose} />}
+        footer={
+          <Button
+            busy={busy}
+            icon="folder-open-outline"
+            label={t('Choose a file')}
+            onPress={() => run(choose)}
+          />
+        }
       >
         {added !== null && (
           <Notice
@@ -228,7 +237,7 @@ export function ImportScreen(): ReactElement {
         look="outlined"
         icon="folder-open-outline"
         label={t('Choose a file')}
-        onPress={choose}
+        onPress={() => run(choose)}
       />
     </>
   )

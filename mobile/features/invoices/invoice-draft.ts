@@ -15,7 +15,7 @@ import { lineValue } from '@textile/core/invoice-tax'
 import { exact, least, sum, toAmount, typed } from '@textile/core/money'
 import { Refusal } from '@textile/core/refusal'
 import { BLANK_MEASURE } from '@/components/document/measure-fields'
-import { draftOf } from '@/lib/form'
+import { draftOf, withoutBlankEnd } from '@/lib/form'
 import { newId } from '@/lib/new-id'
 
 const BLANK_LINE = {
@@ -156,7 +156,7 @@ export function toInvoiceInput(
   bill: Invoice | null,
 ): Omit<InvoiceDraft, 'shipTo'> & { shipTo: object | null } {
   return {
-    ...draft,
+    ...withoutBlankEnd(draft, BLANK_LINE),
     shipTo: Object.values(draft.shipTo).some(Boolean) ? draft.shipTo : null,
     discount: bill && draft.goodsReturned ? returnedDiscount(draft.lines, bill) : draft.discount,
   }

@@ -17,12 +17,12 @@ import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
 import { useCompany } from '@/lib/company'
 import { useGet, useItems, useParties } from '@/lib/data'
-import { usePrefill, useRecordForm } from '@/lib/form'
+import { usePrefill, useRecordForm, withoutBlankEnd } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { issueTitle, partyTitle, useOwnGoods } from './challan-parts'
 import { LotsStep } from './issue-lots-step'
 import { PartyStep } from './issue-party-step'
-import { issueDraft, type IssueDraft } from './job-drafts'
+import { issueDraft, lotDraft, type IssueDraft } from './job-drafts'
 import { carriedLots, type Origin } from './job-origins'
 
 function IssueEntry({ before, values }: { before: JobIssue | null; values: object }): ReactElement {
@@ -40,6 +40,7 @@ function IssueEntry({ before, values }: { before: JobIssue | null; values: objec
     record: before,
     schema: jobIssueInput,
     initial,
+    toInput: (draft) => withoutBlankEnd(draft, lotDraft()),
     title: ({ partyId }) => dotted(title, partyOf(partyId).name),
     preview({ partyId, lines }) {
       const lots = lines.map((lot) => {

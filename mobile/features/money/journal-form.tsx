@@ -14,7 +14,7 @@ import { FormScreen } from '@/components/layout/form-screen'
 import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { ButtonRow } from '@/components/ui/button'
 import { useParties } from '@/lib/data'
-import { draftOf, setField, useRecordForm } from '@/lib/form'
+import { draftOf, setField, useRecordForm, withoutBlankEnd } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { AccountField } from './account-field'
 import { useVoucherSaving } from './voucher-saving'
@@ -65,7 +65,10 @@ export function JournalForm({
   const form = useRecordForm({
     ...useVoucherSaving(voucher),
     initial: firstDraft(kind, voucher),
-    toInput: (draft) => ({ ...draft, allocations: keptAllocations(voucher, draft.lines) }),
+    toInput: (draft) => ({
+      ...withoutBlankEnd(draft, BLANK_LINE),
+      allocations: keptAllocations(voucher, draft.lines),
+    }),
   })
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'lines' })
   const parties = useParties().data

@@ -85,6 +85,7 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactElement {
     <DetailScreen
       collection="vouchers"
       record={voucher}
+      another={`/vouchers/new?kind=${kind}`}
       title={number ?? t(VOUCHER_KIND_NAMES[kind])}
       subtitle={formatDay(voucher.date)}
       editable={stands}

@@ -4,7 +4,7 @@ import type { Item } from '@textile/core/item'
 import { sum, toAmount } from '@textile/core/money'
 import type { Order, OrderInput, OrderLine } from '@textile/core/order'
 import { letterheadOf, type Party } from '@textile/core/party'
-import { draftOf } from '@/lib/form'
+import { draftOf, withoutBlankEnd } from '@/lib/form'
 import { newId } from '@/lib/new-id'
 
 export const USUAL_DAYS_TO_DELIVER = 15
@@ -38,6 +38,8 @@ export function orderDraft(values: object): OrderDraft {
   })
   return { ...draft, lines: (draft.lines.length ? draft.lines : [{}]).map(lineDraft) }
 }
+
+export const toOrderInput = (draft: OrderDraft): OrderDraft => withoutBlankEnd(draft, BLANK_LINE)
 
 export type ShownOrder = Omit<Order, 'id' | 'companyId' | 'version' | 'enteredAt'>
 

@@ -25,6 +25,7 @@ import {
   USUAL_DAYS_TO_DELIVER,
   type OrderDraft,
   type ShownOrder,
+  toOrderInput,
 } from './order-draft'
 import { OrderLineCard } from './order-line-card'
 import { OrderBody } from './order-view'
@@ -123,7 +124,7 @@ function ReviewStep({
   preview,
 }: StepProps & { preview(input: OrderInput): ShownOrder | null }): ReactElement {
   const items = useItems()
-  const input = orderInput.safeParse(form.getValues()).data
+  const input = orderInput.safeParse(toOrderInput(form.getValues())).data
   const order = input && preview(input)
   return order ? <OrderBody isReview order={order} /> : <Waiting query={items} />
 }
@@ -137,6 +138,7 @@ function OrderForm({ before, values }: { before: Order | null; values: object })
     record: before,
     schema: orderInput,
     initial,
+    toInput: toOrderInput,
     title: (input) => dotted(t(ORDER_TITLES[input.kind]), preview(input)?.party.name),
     preview: (input) => preview(input) ?? input,
   })

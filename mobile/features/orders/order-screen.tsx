@@ -60,6 +60,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
     <DetailScreen
       collection="orders"
       record={order}
+      another={`/orders/new?kind=${order.kind}`}
       title={number || t('Number pending')}
       editable={status !== 'cancelled'}
       removal={status !== 'cancelled' && !bills.length && 'cancel'}

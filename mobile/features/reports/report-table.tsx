@@ -130,6 +130,8 @@ function Line({
         strong={strong}
         color={isLink ? 'primary-deep' : isUnder ? 'muted' : 'ink'}
         align={align}
+        // A long text out of view would leave a tall, empty row. The row opens it in full.
+        numberOfLines={opens && !grid.isDesk ? 3 : undefined}
         className={grid.pinned.includes(index) ? undefined : 'py-1'}
       >
         {text}

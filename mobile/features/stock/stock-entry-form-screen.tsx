@@ -15,7 +15,7 @@ import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { AddLine } from '@/components/document/add-line'
 import { useItems } from '@/lib/data'
-import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
+import { draftOf, usePrefill, useRecordForm, withoutBlankEnd } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 
 const BLANK_LINE = { itemId: '', direction: 'out', qty: '', pieces: '', rate: '' }
@@ -33,7 +33,7 @@ const comesIn = (kind: string, line: typeof BLANK_LINE): boolean =>
 /** What is hidden by another choice is not sent. */
 const toInput = (draft: Draft): Draft => ({
   ...draft,
-  lines: draft.lines.map((line) =>
+  lines: withoutBlankEnd(draft, BLANK_LINE).lines.map((line) =>
     comesIn(draft.kind, line) ? line : { ...line, direction: 'out', rate: '' },
   ),
 })

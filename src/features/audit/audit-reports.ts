@@ -19,9 +19,9 @@ const askedPeriod = ({ query, from, to }: ReportScope): Pick<TrailQuery, 'from' 
 const trailColumns = (view: string | undefined): ReportColumn[] => [
   { key: 'at', label: label('Time'), type: 'moment' },
   { key: 'user', label: label('User'), type: 'text' },
+  { key: 'number', label: label('Number or name'), type: 'text' },
   { key: 'done', label: label('Action'), type: 'label' },
   { key: 'record', label: label('Record'), type: 'label' },
-  { key: 'number', label: label('Number or name'), type: 'text' },
   { key: 'what', label: label('What changed'), type: 'text' },
   { key: 'party', label: label('Party'), type: 'text' },
   { key: 'documentDate', label: label('Document date'), type: 'date' },

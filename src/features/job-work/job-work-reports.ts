@@ -282,11 +282,11 @@ export const jobWorkReports: ReportDefinition[] = [
     groupedBy: 'item',
     order: ['item', 'itemId', 'place'],
     columns: [
+      DATE,
       NUMBER,
       column('sent', label('Issued'), 'qty'),
       column('taken', label('Cleared or returned'), 'qty'),
       column('balance', label('Balance'), 'qty'),
-      DATE,
       column('shrinkageQty', label('Shrinkage'), 'qty'),
       column('lot', label('Lot'), 'text'),
       ITEM,
