@@ -54,7 +54,7 @@ test('a broker is settled, goods come back, and the adjustment is offered', asyn
   await phone.shot('broker-statement')
   await phone.tap('PDF')
   expect(await phone.printed()).toMatch(/Goods return.*-200\.00.*35,600\.00/s)
-  await phone.tap('Back')
+  await phone.tap('Go back')
   await phone.tap('Settle')
   await phone.see(`${bill.number} · Goods return · Adjustment`)
   await phone.see('-₹200.00')

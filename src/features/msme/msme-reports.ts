@@ -41,14 +41,13 @@ const over45Days: ReportDefinition = {
   figures: [UNPAID],
   order: ['-days', 'party', 'invoiceId'],
   async rows(scope) {
-    const bills = await readBills({ ...scope, openAfter: scope.to, anyMsme: true })
-    return bills
-      .map((bill) => ({
-        ...billRow(bill),
-        days: daysBetween(bill.acceptedOn, scope.to),
-        unpaid: toAmount(unpaidOn(bill, scope.to)),
-      }))
-      .filter(({ days }) => days > LONGEST_DAYS)
+    const acceptedBefore = addDays(scope.to, -LONGEST_DAYS)
+    const bills = await readBills({ ...scope, openAfter: scope.to, acceptedBefore, anyMsme: true })
+    return bills.map((bill) => ({
+      ...billRow(bill),
+      days: daysBetween(bill.acceptedOn, scope.to),
+      unpaid: toAmount(unpaidOn(bill, scope.to)),
+    }))
   },
   notes: async (scope) => [
     say(

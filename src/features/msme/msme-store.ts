@@ -76,6 +76,7 @@ export interface BillQuery {
   knownOn?: Day
   /** Leaves out bills that were settled by the end of this day. */
   openAfter?: Day
+  acceptedBefore?: Day
   /** Leaves out bills that were settled by their due date. */
   lateOnly?: boolean
   /** Medium enterprises and traders too. */
@@ -99,6 +100,7 @@ export function readBills(query: BillQuery): Promise<Bill[]> {
     partyId && sql`b.party_id = ${partyId}`,
     billId && sql`b.id = ${billId}`,
     openAfter && sql`(coalesce(paid.total, 0) < b.amount or paid.last > ${openAfter})`,
+    query.acceptedBefore && sql`b.accepted_on < ${query.acceptedBefore}`,
     query.lateOnly &&
       sql`b.legal_due < ${to} and (coalesce(paid.total, 0) < b.amount or paid.last > b.legal_due)`,
   ].filter((filter) => typeof filter === 'object' && filter !== null)
