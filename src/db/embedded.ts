@@ -47,6 +47,11 @@ export async function openEmbedded(
     fs: new DurableFs(folder),
     startParams: START_PARAMS,
     extensions: { pg_trgm },
+  }).catch((cause: Error) => {
+    throw new Error(
+      `The database in ${folder} cannot start (${cause.message}). Check that its disk has room.`,
+      { cause },
+    )
   })
   const db = drizzle({ client, casing: 'snake_case' })
   await migrate(db, { migrationsFolder })
