@@ -1,4 +1,4 @@
-import { addDays, isDay, today, yearStart } from '@textile/core/dates'
+import { addDays, today, yearStart } from '@textile/core/dates'
 import { exact, formatRupees, sum } from '@textile/core/money'
 import type { Party } from '@textile/core/party'
 import { brokerStatementHtml, type StatementLine } from '@textile/core/print/broker-statement-html'
@@ -6,28 +6,13 @@ import { useState, type ReactElement } from 'react'
 import { Fact, TotalsPanel } from '@/components/data/facts'
 import { Waiting } from '@/components/data/states'
 import { PrintActions } from '@/components/document/print-actions'
+import { isPeriod, PeriodFields } from '@/components/form/period-fields'
 import { Screen } from '@/components/layout/screen'
-import { FieldRow } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
-import { DateInput } from '@/components/ui/date-input'
 import { useCompany } from '@/lib/company'
 import { t } from '@/lib/i18n'
-import { api } from '@/lib/session'
-import { useStandings, type ReportPage } from './broker-standing'
-
-async function linesOf(query: Record<string, string>): Promise<StatementLine[]> {
-  const lines: StatementLine[] = []
-  for (let cursor: string | null = ''; cursor !== null;) {
-    const page: ReportPage<StatementLine, never> = await api({
-      method: 'GET',
-      path: '/reports/commission',
-      query: { ...query, by: 'bill', limit: 1000, cursor },
-    })
-    lines.push(...page.rows)
-    cursor = page.next
-  }
-  return lines
-}
+import { everyRow } from '@/lib/report-rows'
+import { useStandings } from './broker-standing'
 
 function Figures({ broker, from, to }: { broker: Party; from: string; to: string }): ReactElement {
   const company = useCompany()
@@ -60,7 +45,13 @@ function Figures({ broker, from, to }: { broker: Party; from: string; to: string
       <PrintActions
         fileName={`Commission ${broker.name} ${to}`}
         html={async () => {
-          const lines = await linesOf({ companyId: company.id, brokerId, from, to })
+          const lines = await everyRow<StatementLine>('commission', {
+            companyId: company.id,
+            brokerId,
+            from,
+            to,
+            by: 'bill',
+          })
           return brokerStatementHtml({ company, broker, from, to, opening, closing, lines })
         }}
       />
@@ -69,22 +60,11 @@ function Figures({ broker, from, to }: { broker: Party; from: string; to: string
 }
 
 function Statement({ broker }: { broker: Party }): ReactElement {
-  const [from, setFrom] = useState(yearStart(today()))
-  const [to, setTo] = useState(today())
-  const isBackwards = isDay(from) && isDay(to) && to < from
+  const [period, setPeriod] = useState({ from: yearStart(today()), to: today() })
   return (
     <Screen title={t('Commission statement')} subtitle={broker.name}>
-      <FieldRow>
-        <DateInput grow label={t('From')} value={from} onChange={setFrom} />
-        <DateInput
-          grow
-          label={t('To')}
-          value={to}
-          onChange={setTo}
-          error={isBackwards ? t('The period ends before it begins.') : undefined}
-        />
-      </FieldRow>
-      {isDay(from) && isDay(to) && !isBackwards && <Figures broker={broker} from={from} to={to} />}
+      <PeriodFields period={period} onChange={setPeriod} />
+      {isPeriod(period) && <Figures broker={broker} {...period} />}
     </Screen>
   )
 }
