@@ -18,7 +18,10 @@ import { readSettings } from '../../settings'
 import { caller } from '../test-books'
 import { scratchDatabase, useServer } from '../test-server'
 
-const RELEASES = [{ version: '0.1.0', migrations: 2 }]
+const RELEASES = [
+  { version: '0.1.0', migrations: 2 },
+  { version: '0.2.0', migrations: 4 },
+]
 const ignore = () => {}
 
 /** Makes the database as the release left it, with only that release's migrations. */
