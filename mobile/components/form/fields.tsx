@@ -1,4 +1,4 @@
-import { isGstin } from '@textile/core/gstin'
+import { gstin } from '@textile/core/fields'
 import { plain, typed } from '@textile/core/money'
 import { STATES, stateName } from '@textile/core/states'
 import { useState, type ReactElement } from 'react'
@@ -96,17 +96,9 @@ export function NumberField<Draft extends FieldValues>({
   return <NumberInput {...input} {...field} value={value} onChangeText={onChange} />
 }
 
-const [DIGIT, LETTER, EITHER] = [/\d/, /[a-z]/i, /[a-z\d]/i]
-const GSTIN_MASK = [
-  DIGIT,
-  DIGIT,
-  ...Array<RegExp>(5).fill(LETTER),
-  ...Array<RegExp>(4).fill(DIGIT),
-  LETTER,
-  EITHER,
-  EITHER,
-  EITHER,
-]
+const DIGIT = /\d/
+/** After the state's code, a UIN and a government office's GSTIN have their letters in other places. */
+const GSTIN_MASK = [DIGIT, DIGIT, ...Array<RegExp>(13).fill(/[a-z\d]/i)]
 
 /** `onState` gets the state that the first two digits name. */
 export function GstinField<Draft extends FieldValues>({
@@ -118,10 +110,8 @@ export function GstinField<Draft extends FieldValues>({
     onChange(text.toUpperCase())
     if (Object.hasOwn(STATES, text.slice(0, 2))) onState(text.slice(0, 2))
   }
-  const mistyped =
-    value.length === 15 && !isGstin(value)
-      ? t('This GSTIN has a typing mistake: its last character does not match.')
-      : undefined
+  const [fault] = value.length === 15 ? (gstin.safeParse(value).error?.issues ?? []) : []
+  const mistyped = fault && t(fault.message)
   return (
     <Input
       label={props.label}

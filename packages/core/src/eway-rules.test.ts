@@ -19,6 +19,8 @@ test.each([
   ['03 Ludhiana', '03 Khanna', '200000.00', { ...jobWork, distanceKm: 45, hsns: ['540233'] }, true],
   ['08 Jaipur', '08 Jaipur', '200000.00', {}, false],
   ['08 Jaipur', '08 Pali', '100000.01', {}, true],
+  ['33 Tiruppur', '33 Erode', '900000.00', { ...jobWork, hsns: ['600622'] }, false],
+  ['33 Tiruppur', '33 Erode', '100000.01', { hsns: ['600622'] }, true],
   ['19 Kolkata', '19 Howrah', '60000.00', { date: '2026-05-31' }, false],
   ['19 Kolkata', '19 Howrah', '60000.00', { date: '2026-06-01' }, true],
 ])('%s to %s, worth %s, %o: %s', (start, end, value, more, needed) => {

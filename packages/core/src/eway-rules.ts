@@ -24,6 +24,7 @@ const EXEMPTIONS: Record<string, Exemptions> = {
   '19': { jobWork: { km: MAX_KM, goods: 'any' } },
   '24': { city: 'exempt', jobWork: { km: MAX_KM, goods: 'textile' } },
   '27': { jobWork: { km: 50, goods: 'textile' } },
+  '33': { jobWork: { km: MAX_KM, goods: 'textile' } },
 }
 
 const FIBRE = /^(500[1-3]|510[1-5]|520[1-3]|530[1-5]|550[1-7])/

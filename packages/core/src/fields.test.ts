@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest'
 import * as field from './fields'
+import { completeGstin } from './gstin'
+import { panOf } from './tds'
 import { suggestFromHsn } from './hsn'
 import { measuredQty } from './measure'
 import { invoicePrefix } from './numbering'
@@ -23,6 +25,14 @@ test('a GSTIN is checked by its last character', () => {
   expect(field.gstin.parse(' 24aaqca8719h1zc ')).toBe('24AAQCA8719H1ZC')
   expect(faultOf(field.gstin, '24AAQCA8719H1ZD')).toMatch(/typing mistake/)
   expect(faultOf(field.gstin, '24AAQCA8719')).toMatch(/15 characters/)
+})
+
+test("a UIN and a deductor's GSTIN are taken, and neither holds a PAN", () => {
+  for (const gstin of ['0717UNO00157UNO', completeGstin('24SRTD04417B1D')]) {
+    expect(field.gstin.parse(gstin)).toBe(gstin)
+    expect(panOf({ pan: null, gstin })).toBeNull()
+  }
+  expect(faultOf(field.gstin, '0717UNO00157UNP')).toMatch(/typing mistake/)
 })
 
 test('text that the database cannot hold is refused, and any script is kept', () => {

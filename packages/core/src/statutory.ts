@@ -69,6 +69,8 @@ export type FigureInput = z.output<typeof figureInput>
 /** The first row of a figure also answers for every earlier day. */
 export const ALWAYS: Day = '1900-01-01'
 
+const CHECKED_ON: Partial<Record<FigureName, Day>> = { bankRate: '2027-01-06' }
+
 function builtIn<Name extends FigureName>(
   figure: Name,
   rows: [from: Day, values: ValuesOf<Name>, stateCode?: string][],
@@ -77,7 +79,7 @@ function builtIn<Name extends FigureName>(
     figure,
     stateCode,
     from,
-    checkedOn: '2026-11-30',
+    checkedOn: CHECKED_ON[figure] ?? '2026-11-30',
     values,
   }))
 }
@@ -99,6 +101,7 @@ const BUILT_IN: DatedFigure[] = [
     ['2025-06-06', { pct: '5.75' }],
     ['2025-12-05', { pct: '5.50' }],
     ['2026-10-07', { pct: '5.75' }],
+    ['2026-12-04', { pct: '6.25' }],
   ]),
   ...builtIn('tds194C', [
     [

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 import type { Day } from './dates'
 import * as field from './fields'
+import { PAN_IN_GSTIN } from './gstin'
 import { exact, fixed, most, toAmount } from './money'
 import type { ValuesOf } from './statutory'
 
@@ -34,7 +35,7 @@ export interface TdsDeduction extends TdsInput, Tds, field.Stored {
 
 /** A GSTIN holds its owner's PAN. */
 export function panOf(party: { pan: string | null; gstin: string | null }): string | null {
-  return party.pan ?? party.gstin?.slice(2, 12) ?? null
+  return party.pan ?? party.gstin?.match(PAN_IN_GSTIN)?.[1] ?? null
 }
 
 function rateFor(rule: ValuesOf<'tds194C'>, pan: string | null): string {

@@ -1,3 +1,4 @@
+import { PAN_IN_GSTIN } from '@textile/core/gstin'
 import { sql, type SQL } from 'drizzle-orm'
 import { filteredBy, forBroker, inScope, type ReportScope } from '../reports/report-definition'
 import type { Earners } from './earnings'
@@ -10,7 +11,7 @@ function identities(scope: ReportScope): SQL {
   return sql`select company_id, id, name,
       coalesce(pan, case when phone is not null then min(pan) over (partition by phone) end, phone, id::text) as identity
     from (
-      select company_id, id, name, coalesce(substr(gstin, 3, 10), pan) as pan,
+      select company_id, id, name, coalesce(substring(gstin from ${PAN_IN_GSTIN}::text), pan) as pan,
         right(regexp_replace(phone, '[^0-9]', '', 'g'), 10) as phone
       from parties p where ${inScope('p', scope)} and (type = 'broker'
         or id in (select broker_id from invoices i where ${inScope('i', scope)} and broker_id is not null))

@@ -1,3 +1,4 @@
+import { PAN_IN_GSTIN } from '@textile/core/gstin'
 import { label } from '@textile/core/phrase'
 import { sql } from 'drizzle-orm'
 import { filteredBy, inScope, type ReportDefinition } from '../reports/report-definition'
@@ -27,7 +28,7 @@ export const tdsReport: ReportDefinition = {
   rows: (
     scope,
   ) => sql`select t.company_id as "companyId", t.id, t.party_id as "partyId", p.name as party, t.tds, t.date, t.section,
-      coalesce(t.pan, p.pan, substr(p.gstin, 3, 10)) as pan, t.reference, t.amount, t.base, t.pct, t.href,
+      coalesce(t.pan, p.pan, substring(p.gstin from ${PAN_IN_GSTIN}::text)) as pan, t.reference, t.amount, t.base, t.pct, t.href,
       date_trunc('month', t.date::timestamp)::date as month
     from (
       select company_id, id, party_id, party_id as broker_id, tds, date, section, pan, reference, amount, base, pct, '/invoices/' || invoice_id as href

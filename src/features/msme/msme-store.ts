@@ -1,3 +1,4 @@
+import { PAN_IN_GSTIN } from '@textile/core/gstin'
 import type { Day } from '@textile/core/dates'
 import {
   interestOn,
@@ -108,7 +109,7 @@ export function readBills(query: BillQuery): Promise<Bill[]> {
   return rows<Bill>(
     db,
     sql`select b.company_id as "companyId", b.id, b.source, b.party_id as "partyId", p.name as party,
-        coalesce(b.pan, p.pan, substr(p.gstin, 3, 10)) as pan, b.udyam_no as "udyamNo", b.msme_category as category,
+        coalesce(b.pan, p.pan, substring(p.gstin from ${PAN_IN_GSTIN}::text)) as pan, b.udyam_no as "udyamNo", b.msme_category as category,
         b.number, b.date, b.accepted_on as "acceptedOn", b.legal_due as "dueDate", b.disputed, b.amount,
         b.cost - (select coalesce(sum(l.amount), 0) from ledger_lines l
           where exists (${assetAccounts} and exists (select from account_months where company_id = a.company_id and account_id = a.id))

@@ -89,7 +89,7 @@ scenario(
     expect(rows).toMatchObject([
       { interest: '1224.94', paidOn: '2026-06-04', daysLate: 40, unpaid: '0.00' },
     ])
-    expect(notes.map(inEnglish).join()).toContain('checked up to 30 Nov 2026')
+    expect(notes.map(inEnglish).join()).toContain('checked up to 6 Jan 2027')
     expect(
       (await user.get(rows[0].href)).rows.map(({ upTo, balance, interest }) => [
         upTo,
@@ -118,14 +118,14 @@ scenario("an owner's bank rate counts in that company alone", async (books) => {
     values: { pct: '7.3' },
   })
   const { rows } = await books.report('msme-interest', { companyId: 'all', to: '2027-01-26' })
-  // Ten days at 21.9%, and at 17.25%.
+  // Ten days at 21.9%, and at 18.75%.
   expect(
     by(
       rows.filter(({ party }) => party === 'Twin'),
       'companyId',
       'interest',
     ),
-  ).toEqual({ [books.company.id]: '630.00', [other.company.id]: '496.23' })
+  ).toEqual({ [books.company.id]: '630.00', [other.company.id]: '539.38' })
   expect((await books.report('msme-interest')).notes.map(inEnglish).join()).toContain('20 Jan 2027')
 })
 
@@ -302,7 +302,7 @@ scenario(
     server.setClock('2027-06-01T06:00Z')
     await pay(await billFrom(await weaver({ agreedDays: 60 }), '2026-07-01'), '2026-11-15')
     await pay(await billFrom(await weaver(), '2026-05-01'), '2026-05-16')
-    // Due 21 March: ten days at 17.25% is 496.23.
+    // Due 21 March: ten days at 18.75% is 539.38.
     await billFrom(await weaver(), '2027-03-06')
     await billFrom(await party('supplier', '24', { creditDays: 90 }), '2027-03-06', {
       disputed: true,
@@ -310,7 +310,7 @@ scenario(
     const lines = async (type, to = '2027-03-31') =>
       by((await report(type, { to })).rows, 'key', 'amount')
     expect(await lines('msme-tax-audit')).toEqual({
-      yearInterest: '5012.61',
+      yearInterest: '5055.76',
       payable: '315000.00',
       inTime: '105000.00',
       lateInYear: '105000.00',
@@ -320,14 +320,14 @@ scenario(
     })
     expect(await lines('msme-note')).toEqual({
       principal: '105000.00',
-      interestOnUnpaid: '496.23',
+      interestOnUnpaid: '539.38',
       paidLate: '105000.00',
       interestOnPaid: '4516.38',
-      accrued: '5012.61',
+      accrued: '5055.76',
       earlier: '0.00',
     })
     expect(await lines('msme-note', '2027-06-01')).toMatchObject({
-      earlier: '5012.61',
+      earlier: '5055.76',
       paidLate: '0.00',
     })
     expect((await report('msme-ageing', { to: '2027-03-31' })).rows).toMatchObject([
