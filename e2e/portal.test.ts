@@ -2,7 +2,7 @@ import { readFileSync, writeFileSync } from 'node:fs'
 import { today } from '@textile/core/dates'
 import { expect, test } from 'vitest'
 import { CFB } from 'xlsx'
-import { website } from '../src/features/portal/testing/website'
+import { website, websiteKey } from '../src/features/portal/testing/website'
 import { caller, openBooks } from '../src/testing/test-books'
 import { useServer } from '../src/testing/test-server'
 import { usePhones } from './phone'
@@ -136,6 +136,7 @@ test('with no API access the buttons give upload files, and take the results bac
   await server.start({ PORTAL: '' })
   onTestFinished(() => server.start())
   const { phone, books, invoice } = await billOnScreen({ bill: { distanceKm: 280 } })
+  await books.user.post(books.at('signing-keys'), websiteKey)
   await phone.tap('Generate e-invoice')
   await phone.see('Upload file is ready')
   await phone.shot('portal-upload')
@@ -157,10 +158,10 @@ test('with no API access the buttons give upload files, and take the results bac
   await phone.see(String(reply.AckNo))
 
   await phone.tap('Type in one made elsewhere')
-  await phone.fill({ 'E-way bill number': '3910 0914 9369', 'Vehicle number': 'GJ05AB1234' })
+  await phone.fill({ 'E-way bill number': '3910 0914 9369 12', 'Vehicle number': 'GJ05AB1234' })
   await phone.shot('portal-typed')
   await phone.tap('Save')
-  await phone.see('391009149369')
+  await phone.see('39100914936912')
   expect(await books.reread(invoice)).toMatchObject({
     irn: reply.Irn,
     portalTest: false,

@@ -4,6 +4,7 @@ import { enterDemo, SAMPLE_LOGINS } from './demo/demo'
 import { verifyCommand } from './features/audit/audit-command'
 import { resetPasswordCommand } from './features/auth/auth-commands'
 import { loadBackupCommand } from './features/backups/load-backup'
+import { portalTrialCommand } from './features/portal/portal-trial'
 import type { Services } from './http/services'
 import { readSettings } from './settings'
 
@@ -54,6 +55,7 @@ const COMMANDS: Record<string, (args: string[]) => Promise<void>> = {
   verify: onTheBooks(verifyCommand),
   'load-backup': onTheBooks(loadBackupCommand),
   'reset-password': onTheBooks(resetPasswordCommand),
+  'portal-trial': (args) => portalTrialCommand(process.env, args),
 }
 
 const [name = 'serve', ...args] = process.argv.slice(2)

@@ -30,7 +30,13 @@ export function t(text: string, values: Phrase['values'] = {}): string {
   return i18n.t(key, { replace: values })
 }
 
-export const spoken = (phrase: Phrase): string => t(phrase.text, phrase.values)
+export function spoken({ text, values = {} }: Phrase): string {
+  const words = Object.entries(values).map(([name, value]) => [
+    name,
+    value && typeof value === 'object' ? spoken(value) : value,
+  ])
+  return t(text, Object.fromEntries(words))
+}
 
 /** Facts joined by middle dots, leaving out what is missing. */
 export function dotted(...facts: (string | number | false | null | undefined)[]): string {

@@ -3,7 +3,8 @@ import { STAGES } from '@textile/core/job-work'
 import { sql } from 'drizzle-orm'
 import { rows } from '../db/sql'
 import { enterDemo, SAMPLE_LOGINS } from '../demo/demo'
-import { caller, signUp, withLine } from './test-books'
+import { websiteKey } from '../features/portal/testing/website'
+import { caller, firmIn, signUp, withLine } from './test-books'
 
 export async function everyRoute(server) {
   const { paths } = await caller(server).get('/openapi.json')
@@ -46,6 +47,14 @@ async function walkPortal({ server, user, at, sell, party, item, reread }) {
     madeOn: today(),
     validTo: addDays(today(), 1),
   })
+
+  await user.post(at('signing-keys'), websiteKey)
+  const misnamed = await sell(await party('customer', '27'), [[cloth, '1', '200']], {
+    date: today(),
+  })
+  const stored = await user.get(`/parties/${misnamed.partyId}`)
+  await user.put(`/parties/${stored.id}`, { ...stored, ...firmIn('27') })
+  await user.post(`/invoices/${misnamed.id}/gstin`, { use: 'new' })
 
   const lost = await bill()
   await user.post('/stand-in/next', { outcome: 'lostReply' })

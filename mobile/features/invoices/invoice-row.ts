@@ -35,7 +35,8 @@ export function invoiceBadges(invoice: Standing): BadgeProps[] {
   if (invoice.status === 'cancelled') return [{ label: t('Cancelled'), tone: 'danger' }]
   if (!invoice.number) return [{ label: t('Number pending'), tone: 'warning' }]
   const badges = [settlementBadge(invoice)]
-  if (invoice.irn) badges.push({ label: t('IRN'), tone: 'info' })
+  if (invoice.irnCancelled) badges.push({ label: t('IRN cancelled'), tone: 'danger' })
+  else if (invoice.irn) badges.push({ label: t('IRN'), tone: 'info' })
   if (invoice.ewbNo) badges.push({ label: t('E-way bill'), tone: 'info' })
   if (invoice.outcomeUnknown) badges.push({ label: t('Portal outcome unknown'), tone: 'warning' })
   return badges

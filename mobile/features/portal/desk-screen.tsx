@@ -28,9 +28,14 @@ import { dotted, spoken, t } from '@/lib/i18n'
 import { irnDeadline } from './invoice-portal-panel'
 import { ask, usePortalLink } from './portal-link'
 import { pickResult } from './result-screen'
+import { UnknownKeyChoice } from './unknown-key'
 import { UploadSheet, type UploadFile } from './upload-sheet'
 
 const LISTS: Record<DeskList, { name: string; empty: string }> = {
+  cancelled: {
+    name: label('IRN cancelled'),
+    empty: label('Every bill whose IRN is cancelled is cancelled here too.'),
+  },
   unknown: {
     name: label('No answer yet'),
     empty: label('Nothing waits for an answer from the portal.'),
@@ -52,6 +57,11 @@ const BULK_MS = 120_000
 const stopsAll = ({ status, extra }: Refusal): boolean =>
   status !== 422 || !!extra.field?.startsWith('credentials')
 
+const UPLOADS = [
+  { about: 'irn', route: 'einvoice/upload', name: 'e-invoices' },
+  { about: 'eway', route: 'ewaybill/upload', name: 'e-way bills' },
+] as const
+
 type Result = Outcome & { path: string }
 
 function Results({ results, onClear }: { results: Result[]; onClear(): void }): ReactElement {
@@ -64,7 +74,7 @@ function Results({ results, onClear }: { results: Result[]; onClear(): void }): 
       {results.map(({ path, id, number, refusal }, index) => (
         <Row
           key={index}
-          title={number}
+          title={number || t('Unreadable QR')}
           subtitle={refusal ? spoken(refusal.phrase) : undefined}
           badges={[
             refusal
@@ -88,10 +98,11 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
   const [ticked, setTicked] = useState<string[]>([])
   const [results, setResults] = useState<Result[]>([])
   const [progress, setProgress] = useState<string | null>(null)
-  const [file, setFile] = useState<UploadFile | null>(null)
+  const [files, setFiles] = useState<UploadFile[]>([])
+  const [takenIn, setTakenIn] = useState('')
   const { rows, count } = desk[list]
   const chosen = rows.filter(({ id }) => ticked.includes(id))
-  const inBulk = canAdd && list !== 'expiring' && (direct || list !== 'unknown')
+  const inBulk = canAdd && list !== 'expiring' && list !== 'cancelled'
 
   async function step({ path, id }: DeskRow): Promise<unknown> {
     const address = `/${path}/${id}`
@@ -118,29 +129,27 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
       setProgress(null)
     }
   }
-  async function makeFile(): Promise<void> {
-    const about = list === 'irn' ? 'irn' : 'eway'
-    const route = inCompany(`${about === 'irn' ? 'einvoice' : 'ewaybill'}/upload`)
-    const { file: content, outcomes } = await ask<Upload>(
-      route,
-      { documents: chosen },
-      'POST',
-      BULK_MS,
-    )
-    setResults(
-      outcomes.map((outcome) => ({
-        ...outcome,
-        path: chosen.find(({ id }) => id === outcome.id)?.path ?? '',
-      })),
-    )
-    if (content) setFile({ about, name: about === 'irn' ? 'e-invoices' : 'e-way bills', content })
+  /** Of those with no answer yet, some may wait for an IRN and others for an e-way bill. */
+  async function makeFiles(): Promise<void> {
+    const [made, done] = [[] as UploadFile[], [] as Result[]]
+    for (const { about, route, name } of UPLOADS) {
+      const documents = chosen.filter((row) => (list === 'unknown' ? row.awaits : list) === about)
+      if (!documents.length) continue
+      const { file, outcomes } = await ask<Upload>(inCompany(route), { documents }, 'POST', BULK_MS)
+      const pathOf = (id: string | null): string => chosen.find((row) => row.id === id)?.path ?? ''
+      done.push(...outcomes.map((outcome) => ({ ...outcome, path: pathOf(outcome.id) })))
+      if (file) made.push({ about, name, content: file })
+    }
+    setResults(done)
+    setFiles(made)
   }
-  async function takeIn(): Promise<void> {
-    const text = await pickResult()
+  async function takeIn(text: string | null, acceptUnchecked = false): Promise<void> {
     if (text === null) return
+    setResults([])
+    setTakenIn(text)
     const { outcomes } = await ask<Pick<Upload, 'outcomes'>>(
       inCompany('einvoice/results'),
-      { text },
+      { text, acceptUnchecked },
       'POST',
       BULK_MS,
     )
@@ -149,7 +158,10 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
 
   const values = { count: chosen.length }
   const action = !direct
-    ? t('Upload file for {{count}}', values)
+    ? t(
+        list === 'unknown' ? 'Upload file again for {{count}}' : 'Upload file for {{count}}',
+        values,
+      )
     : list === 'unknown'
       ? t('Check {{count}} with the portal', values)
       : t('Generate for {{count}}', values)
@@ -158,7 +170,7 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
       label={progress ?? (chosen.length ? action : t('Tick the documents first'))}
       busy={progress !== null}
       disabled={!chosen.length}
-      onPress={direct ? sendEach : makeFile}
+      onPress={direct ? sendEach : makeFiles}
     />
   )
   const about = ({ number, date, validUntil }: DeskRow): string =>
@@ -189,13 +201,23 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
       <Chips<DeskList>
         value={list}
         onChange={setList}
-        options={DESK_LISTS.map((value) => ({
+        options={DESK_LISTS.filter(
+          (each) => each !== 'cancelled' || each === list || desk[each].count,
+        ).map((value) => ({
           value,
           label: dotted(t(LISTS[value].name), desk[value].count),
         }))}
       />
+      {results.some(({ refusal }) => refusal?.code === 'unknownKey') && (
+        <Stacked>
+          <UnknownKeyChoice onAccept={() => takeIn(takenIn, true)} />
+        </Stacked>
+      )}
       {results.length > 0 && <Results results={results} onClear={() => setResults([])} />}
       <Stacked>
+        {list === 'cancelled' && rows.length > 0 && (
+          <Text color="muted">{t('These are void. Open each and cancel it here too.')}</Text>
+        )}
         {!rows.length && <EmptyBox message={t(LISTS[list].empty)} />}
         {inBulk && rows.length > 1 && (
           <Toggle
@@ -249,11 +271,11 @@ function DeskView({ desk }: { desk: Desk }): ReactElement {
             look="outlined"
             icon="folder-open-outline"
             label={t('Take in a file of signed results')}
-            onPress={takeIn}
+            onPress={async () => takeIn(await pickResult())}
           />
         )}
       </Stacked>
-      <UploadSheet file={file} onClose={() => setFile(null)} />
+      <UploadSheet file={files[0] ?? null} onClose={() => setFiles(files.slice(1))} />
     </Screen>
   )
 }

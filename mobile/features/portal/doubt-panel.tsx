@@ -1,6 +1,8 @@
 import { formatDay } from '@textile/core/dates'
-import { formatRupees } from '@textile/core/money'
-import type { Clash, Figures, PortalStatus } from '@textile/core/portal'
+import { formatQty, formatRupees } from '@textile/core/money'
+import type { Clash, PortalStatus } from '@textile/core/portal'
+import { sameGoods, type Figures } from '@textile/core/portal-figures'
+import { STATES } from '@textile/core/states'
 import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Card, Fact } from '@/components/data/facts'
@@ -10,7 +12,7 @@ import { confirm } from '@/components/ui/confirm'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCan } from '@/lib/company'
-import { t } from '@/lib/i18n'
+import { dotted, t } from '@/lib/i18n'
 import { notify } from '@/lib/notify'
 import { PortalFault, useAttempt, type PortalDocument } from './portal-fault'
 import { ask, usePortalLink } from './portal-link'
@@ -21,6 +23,8 @@ export interface PanelProps<Doc extends PortalDocument = PortalDocument> {
   document: Doc
   status: PortalStatus
 }
+
+const GOODS_SHOWN = 10
 
 function Side({
   title,
@@ -33,12 +37,36 @@ function Side({
 }): ReactElement {
   const color = (key: keyof Figures): 'danger' | undefined =>
     other[key] && figures[key] !== other[key] ? 'danger' : undefined
-  const { gstin, date, taxable, tax, total } = figures
+  const { gstin, date, placeOfSupply, taxable, tax, total, goods, lineCount, mainHsn } = figures
+  const lacking = (goods ?? []).filter(
+    (line) => !other.goods?.some((each) => sameGoods([line], [each])),
+  )
   return (
     <Card>
       <Text strong>{title}</Text>
       <Fact label={t('GSTIN')} value={gstin} color={color('gstin')} />
       <Fact label={t('Date')} value={formatDay(date)} color={color('date')} />
+      {color('placeOfSupply') && (
+        <Fact label={t('Place of supply')} value={STATES[placeOfSupply ?? '']} color="danger" />
+      )}
+      {lacking.slice(0, GOODS_SHOWN).map(({ hsn, qty, unit, value }, index) => (
+        <Fact
+          key={index}
+          label={t('Goods')}
+          value={dotted(
+            t('HSN {{hsn}}', { hsn }),
+            `${formatQty(qty)} ${unit}`,
+            formatRupees(value),
+          )}
+          color={other.goods && 'danger'}
+        />
+      ))}
+      {!goods && (
+        <>
+          <Fact label={t('Main HSN code')} value={mainHsn} />
+          <Fact label={t('Lines')} value={lineCount?.toString()} />
+        </>
+      )}
       <Fact
         label={t('Taxable value')}
         value={taxable && formatRupees(taxable)}
@@ -110,7 +138,9 @@ export function DoubtPanel({ address, document, status }: PanelProps): ReactElem
   }
   const message = doubts.every(({ via }) => via === 'upload')
     ? t('An upload file was made, and its result is not in yet.')
-    : t('The portal did not answer, so it may have done what was asked.')
+    : doubts.some(({ about }) => about === 'vehicle')
+      ? t('The portal did not answer, so the vehicle and validity shown here may be out of date.')
+      : t('The portal did not answer, so it may have done what was asked.')
   return (
     <Stacked>
       {clash ? (

@@ -34,11 +34,15 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
   const vehicleNo = bill.legs.at(-1)?.vehicleNo
   const html = (): string => ewayBillHtml(bill, document.irn ?? null)
   const open = (screen: string) => (): void => router.push(`/portal${address}/${screen}`)
-  const standing: BadgeProps = !validUntil
-    ? { label: t('Part A only'), tone: 'warning' }
-    : live
-      ? { label: t('Active'), tone: 'success' }
-      : { label: t('Expired') }
+  const standing: BadgeProps = status.doubts.some(
+    ({ about }) => about === 'vehicle' || about === 'cancel',
+  )
+    ? { label: t('Portal outcome unknown'), tone: 'warning' }
+    : !validUntil
+      ? { label: t('Part A only'), tone: 'warning' }
+      : live
+        ? { label: t('Active'), tone: 'success' }
+        : { label: t('Expired') }
   const refresh = async (): Promise<void> => {
     await call(`${address}/portal/check`)
     notify(t('Checked with the portal'))
@@ -113,14 +117,15 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
 
 export function EwaySection({ irn, ...props }: PanelProps & { irn: IrnStep }): ReactElement | null {
   const { address, document, status } = props
-  const { need, ewayBill, clash } = status
+  const { need, ewayBill, cancelledEway, clash } = status
   const [wanted, setWanted] = useState(false)
   const [file, setFile] = useState<UploadFile | null>(null)
   const canMake = useCan('canAdd') && !clash && !status.irnCancelled
   const { direct } = usePortalLink(status.portal)
   if (!need) return null
   // The e-way website takes no file for an invoice that has an IRN.
-  const byWebsite = !direct && !!document.irn && document.type === 'invoice'
+  const byWebsite =
+    !direct && !!document.irn && document.type === 'invoice' && document.kind === 'sale'
   const awaited = status.doubts.some(({ about }) => about === 'eway')
   const shown = need.needed || wanted || awaited
   return (
@@ -129,6 +134,18 @@ export function EwaySection({ irn, ...props }: PanelProps & { irn: IrnStep }): R
         <Made {...props} bill={ewayBill} />
       ) : (
         <Text color="muted">{spoken(need.why)}</Text>
+      )}
+      {cancelledEway && (
+        <Notice
+          tone="warning"
+          message={t(
+            'E-way bill {{ewbNo}} was cancelled on {{moment}}. The goods may not move on it.',
+            {
+              ewbNo: cancelledEway.ewbNo,
+              moment: formatMoment(cancelledEway.cancelledAt),
+            },
+          )}
+        />
       )}
       {!ewayBill && canMake && !shown && (
         <Button

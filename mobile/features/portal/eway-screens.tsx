@@ -1,10 +1,7 @@
-import { dayOf, today } from '@textile/core/dates'
 import {
   assertLeg,
   DELAY_REASONS,
   extensionInput,
-  typedEwayInput,
-  validityEnd,
   VEHICLE_REASONS,
   vehicleChangeInput,
 } from '@textile/core/portal'
@@ -13,7 +10,6 @@ import { useWatch } from 'react-hook-form'
 import {
   ChoiceField,
   CodeField,
-  DateField,
   NumberField,
   optionsOf,
   PinField,
@@ -28,7 +24,7 @@ import { goBack } from '@/lib/navigation'
 import { notify } from '@/lib/notify'
 import type { PanelProps } from './doubt-panel'
 import { BLANK_LEG, LegFields } from './leg-fields'
-import { ask, usePortalLink } from './portal-link'
+import { usePortalLink } from './portal-link'
 import { WithPapers } from './with-papers'
 
 type FormProps = PanelProps & { title: string }
@@ -116,61 +112,9 @@ function MoveForm({
 
 const ExtensionForm = (props: FormProps): ReactElement => <MoveForm {...props} extending />
 
-function TypedForm({ title, address, document, status }: FormProps): ReactElement {
-  const { ewbNo, ewbDate, ewbValidUntil } = document
-  const { distanceKm } = status.dispatch
-  const end = ewbNo ? ewbValidUntil : distanceKm && validityEnd(new Date(), distanceKm)
-  const form = useEntryForm({
-    schema: typedEwayInput,
-    initial: draftOf(
-      { ewbNo: '', madeOn: '', validTo: '', vehicleNo: '', distanceKm: '' },
-      {
-        ...status.dispatch,
-        ewbNo,
-        madeOn: ewbDate ? dayOf(ewbDate) : today(),
-        validTo: end ? dayOf(end) : '',
-      },
-    ),
-  })
-  const save = (): Promise<void> =>
-    form.submit(async (input) => {
-      await ask(`${address}/ewaybill/typed`, input)
-      notify(t('Saved'))
-      goBack()
-    })
-  return (
-    <FormScreen form={form} onSave={save} title={title} subtitle={document.number ?? undefined}>
-      <Stacked>
-        <TextField
-          form={form}
-          name="ewbNo"
-          label={t('E-way bill number')}
-          keyboardType="number-pad"
-          maxLength={14}
-        />
-        <DateField form={form} name="madeOn" label={t('Generated on')} />
-        <DateField
-          clearable
-          form={form}
-          name="validTo"
-          label={t('Valid until')}
-          hint={t('As the portal shows it. Leave it blank for Part A only.')}
-        />
-        <FieldRow>
-          <CodeField grow form={form} name="vehicleNo" label={t('Vehicle number')} />
-          <NumberField grow whole form={form} name="distanceKm" label={t('Distance')} suffix="km" />
-        </FieldRow>
-      </Stacked>
-    </FormScreen>
-  )
-}
-
 export const VehicleScreen = (): ReactElement => (
   <WithPapers title={t('Vehicle on the e-way bill')} Form={MoveForm} />
 )
 export const ExtensionScreen = (): ReactElement => (
   <WithPapers title={t('Extend validity')} Form={ExtensionForm} />
-)
-export const TypedEwayScreen = (): ReactElement => (
-  <WithPapers title={t('E-way bill made elsewhere')} Form={TypedForm} />
 )

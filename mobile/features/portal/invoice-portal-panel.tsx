@@ -1,12 +1,10 @@
 import { daysBetween, formatMoment, today } from '@textile/core/dates'
 import { isHeldByPortal, type Invoice } from '@textile/core/invoice'
-import { cancelDeadline, irnBar, IRN_DAYS, mayCancel, needsIrn } from '@textile/core/portal'
+import { irnBar, IRN_DAYS, needsIrn } from '@textile/core/irn-rules'
+import { cancelDeadline, mayCancel } from '@textile/core/portal'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { View } from 'react-native'
-import { Card, Fact } from '@/components/data/facts'
 import { Section, Stacked } from '@/components/layout/section'
-import { Badges } from '@/components/ui/badge'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
@@ -14,7 +12,9 @@ import { useCan, useCompany } from '@/lib/company'
 import { dotted, t } from '@/lib/i18n'
 import { notify } from '@/lib/notify'
 import { DoubtPanel, type PanelProps } from './doubt-panel'
-import { EwaySection, testBadges, WithStatus } from './eway-panel'
+import { EwaySection, WithStatus } from './eway-panel'
+import { GstinChoice } from './gstin-choice'
+import { IrnCard } from './irn-card'
 import { PortalFault, useAttempt } from './portal-fault'
 import { ask, usePortalLink } from './portal-link'
 import { UploadSheet, type UploadFile } from './upload-sheet'
@@ -22,27 +22,6 @@ import { UploadSheet, type UploadFile } from './upload-sheet'
 export function irnDeadline(date: string): string {
   const days = IRN_DAYS - daysBetween(date, today())
   return days < 0 ? t('Past the 30-day limit') : t('Days left of 30: {{days}}', { days })
-}
-
-function Registered({ invoice }: { invoice: Invoice }): ReactElement {
-  const { irn, ackNo, ackDate, portalTest, status } = invoice
-  const standing =
-    status === 'cancelled'
-      ? { label: t('Cancelled') }
-      : { label: t('Registered'), tone: 'success' as const }
-  return (
-    <Card>
-      <Badges badges={[standing, ...testBadges(portalTest)]} />
-      <View>
-        <Text color="muted">{t('IRN')}</Text>
-        <Text selectable size="label">
-          {irn}
-        </Text>
-      </View>
-      <Fact strong label={t('Ack number')} value={ackNo} />
-      <Fact label={t('Ack date')} value={ackDate && formatMoment(ackDate)} />
-    </Card>
-  )
 }
 
 function Unregistered({ address, document: invoice, status }: PanelProps<Invoice>): ReactElement {
@@ -150,7 +129,7 @@ export function InvoicePortalPanel({ invoice }: { invoice: Invoice }): ReactElem
   const address = `/invoices/${invoice.id}`
   const lacksIrn = !invoice.irn && !irnBar(invoice)
   const irn =
-    lacksIrn && invoice.type === 'invoice'
+    lacksIrn && invoice.type === 'invoice' && invoice.kind === 'sale'
       ? needsIrn(company, invoice)
         ? 'due'
         : 'possible'
@@ -166,7 +145,7 @@ export function InvoicePortalPanel({ invoice }: { invoice: Invoice }): ReactElem
     <>
       {invoice.irn && (
         <Section icon="qr-code-outline" title={title}>
-          <Registered invoice={invoice} />
+          <IrnCard invoice={invoice} />
         </Section>
       )}
       {invoice.status === 'posted' && invoice.company.gstin && !suppliers && (
@@ -183,6 +162,7 @@ export function InvoicePortalPanel({ invoice }: { invoice: Invoice }): ReactElem
                     )}
                   />
                 )}
+                <GstinChoice {...props} />
                 <DoubtPanel {...props} />
                 {lacksIrn && !status.irnCancelled && (
                   <Section icon="qr-code-outline" title={title}>

@@ -1,5 +1,5 @@
 import type { Invoice } from '@textile/core/invoice'
-import { needsIrn } from '@textile/core/portal'
+import { needsIrn } from '@textile/core/irn-rules'
 import type { ReactElement } from 'react'
 import { Notice } from '@/components/ui/notice'
 import { useCompany } from '@/lib/company'

@@ -17,6 +17,13 @@ export const portalArea: Area = {
       href: '/portal/login',
       right: 'canAdd',
     },
+    {
+      on: ['settings'],
+      title: label("The portals' signing keys"),
+      icon: 'shield-checkmark-outline',
+      href: '/portal/keys',
+      right: 'owner',
+    },
   ],
   invoicePanels: [InvoicePortalPanel],
 }

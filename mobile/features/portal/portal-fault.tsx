@@ -1,14 +1,20 @@
 import type { Carried } from '@textile/core/consignment'
 import { router } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { z } from 'zod'
 import { FormFault } from '@/components/layout/form-screen'
 import { Button } from '@/components/ui/button'
 import { useCan } from '@/lib/company'
 import { useEntryForm, type EntryForm, type FormStatus } from '@/lib/form'
 import { t } from '@/lib/i18n'
+import { asking } from './portal-link'
 
-export type PortalDocument = Carried & { number?: string | null; type?: string; lines?: object[] }
+export type PortalDocument = Carried & {
+  number?: string | null
+  kind?: string
+  type?: string
+  lines?: object[]
+}
 
 const NO_FIELDS = { schema: z.object({}), initial: {} }
 
@@ -21,11 +27,16 @@ export function PortalFault({
   address,
   document,
 }: {
-  form: FormStatus
+  form: FormStatus & Pick<EntryForm<object, object>, 'check'>
   address: string
   document: PortalDocument
 }): ReactElement {
   const [canEdit, isOwner] = [useCan('canEdit'), useCan('owner')]
+  // The next request may come from any of the document's buttons.
+  useEffect(
+    () => (form.fault ? asking.subscribe(() => form.check(() => false)) : undefined),
+    [form],
+  )
   const [part = '', key = '', column] = form.fault?.field.split('.') ?? []
   const itemId =
     column === 'hsn' && (document.lines?.[Number(key)] as { itemId?: string } | undefined)?.itemId

@@ -48,6 +48,9 @@ export const NEEDS_CONNECTION = say(
   'E-invoices and e-way bills need a connection. Connect and try again.',
 )
 
+/** Tells of each new request, after which an earlier refusal is no longer news. */
+export const asking = createStore(null)
+
 /** Never queued: the portal must answer while the user waits. */
 export async function ask<Reply>(
   path: string,
@@ -55,6 +58,7 @@ export async function ask<Reply>(
   method: 'GET' | 'POST' = 'POST',
   timeoutMs?: number,
 ): Promise<Reply> {
+  asking.set(null)
   try {
     return await send<Reply>({ method, path, body, timeoutMs })
   } catch (error) {

@@ -1,37 +1,48 @@
-import { say } from '@textile/core/phrase'
 import { signedResultInput } from '@textile/core/portal'
 import { downloadText } from '@textile/core/portal-download'
-import { invalid } from '@textile/core/refusal'
-import type { ReactElement } from 'react'
+import { Refusal } from '@textile/core/refusal'
+import { useState, type ReactElement } from 'react'
 import { TextField } from '@/components/form/fields'
 import { FormScreen } from '@/components/layout/form-screen'
 import { Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Text } from '@/components/ui/text'
-import { pickFile } from '@/lib/files'
 import { useEntryForm } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
-import { notify } from '@/lib/notify'
+import { notify, notifyError } from '@/lib/notify'
 import type { PanelProps } from './doubt-panel'
+import { pickDownload } from './pick-download'
 import { ask } from './portal-link'
+import { UnknownKeyChoice } from './unknown-key'
 import { WithPapers } from './with-papers'
 
 /** The text of the file that the user picks; null if they pick none. */
 export async function pickResult(): Promise<string | null> {
-  // Chat apps hand JSON files on under all kinds of types.
-  const file = await pickFile(['*/*'])
-  if (file && file.size > 5_000_000)
-    throw invalid('tooLarge', say('A result file can be 5 MB at most.'))
-  return file && downloadText(await file.bytes())
+  const bytes = await pickDownload()
+  return bytes && downloadText(bytes)
 }
 
 function ResultForm({ title, address, document }: PanelProps & { title: string }): ReactElement {
   const form = useEntryForm({ schema: signedResultInput, initial: { text: '', ackNo: '' } })
+  const [unchecked, setUnchecked] = useState<object | null>(null)
   async function takeIn(body: object): Promise<void> {
-    await ask(`${address}/einvoice/result`, body)
-    notify(t('The IRN is on the bill'))
+    setUnchecked(null)
+    try {
+      await ask(`${address}/einvoice/result`, body)
+      notify(t('The IRN is on the bill'))
+    } catch (error) {
+      const code = error instanceof Refusal && error.code
+      if (code === 'unknownKey') setUnchecked(body)
+      // After these two the bill itself shows how it stands.
+      if (code !== 'noEwayBill' && code !== 'irnDiffers') throw error
+      notifyError(error)
+    }
     goBack()
+  }
+  function acceptUnchecked(body: object): Promise<void> {
+    const accept = (): Promise<void> => takeIn({ ...body, acceptUnchecked: true })
+    return form.getValues('text') ? form.submit(accept) : accept()
   }
   async function fromFile(): Promise<void> {
     const text = await pickResult()
@@ -45,8 +56,20 @@ function ResultForm({ title, address, document }: PanelProps & { title: string }
       title={title}
       subtitle={document.number ?? undefined}
     >
+      {unchecked && (
+        <Section icon="key-outline" title={t('Signed with an unknown key')}>
+          <Text color="muted">
+            {t(
+              'The portals change their keys about every two years. Only an owner can go on from here.',
+            )}
+          </Text>
+          <UnknownKeyChoice onAccept={() => acceptUnchecked(unchecked)} />
+        </Section>
+      )}
       <Section icon="document-outline" title={t('From a file')}>
-        <Text color="muted">{t('The signed JSON from the e-invoice website, zipped or not.')}</Text>
+        <Text color="muted">
+          {t('The signed JSON or the Excel result from the e-invoice website, zipped or not.')}
+        </Text>
         <Button
           look="tinted"
           icon="folder-open-outline"

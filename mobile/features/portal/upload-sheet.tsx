@@ -67,7 +67,7 @@ export function UploadSheet({
 }): ReactElement {
   return (
     <Sheet open={file !== null} title={t('Upload file is ready')} onClose={onClose}>
-      {file && <Steps {...file} />}
+      {file && <Steps key={file.name} {...file} />}
     </Sheet>
   )
 }

@@ -9,6 +9,7 @@ const NO_PORTAL_FACTS: PortalFacts = {
   ackNo: null,
   ackDate: null,
   signedQr: null,
+  irnCancelled: false,
   outcomeUnknown: false,
   ewbNo: null,
   ewbDate: null,

@@ -49,6 +49,8 @@ export const FIELD_NAMES: Record<string, string> = {
   igst: label('IGST'),
   invoiceId: label('Bill'),
   irn: label('IRN'),
+  irnCancelled: label('IRN cancelled'),
+  sezNotAuthorised: label('Not for authorised operations'),
   isMsme: label('MSME'),
   isService: label('Service'),
   isTrader: label('Trader'),
@@ -106,7 +108,7 @@ export const FIELD_NAMES: Record<string, string> = {
 
 /** They say nothing to a reader, or repeat a field beside them. */
 export const UNSHOWN = new Set([
-  ...['id', 'companyId', 'version', 'ownerId', 'enteredAt', 'signedQr', 'refreshParty'],
+  ...['id', 'companyId', 'version', 'ownerId', 'enteredAt', 'signedQr', 'pem', 'refreshParty'],
   ...['orderLineId', 'againstLineId', 'issueLineId', 'itemName', 'against', 'balanceDue'],
 ])
 

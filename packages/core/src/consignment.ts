@@ -24,7 +24,7 @@ export const MOVEMENTS = {
 export type Movement = keyof typeof MOVEMENTS
 export type Place = Omit<Letterhead, 'phone'>
 export type Transport = z.output<typeof transportInput>
-export type EwayFacts = Omit<PortalFacts, 'irn' | 'ackNo' | 'ackDate' | 'signedQr'>
+export type EwayFacts = Omit<PortalFacts, 'irn' | 'ackNo' | 'ackDate' | 'signedQr' | 'irnCancelled'>
 
 /** A document that goods travel on. Its table has a column for each of these. */
 export type Carried = Stored & Transport & EwayFacts & { partyId: string; irn?: string | null }

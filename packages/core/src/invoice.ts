@@ -87,6 +87,8 @@ export const invoiceInput = z.object({
   commissionPct: field.optional(field.percent),
   placeOfSupply: field.optional(field.stateCode),
   withoutPayment: field.flag,
+  /** A sale to an SEZ that is not for its authorised operations, and so always bears tax. */
+  sezNotAuthorised: field.flag,
   reverseCharge: field.flag,
   /** A purchase whose tax cannot be claimed: the tax becomes part of its cost. */
   noCredit: field.flag,
@@ -147,6 +149,8 @@ export interface PortalFacts {
   ackNo: string | null
   ackDate: string | null
   signedQr: string | null
+  /** The portal has cancelled its IRN, so the document is void even while the books hold it. */
+  irnCancelled: boolean
   /** Sent to the portal or downloaded for upload, with no answer yet. */
   outcomeUnknown: boolean
   ewbNo: string | null
@@ -194,6 +198,7 @@ export type InvoiceSummary = Pick<
   | 'total'
   | 'balanceDue'
   | 'irn'
+  | 'irnCancelled'
   | 'ewbNo'
   | 'outcomeUnknown'
 > & { partyName: string }
@@ -206,6 +211,15 @@ const SERIES_OF: Record<InvoiceKind, Record<InvoiceType, Series>> = {
     debitNote: 'purchaseDebitNote',
   },
 }
+
+type Purchase = Pick<Invoice, 'kind' | 'reverseCharge' | 'party'>
+
+/** Under reverse charge we invoice ourselves for an unregistered supplier: CGST section 31(3)(f). Its notes are ours too. */
+export const isSelfInvoiced = ({ kind, reverseCharge, party }: Purchase): boolean =>
+  kind === 'purchase' && reverseCharge && !party.gstin
+
+export const isSelfInvoice = (invoice: Purchase & Pick<Invoice, 'type'>): boolean =>
+  invoice.type === 'invoice' && isSelfInvoiced(invoice)
 
 export const seriesOf = ({ kind, type }: Pick<Invoice, 'kind' | 'type'>): Series =>
   SERIES_OF[kind][type]

@@ -8,6 +8,7 @@ export const SERIES = {
   saleCreditNote: { title: label('Credit notes on sales'), prefix: 'CN/{fy}/' },
   saleDebitNote: { title: label('Debit notes on sales'), prefix: 'DN/{fy}/' },
   purchaseInvoice: { title: label('Purchase bills'), prefix: 'PUR/{fy}/' },
+  selfInvoice: { title: label('Self-invoices'), prefix: 'RCM/{fy}/' },
   purchaseCreditNote: { title: label('Credit notes on purchases'), prefix: 'PCN/{fy}/' },
   purchaseDebitNote: { title: label('Debit notes on purchases'), prefix: 'PDN/{fy}/' },
   saleOrder: { title: label('Sale orders'), prefix: 'SO/{fy}/' },

@@ -1,7 +1,8 @@
 /** A sentence kept apart from its values, so that the phone can translate it. English is the key. */
 export interface Phrase {
   text: string
-  values?: Record<string, string | number>
+  /** A value may be a sentence of its own. */
+  values?: Record<string, string | number | Phrase>
 }
 
 export function say(text: string, values?: Phrase['values']): Phrase {
@@ -14,5 +15,8 @@ export function label(text: string): string {
 }
 
 export function inEnglish({ text, values = {} }: Phrase): string {
-  return text.replace(/\{\{(\w+)\}\}/g, (_, name: string) => String(values[name] ?? ''))
+  return text.replace(/\{\{(\w+)\}\}/g, (_, name: string) => {
+    const value = values[name] ?? ''
+    return typeof value === 'object' ? inEnglish(value) : String(value)
+  })
 }

@@ -3,13 +3,13 @@ import type { Consignment, Transport } from './consignment'
 import { addDays, dayOf, indianMoment, type Day } from './dates'
 import { MAX_KM, type EwayNeed } from './eway-rules'
 import * as field from './fields'
-import { transportInput, type Invoice } from './invoice'
-import { label, say, type Phrase } from './phrase'
+import { transportInput } from './invoice'
+import { label, say } from './phrase'
+import type { Figures } from './portal-figures'
 import { invalid, type RefusalBody } from './refusal'
+import type { Signature } from './signing-key'
 
 export const HOUR_MS = 3_600_000
-/** From ₹10 crore of turnover the portal refuses an older document. */
-export const IRN_DAYS = 30
 export const MAX_UPLOAD = 100
 
 export const credentialsInput = z.object({
@@ -78,15 +78,18 @@ export const extensionInput = z.object({
 })
 export type Extension = z.output<typeof extensionInput>
 
+/** It has had 12 digits, and has 14 since January 2027. A longer one will be taken too. */
+export const ewayNumber = z
+  .string()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+  .pipe(field.matching(/^\d{12,20}$/, label('An e-way bill number has 12 digits or more.')))
+
 /** An e-way bill that was made on the portal's website, or by the transporter. */
 export const typedEwayInput = z
   .object({
-    ewbNo: z
-      .string()
-      .overwrite((typed) => typed.replaceAll(' ', ''))
-      .pipe(field.matching(/^\d{12}$/, label('An e-way bill number has 12 digits.'))),
+    ewbNo: ewayNumber,
     madeOn: field.day,
-    /** Blank for Part A only. */
+    /** Blank: it follows from the distance, or without a vehicle the bill is Part A only. */
     validTo: field.optional(field.day),
     vehicleNo,
     distanceKm,
@@ -108,7 +111,12 @@ export const signedResultInput = z.object({
   text: z.string().trim().min(1).max(9_000_000),
   /** A signed QR does not hold the acknowledgement's number. */
   ackNo: field.optional(field.matching(/^\d{15}$/, label('An Ack number has 15 digits.'))),
+  /** An owner's word for a result whose key is unknown. */
+  acceptUnchecked: field.flag,
 })
+export type SignedResult = z.output<typeof signedResultInput>
+
+export const gstinChoiceInput = z.object({ use: z.enum(['new', 'billed']) })
 
 export const uploadInput = z.object({
   documents: z
@@ -133,19 +141,17 @@ export interface EwayBill {
 }
 
 export interface Doubt {
-  about: 'irn' | 'eway' | 'cancel'
+  /** `vehicle` is a change of vehicle or an extension. */
+  about: 'irn' | 'eway' | 'vehicle' | 'cancel'
   via: 'api' | 'upload'
   at: string
 }
 
-/** What decides whether the portal's document is ours. */
-export interface Figures {
-  gstin: string
-  date: Day
-  total: string
-  /** A signed QR holds neither of these. */
-  taxable?: string
-  tax?: string
+/** A sale names another GSTIN than its party, or the company, has today. */
+export interface GstinChange {
+  of: 'party' | 'company'
+  billed: string | null
+  now: string | null
 }
 
 /** The portal holds this number with other figures. */
@@ -166,11 +172,16 @@ export interface PortalStatus {
   /** The document's transport, filled up from the last consignment to that place. */
   dispatch: Dispatch
   ewayBill: EwayBill | null
+  /** The last one that it had, while it has none. */
+  cancelledEway: { ewbNo: string; cancelledAt: string } | null
   doubts: Doubt[]
   /** The user may say that nothing reached the portal. */
   mayDisown: boolean
   clash: Clash | null
   irnCancelled: boolean
+  /** Of its IRN, by the keys known now. Null without an IRN, or with a test one. */
+  signature: Signature | null
+  gstinChange: GstinChange | null
 }
 
 export type PortalKind = 'stand-in' | 'nic' | null
@@ -184,9 +195,11 @@ export interface DeskRow {
   partyName: string
   total: string
   validUntil?: string
+  /** The upload file whose result is not in. */
+  awaits?: 'irn' | 'eway'
 }
 
-export const DESK_LISTS = ['unknown', 'irn', 'eway', 'expiring'] as const
+export const DESK_LISTS = ['cancelled', 'unknown', 'irn', 'eway', 'expiring'] as const
 export type DeskList = (typeof DESK_LISTS)[number]
 export type Desk = Record<DeskList, { count: number; rows: DeskRow[] }> & { portal: PortalKind }
 
@@ -202,21 +215,6 @@ export interface Upload {
   outcomes: Outcome[]
 }
 
-/** Why a document can have no IRN; null if it can. */
-export function irnBar({
-  kind,
-  status,
-  company,
-  party,
-}: Invoice): { phrase: Phrase; field?: string } | null {
-  if (kind !== 'sale' || status !== 'posted')
-    return { phrase: say('Only a posted sale or its note gets an IRN.') }
-  if (!company.gstin)
-    return { phrase: say("An e-invoice needs the company's GSTIN."), field: 'company.gstin' }
-  if (party.gstin || party.registration === 'overseas') return null
-  return { phrase: say("An e-invoice needs the buyer's GSTIN on the bill."), field: 'party.gstin' }
-}
-
 export const cancelDeadline = (madeAt: string): Date => new Date(Date.parse(madeAt) + 24 * HOUR_MS)
 export const mayCancel = (madeAt: string, now: Date): boolean => now < cancelDeadline(madeAt)
 
@@ -225,11 +223,23 @@ export function mayExtend(validUntil: string | null, now: Date): boolean {
   return !!validUntil && Math.abs(Date.parse(validUntil) - now.getTime()) <= 8 * HOUR_MS
 }
 
+/** The portal gives an IRN back for about two days. After that, "not found" proves nothing. */
+export const pastLookUp = (at: string, now: Date): boolean =>
+  now.getTime() - Date.parse(at) > 48 * HOUR_MS
+
 export const endOfDay = (day: Day): string => indianMoment(day, '23:59:00').toISOString()
 
 /** A day for each 200 km or part of it, counted from the midnight after the goods set out. */
 export function validityEnd(start: Date | string, km: number): string {
   return endOfDay(addDays(dayOf(start), Math.max(1, Math.ceil(km / 200))))
+}
+
+/** For an e-way bill whose validity was not given. None runs until there is a vehicle. */
+export function usualValidity(
+  madeAt: Date | string,
+  { vehicleNo, distanceKm }: Pick<Dispatch, 'vehicleNo' | 'distanceKm'>,
+): string | null {
+  return vehicleNo && distanceKm ? validityEnd(madeAt, distanceKm) : null
 }
 
 export function dispatchOf(document: Transport, given: Partial<Dispatch> = {}): Dispatch {
@@ -262,9 +272,4 @@ export function assertDispatch(dispatch: Dispatch): void {
   if (!dispatch.partAOnly) assertLeg(dispatch)
   if (!dispatch.distanceKm)
     throw invalid('distanceNeeded', say('Enter the distance in km.'), 'distanceKm')
-}
-
-/** Exempt goods alone make a bill of supply, which is never an e-invoice. */
-export function needsIrn({ mustEinvoice }: { mustEinvoice: boolean }, invoice: Invoice): boolean {
-  return mustEinvoice && !irnBar(invoice) && invoice.lines.some((line) => Number(line.gstRate) > 0)
 }

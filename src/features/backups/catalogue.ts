@@ -30,6 +30,7 @@ export const NEVER_ROLLED_BACK = [
   'held_numbers',
   'portal_states',
   'eway_bills',
+  'signing_keys',
 ]
 
 const namesOf = (numbers: string): SQL => sql`(select json_agg(attname order by place)

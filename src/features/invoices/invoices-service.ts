@@ -4,6 +4,7 @@ import type { Stored } from '@textile/core/fields'
 import {
   invoiceInput,
   isHeldByPortal,
+  isSelfInvoice,
   seriesOf,
   transportInput,
   type Invoice,
@@ -42,6 +43,7 @@ const NOT_SENT: PortalFacts = {
   ackNo: null,
   ackDate: null,
   signedQr: null,
+  irnCancelled: false,
   outcomeUnknown: false,
   ewbNo: null,
   ewbDate: null,
@@ -128,9 +130,23 @@ async function openNumber(
   input: InvoiceInput,
   { id }: Stored,
   before: Invoice | null,
+  drawing: Promise<Invoice>,
 ): Promise<string> {
   assertOpenDay(books, input.date)
-  return numberFor(books, seriesOf(input), { id, date: input.date }, before)
+  // Only under reverse charge does the series have to wait for the party.
+  const isSelf = input.reverseCharge && isSelfInvoice(await drawing)
+  if (before?.number && isSelf !== isSelfInvoice(before))
+    throw invalid(
+      'otherSeries',
+      say('Self-invoices have a series of their own. Cancel this bill, and enter it again.'),
+      input.reverseCharge === before.reverseCharge ? 'partyId' : 'reverseCharge',
+    )
+  return numberFor(
+    books,
+    isSelf ? 'selfInvoice' : seriesOf(input),
+    { id, date: input.date },
+    before,
+  )
 }
 
 async function save(
@@ -153,9 +169,10 @@ async function save(
     }
   }
   const bill = await billBehind(books, input)
+  const drawing = drawUp(books, input, stamp, before, bill)
   const [invoice, number] = await atOnce(
-    drawUp(books, input, stamp, before, bill),
-    input.status === 'draft' ? null : openNumber(books, input, stamp, before),
+    drawing,
+    input.status === 'draft' ? null : openNumber(books, input, stamp, before, drawing),
   )
   assertWithinLimit(invoice)
   if (invoice.status === 'draft') {
@@ -233,7 +250,7 @@ export const invoiceKind: RecordKind<InvoiceInput, Invoice> = {
   path: 'invoices',
   table: invoices,
   input: invoiceInput,
-  derived: ['balanceDue', 'against'],
+  derived: ['balanceDue', 'against', 'irnCancelled'],
   read: readInvoices,
   list: listInvoices,
   describe: ({ number, partyId, date, status }) => ({

@@ -18,6 +18,9 @@ import { INVOICE_WORDS, invoiceLines, invoices } from './invoices-tables'
 const balanceDue = sql<string>`coalesce((select balance from dues
   where dues.company_id = invoices.company_id and dues.id = invoices.id), 0.00)`
 
+const irnCancelled = sql<boolean>`coalesce((select irn_cancelled from portal_states
+  where portal_states.company_id = invoices.company_id and document_id = invoices.id), false)`
+
 const against = sql<
   Invoice['against']
 >`(select json_build_object('number', coalesce(bill.supplier_no, bill.number), 'date', coalesce(bill.supplier_date, bill.date))
@@ -25,7 +28,7 @@ const against = sql<
 
 export async function readInvoices(db: Db, companyId: string, ids: string[]): Promise<Invoice[]> {
   const headers = await db
-    .select({ ...getTableColumns(invoices), balanceDue, against })
+    .select({ ...getTableColumns(invoices), balanceDue, against, irnCancelled })
     .from(invoices)
     .where(withIds(invoices, companyId, ids))
   const lines = await db
@@ -136,6 +139,7 @@ export async function listInvoices(
         outcomeUnknown,
         enteredAt,
         balanceDue,
+        irnCancelled,
       },
       kind: invoices.kind,
       partyId: invoices.partyId,

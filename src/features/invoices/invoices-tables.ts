@@ -75,6 +75,7 @@ export const invoices = pgTable(
     commissionPct: measure(),
     placeOfSupply: text().notNull(),
     withoutPayment: boolean().notNull(),
+    sezNotAuthorised: boolean().notNull().default(false),
     reverseCharge: boolean().notNull(),
     noCredit: boolean().notNull(),
     printedCgst: amount(),
@@ -120,6 +121,9 @@ export const invoices = pgTable(
     index('invoices_without_irn')
       .on(t.companyId, t.date)
       .where(sql`${t.kind} = 'sale' and ${t.irn} is null`),
+    index('invoices_reverse_charged')
+      .on(t.companyId, t.date)
+      .where(sql`${t.kind} = 'purchase' and ${t.reverseCharge}`),
     // The lowest limit of any state. Should an owner enter a lower one, Home is only slower.
     index('invoices_without_eway')
       .on(t.companyId, t.date)

@@ -25,7 +25,7 @@ const EXPECTED = {
     POST /invoices/{id}/einvoice/upload, POST ~/einvoice/upload, POST ~/einvoice/results, POST ~/ewaybill/upload,
     GET ~/held-numbers, PUT ~/held-numbers/claim, DELETE ~/held-numbers/claim`,
   canEdit: `POST /orders/{id}/close*, POST /orders/{id}/reopen*, POST /invoices/{id}/einvoice/restore,
-    POST ~/allocations/undo, POST /vouchers/{id}/bounce, POST /vouchers/{id}/bounce/undo,
+    POST /invoices/{id}/gstin, POST ~/allocations/undo, POST /vouchers/{id}/bounce, POST /vouchers/{id}/bounce/undo,
     GET ~/audit/lost-edits`,
   canDelete: `POST /invoices/{id}/cancel`,
   canViewReports: `GET ~/home, GET ~/check, GET ~/audit/verify, GET ~/audit/download,
@@ -40,7 +40,7 @@ const EXPECTED = {
 /** Each has the five usual routes. */
 const COLLECTIONS = `parties*, invoices*, orders*, brokerage-bills*, statutory-figures*, items, accounts, vouchers, opening-bills,
   stock-entries, commission-terms, tds-deductions, gst-returns, agency-bills, agency-payments, agency-invoices,
-  job-issues, job-receipts, job-bills`
+  job-issues, job-receipts, job-bills, signing-keys`
 
 /** Each can have an e-way bill. */
 const CONSIGNMENTS = ['invoices', 'job-issues', 'job-receipts']

@@ -6,14 +6,14 @@ import {
   type Cancellation,
   type Credentials,
 } from '@textile/core/portal'
-import { invalid } from '@textile/core/refusal'
+import { invalid, Refusal } from '@textile/core/refusal'
 import type { Books } from '../../books/books'
 import { amendRecord } from '../../books/records'
 import { cancelInBooks, invoiceKind } from '../invoices/invoices-service'
 import { checkIrn } from './einvoice-service'
 import { runErrand, type Errand, type Job } from './errand'
 import { cancelEwayOnPortal, checkEway, gstinOf } from './eway-service'
-import { releaseEway } from './eway-store'
+import { lastCancelledEway, releaseEway } from './eway-store'
 import { amendPapers, assertIdle, readPapers, settle, type Papers } from './papers'
 
 function liveIrn({ document, state }: Papers<Invoice>): { irn: string; ackDate: string } | null {
@@ -51,7 +51,7 @@ async function rehearse({ id, write }: Job<Invoice>, reason: string): Promise<vo
 async function cancelOnPortal(errand: Errand<Invoice>, reason: string): Promise<void> {
   const { now } = errand.job.access
   if (errand.doubts('irn')) await checkIrn(errand)
-  if (errand.doubts('eway')) await checkEway(errand)
+  if (errand.doubts('eway') || errand.doubts('vehicle')) await checkEway(errand)
 
   const registered = liveIrn(errand.papers)
   if (registered && !mayCancel(registered.ackDate, now)) {
@@ -83,6 +83,17 @@ async function cancelOnPortal(errand: Errand<Invoice>, reason: string): Promise<
   })
 }
 
+/** A lorry may be waiting on an e-way bill that went before the rest failed. */
+async function sayHowFar({ job, papers }: Errand<Invoice>, error: unknown): Promise<never> {
+  const gone = error instanceof Refusal && (await lastCancelledEway(job.access, papers.document))
+  if (!gone) throw error
+  const phrase = say(
+    'E-way bill {{ewbNo}} is cancelled, so the goods may not move on it. The bill itself is not cancelled yet. {{why}}',
+    { ewbNo: gone.ewbNo, why: error.phrase },
+  )
+  throw new Refusal(error.status, error.code, phrase, error.extra)
+}
+
 /** The e-way bill, then the IRN, then the books. Each step is kept, so asking again finishes the rest. */
 export async function cancelInvoice(
   job: Job<Invoice>,
@@ -99,7 +110,7 @@ export async function cancelInvoice(
     await rehearse(job, reason)
     await runErrand(job, credentials, {
       prepare: (books, { document }) => document.company.gstin ?? gstinOf(books, job, document),
-      talk: (errand) => cancelOnPortal(errand, reason),
+      talk: (errand) => cancelOnPortal(errand, reason).catch((error) => sayHowFar(errand, error)),
     })
   }
   return write(async (books) => {

@@ -34,7 +34,7 @@ scenario(
       { supplyType: 'O', subSupplyType: 4, docType: 'CHL', totInvValue: 500, igstValue: 0 },
     ])
     expect((await issue.edit({ bales: 2 })).body.outcomeUnknown).toBe(true)
-    expect((await issue.do('ewaybill')).ewbNo).toMatch(/^\d{12}$/)
+    expect((await issue.do('ewaybill')).ewbNo).toMatch(/^\d{14}$/)
     expect((await books.user.get(books.at('home'))).pendingEwayBills).toBe(0)
     expectRefusal(await books.user.send('DELETE', issue.path), 422, 'heldByPortal')
     await issue.do('ewaybill/cancel', { reason: 'dataEntry' })

@@ -1,13 +1,15 @@
 import type { Place } from '@textile/core/consignment'
 import type { Day } from '@textile/core/dates'
 import type { Invoice, InvoiceLine } from '@textile/core/invoice'
+import { irnBar, RULES_OF_2027 } from '@textile/core/irn-rules'
 import { assessable, taxOf } from '@textile/core/invoice-tax'
 import { PORTAL_UNITS } from '@textile/core/item'
 import { exact, toAmount } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
-import { irnBar, type Figures } from '@textile/core/portal'
+import type { Figures } from '@textile/core/portal-figures'
 import { invalid } from '@textile/core/refusal'
 import { OVERSEAS } from '@textile/core/states'
+import { countryCode } from './country-codes'
 import { assertAddress, irnHash, slashed, tidy, tidyOrOmit } from './portal-format'
 
 const DOC_TYPES = { invoice: 'INV', creditNote: 'CRN', debitNote: 'DBN' }
@@ -17,13 +19,20 @@ export function expectedIrn({ company, date, type, number }: Invoice): string {
 }
 
 export function invoiceFigures(invoice: Invoice): Figures {
-  const { party, date, total } = invoice
+  const { party, date, total, placeOfSupply, lines } = invoice
   return {
     gstin: party.gstin ?? 'URP',
     date,
     total,
     taxable: assessable(invoice),
     tax: taxOf(invoice),
+    placeOfSupply,
+    goods: lines.map((line) => ({
+      hsn: line.hsn,
+      qty: line.qty,
+      unit: PORTAL_UNITS[line.unit],
+      value: assessable(line),
+    })),
   }
 }
 
@@ -38,7 +47,14 @@ export function assertRegistrable(invoice: Invoice, today: Day): void {
     throw invalid('portalNeeds', say("The buyer's GSTIN is the company's own."), 'party.gstin')
   assertAddress(company, 'company')
   assertAddress(party.registration === 'overseas' ? { ...party, pin: '999999' } : party, 'party')
-  if (shipTo) assertAddress(shipTo, 'shipTo')
+  if (invoice.kind === 'purchase') {
+    if (party.registration === 'overseas' && !countryCode(party.country)) {
+      const phrase = say('The portal needs the country of {{name}}, like Italy or IT.', {
+        name: party.name,
+      })
+      throw invalid('portalNeeds', phrase, 'party.country')
+    }
+  } else if (shipTo) assertAddress(shipTo, 'shipTo')
   // The IRN locks the address, so without the port these goods could never get their e-way bill.
   else if (
     invoice.type === 'invoice' &&
@@ -112,28 +128,59 @@ function itemOf(line: InvoiceLine, index: number, reverseCharge: boolean): objec
   }
 }
 
-function supplyType({ party, withoutPayment }: Invoice): string {
-  const payment = withoutPayment ? 'WOP' : 'WP'
-  if (party.registration === 'sez') return `SEZ${payment}`
-  return party.registration === 'overseas' ? `EXP${payment}` : 'B2B'
+function supplyType({ kind, date, party, withoutPayment, sezNotAuthorised }: Invoice): string {
+  const abroad = party.registration === 'overseas'
+  if (kind === 'purchase') return abroad ? 'RCMIMP' : 'RCMDOM'
+  if (abroad) return withoutPayment ? 'EXPWOP' : 'EXPWP'
+  if (party.registration !== 'sez') return 'B2B'
+  if (withoutPayment) return 'SEZWOP'
+  if (date < RULES_OF_2027) return 'SEZWP'
+  return sezNotAuthorised ? 'SEZWPNA' : 'SEZWPA'
 }
 
-/** The INV-01 document, version 1.1. Every figure is one that the books hold. */
-export function einvoicePayload(invoice: Invoice, dispatchFrom: Place | null): object {
-  const { company, party, shipTo, against, reverseCharge } = invoice
+/** What an e-invoice says beyond its own document. */
+export interface PayloadContext {
+  version: string
+  dispatchFrom: Place | null
+  /** A note's bill, by our own number. */
+  against: { number: string | null; date: Day } | null
+}
+
+/** Who sells to whom, and where the goods go. On a self-invoice we are the buyer. */
+function partiesOf(invoice: Invoice, dispatchFrom: Place | null): object {
+  const { kind, company, party, shipTo, placeOfSupply: Pos } = invoice
+  if (kind === 'purchase')
+    return { SellerDtls: firmOf(party), BuyerDtls: { ...firmOf(company), Pos } }
+  const toOwnPlace = party.gstin && shipTo?.gstin === party.gstin
   return {
-    Version: '1.1',
-    TranDtls: { TaxSch: 'GST', SupTyp: supplyType(invoice), RegRev: reverseCharge ? 'Y' : 'N' },
+    SellerDtls: firmOf(company),
+    BuyerDtls: { ...firmOf(party), Pos },
+    DispDtls: dispatchFrom ? dispatchOf(dispatchFrom) : undefined,
+    ShipDtls: shipTo ? { ...firmOf(shipTo), ...(toOwnPlace && { Gstin: undefined }) } : undefined,
+  }
+}
+
+/** The INV-01 document. Every figure is one that the books hold. */
+export function einvoicePayload(
+  invoice: Invoice,
+  { version, dispatchFrom, against }: PayloadContext,
+): object {
+  const { party, reverseCharge } = invoice
+  const SupTyp = supplyType(invoice)
+  const OrgCntry = SupTyp === 'RCMIMP' ? countryCode(party.country) : undefined
+  return {
+    Version: version,
+    TranDtls: { TaxSch: 'GST', SupTyp, RegRev: reverseCharge ? 'Y' : 'N' },
     DocDtls: {
       Typ: DOC_TYPES[invoice.type],
       No: invoice.number?.toUpperCase(),
       Dt: slashed(invoice.date),
     },
-    SellerDtls: firmOf(company),
-    BuyerDtls: { ...firmOf(party), Pos: invoice.placeOfSupply },
-    DispDtls: dispatchFrom ? dispatchOf(dispatchFrom) : undefined,
-    ShipDtls: shipTo ? firmOf(shipTo) : undefined,
-    ItemList: invoice.lines.map((line, index) => itemOf(line, index, reverseCharge)),
+    ...partiesOf(invoice, dispatchFrom),
+    ItemList: invoice.lines.map((line, index) => ({
+      ...itemOf(line, index, reverseCharge),
+      OrgCntry,
+    })),
     ValDtls: {
       AssVal: Number(assessable(invoice)),
       CgstVal: Number(invoice.cgst),
@@ -143,7 +190,7 @@ export function einvoicePayload(invoice: Invoice, dispatchFrom: Place | null): o
       TotInvVal: Number(invoice.total),
     },
     RefDtls: against
-      ? { PrecDocDtls: [{ InvNo: against.number.toUpperCase(), InvDt: slashed(against.date) }] }
+      ? { PrecDocDtls: [{ InvNo: against.number?.toUpperCase(), InvDt: slashed(against.date) }] }
       : undefined,
   }
 }

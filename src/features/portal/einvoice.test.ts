@@ -153,7 +153,9 @@ test("any bill's payload passes the portal's arithmetic", () => {
       hsn: '540752',
       unit: 'm',
     }))
-    const sent = JSON.parse(JSON.stringify(einvoicePayload({ ...bill, ...figures, lines: drawn })))
+    const sent = JSON.parse(
+      JSON.stringify(einvoicePayload({ ...bill, ...figures, lines: drawn }, { version: '1.1' })),
+    )
     expect(checkedInvoice(sent, company.gstin, bill.date).ValDtls.TotInvVal).toBe(
       Number(figures.total),
     )

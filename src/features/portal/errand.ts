@@ -1,5 +1,6 @@
 import type { Carried } from '@textile/core/consignment'
 import type { Credentials, Doubt } from '@textile/core/portal'
+import { Refusal } from '@textile/core/refusal'
 import type { Books } from '../../books/books'
 import type { MemberCall } from '../../http/api'
 import { NotDone } from './nic/nic-errors'
@@ -24,6 +25,23 @@ export interface Job<Doc extends Carried = Carried> extends Pick<
 > {
   portal: Portal
   consignor: Consignor<Doc>
+}
+
+/** A user who has mended the item or the party is told why the document was still refused. */
+export async function explained<Result>(
+  job: Job,
+  work: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await work()
+  } catch (error) {
+    const { access, consignor, id } = job
+    if (!(error instanceof Refusal) || !error.extra.field || !consignor.whyNotMended) throw error
+    const { document } = await readPapers(access, consignor.kind, id)
+    const why = await consignor.whyNotMended(access, document, error.extra.field)
+    if (!why) throw error
+    throw new Refusal(422, 'notMended', why, { details: error.extra.details })
+  }
 }
 
 /** A change to the papers that needs no call to the portal, and waits for none. */

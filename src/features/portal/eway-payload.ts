@@ -9,17 +9,36 @@ import { taxOf } from '@textile/core/invoice-tax'
 import { PORTAL_UNITS } from '@textile/core/item'
 import { exact, sum } from '@textile/core/money'
 import { say, type Phrase } from '@textile/core/phrase'
-import { assertDispatch, type Dispatch, type Figures, type Leg } from '@textile/core/portal'
+import { assertDispatch, type Dispatch, type Leg } from '@textile/core/portal'
+import type { Figures } from '@textile/core/portal-figures'
 import { invalid } from '@textile/core/refusal'
 import { OVERSEAS } from '@textile/core/states'
+import type { Subject } from './nic/nic-errors'
 import { assertAddress, slashed, tidy, tidyOrOmit } from './portal-format'
 
 const MODE_CODES = { road: '1', rail: '2', air: '3', ship: '4' }
 const MAX_ITEMS = 250
 
+/** An IRN carries the e-way bill of its own sale. Goods that come to us go by the e-way portal. */
+export const travelsOnIrn = ({ movement }: Consignment): boolean =>
+  movement === 'sale' || movement === 'export'
+
+/** Where each of a consignment's addresses stands on its document. */
+export function subjectOf(consignment: Consignment): Required<Subject> {
+  const { movement, dispatchFrom, shipTo, lines } = consignment
+  const inward = MOVEMENTS[movement].supply === 'I'
+  const [from, to] = inward ? ['party', 'company'] : ['company', 'party']
+  return {
+    inward,
+    start: dispatchFrom ? 'dispatchFrom' : from,
+    end: shipTo ? 'shipTo' : to,
+    hsns: lines.map(({ hsn }) => hsn),
+  }
+}
+
 /** Names what the portal would refuse, before anything is sent. */
 export function assertShippable(consignment: Consignment, dispatch: Dispatch, today: Day): void {
-  const { company, party, number, date } = consignment
+  const { company, number, date } = consignment
   const { start, end } = routeOf(consignment)
   const refuse = (field: string, phrase: Phrase): never => {
     throw invalid('portalNeeds', phrase, field)
@@ -40,25 +59,24 @@ export function assertShippable(consignment: Consignment, dispatch: Dispatch, to
       'shipTo',
       say('An e-way bill runs within India. Put the port on the bill as its ship-to address.'),
     )
-  for (const place of [start, end])
-    assertAddress(
-      place,
-      place === company
-        ? 'company'
-        : place === party
-          ? 'party'
-          : place === end
-            ? 'shipTo'
-            : 'dispatchFrom',
-    )
+  const fields = subjectOf(consignment)
+  assertAddress(start, fields.start)
+  assertAddress(end, fields.end)
   if (start.pin === end.pin && Number(dispatch.distanceKm) > 100)
     refuse('distanceKm', say('Within one PIN code the distance is 100 km at most.'))
   if (itemsOf(consignment).length > MAX_ITEMS)
     refuse('lines', say('An e-way bill holds at most 250 kinds of goods.'))
 }
 
-export function consignmentFigures({ party, date, total }: Consignment): Figures {
-  return { gstin: party.gstin ?? 'URP', date, total }
+export function consignmentFigures(consignment: Consignment): Figures {
+  const { party, date, total } = consignment
+  const goods = itemsOf(consignment).map(({ hsn, qty, unit, value }) => ({
+    hsn,
+    qty,
+    unit: PORTAL_UNITS[unit],
+    value,
+  }))
+  return { gstin: party.gstin ?? 'URP', date, total, goods }
 }
 
 /** A long bill's lines are added up by HSN code, unit and rate, to fit the portal's 250. */
@@ -143,6 +161,8 @@ export function ewayPayload(consignment: Consignment, dispatch: Dispatch): EwayP
   const { movement, date, party, shipTo, dispatchFrom, billedState, lines, total } = consignment
   const { name, supply, sub } = MOVEMENTS[movement]
   const { from, to, start, end } = routeOf(consignment)
+  // Another address of the same GSTIN is a regular delivery: the portal refuses it as a ship-to (618).
+  const toAnother = shipTo && !(to.gstin && shipTo.gstin === to.gstin)
   const billed = (place: typeof from): number =>
     Number((place === party && billedState) || place.stateCode)
   const added = (figure: 'value' | 'cgst' | 'sgst' | 'igst'): number =>
@@ -155,7 +175,7 @@ export function ewayPayload(consignment: Consignment, dispatch: Dispatch): EwayP
     subSupplyDesc: sub === 8 ? name : undefined,
     ...documentKey(consignment),
     docDate: slashed(date),
-    transactionType: 1 + (shipTo ? 1 : 0) + (dispatchFrom ? 2 : 0),
+    transactionType: 1 + (toAnother ? 1 : 0) + (dispatchFrom ? 2 : 0),
     fromGstin: from.gstin ?? 'URP',
     fromTrdName: tidy(from.name, 100),
     fromAddr1: tidy(start.address, 120),
@@ -172,7 +192,7 @@ export function ewayPayload(consignment: Consignment, dispatch: Dispatch): EwayP
     toPincode: Number(end.pin),
     toStateCode: billed(to),
     actToStateCode: Number(end.stateCode),
-    shipToGSTIN: shipTo ? (shipTo.gstin ?? 'URP') : undefined,
+    shipToGSTIN: toAnother ? (shipTo.gstin ?? 'URP') : undefined,
     totalValue: added('value'),
     cgstValue: added('cgst'),
     sgstValue: added('sgst'),

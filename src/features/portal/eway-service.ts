@@ -1,18 +1,14 @@
 import type { Carried, Consignment } from '@textile/core/consignment'
-import { dayOf, indianMoment } from '@textile/core/dates'
+import { dayOf } from '@textile/core/dates'
 import { say } from '@textile/core/phrase'
 import {
-  assertLeg,
   dispatchOf,
-  endOfDay,
-  mayExtend,
   type Cancellation,
   type Credentials,
   type Dispatch,
-  type Extension,
-  type TypedEway,
-  type VehicleChange,
+  type Leg,
 } from '@textile/core/portal'
+import { sameFigures } from '@textile/core/portal-figures'
 import { invalid, type Refusal } from '@textile/core/refusal'
 import type { Access, Books } from '../../books/books'
 import { addDoubt, atDesk, runErrand, type Errand, type Job } from './errand'
@@ -23,13 +19,14 @@ import {
   ewayPayload,
   ewayUploadEntry,
   irpCarriage,
+  subjectOf,
+  travelsOnIrn,
 } from './eway-payload'
 import { bindEway, moveEway, readEwayBill, releaseEway, takeTransport } from './eway-store'
-import type { Permit } from './nic/nic-session'
-import { amendPapers, assertIdle, readPapers, settle, type Papers } from './papers'
-import { sameFigures } from './signed-invoice'
+import type { Permit } from './nic/nic-replies'
+import { amendPapers, assertIdle, assertIrnUsable, readPapers, settle, type Papers } from './papers'
 
-async function consignmentOf(
+export async function consignmentOf(
   access: Access,
   { consignor }: Job,
   document: Carried,
@@ -50,7 +47,9 @@ export async function gstinOf(books: Books, job: Job, document: Carried): Promis
 /** Refreshes the document and names what the portal would refuse. */
 export async function prepareEway(books: Books, job: Job, given: Dispatch): Promise<Consignment> {
   const { kind, refresh } = job.consignor
-  await refresh?.(books, (await readPapers(books, kind, job.id)).document)
+  const found = await readPapers(books, kind, job.id)
+  assertIrnUsable(found)
+  await refresh?.(books, found.document)
   const { document } = await readPapers(books, kind, job.id)
   const consignment = await consignmentOf(books, job, document)
   assertShippable(consignment, dispatchOf(document, given), dayOf(books.now))
@@ -68,25 +67,34 @@ function assertNoIrnDue(books: Books, job: Job, { document, state }: Papers): vo
     )
 }
 
-/** An IRN carries the e-way bill of its own invoice, but not that of goods coming back on a note. */
-const irnFor = ({ irn }: Carried, { movement }: Consignment): string | null =>
-  (['sale', 'export'].includes(movement) && irn) || null
+const irnFor = ({ irn }: Carried, consignment: Consignment): string | null =>
+  (travelsOnIrn(consignment) && irn) || null
+
+/** By road the vehicle tells legs apart, and otherwise the carrier's receipt. */
+export const isSameLeg = (leg: Leg, other: Leg | undefined): boolean =>
+  leg.mode === 'road'
+    ? leg.vehicleNo === other?.vehicleNo
+    : leg.lrNo?.toUpperCase() === other?.lrNo?.toUpperCase()
 
 /** Takes an e-way bill that the portal gave, unless it was made for other figures. */
 async function adopt(errand: Errand, permit: Permit, given: Partial<Dispatch>): Promise<void> {
   await errand.keep(async (papers, books) => {
     const consignment = await consignmentOf(books, errand.job, papers.document)
     const { found } = permit
-    if (found && !sameFigures(found.figures, consignmentFigures(consignment))) {
+    const ours = consignmentFigures(consignment)
+    // An IRN has fixed the goods already, and the portal copies them in its own way.
+    if (irnFor(papers.document, consignment)) delete ours.goods
+    if (found && !sameFigures(found.figures, ours)) {
       papers.state.otherEway = permit
       return { action: 'portalClash', reason: permit.ewbNo }
     }
     const dispatch = dispatchOf(papers.document, given)
     if (found) {
-      const { vehicleNo, distanceKm } = found
+      const { leg, distanceKm } = found
       Object.assign(
         dispatch,
-        { vehicleNo, partAOnly: !permit.validUntil },
+        { vehicleNo: leg?.vehicleNo ?? null, partAOnly: !permit.validUntil },
+        leg && leg.mode !== 'road' && { mode: leg.mode, lrNo: leg.lrNo, lrDate: leg.lrDate },
         distanceKm && { distanceKm },
       )
     }
@@ -106,13 +114,11 @@ export async function checkEway(errand: Errand, given: Partial<Dispatch> = {}): 
   const { document } = errand.papers
   if (document.ewbNo) {
     const { found, validUntil } = await session.findEway(document.ewbNo)
-    const { vehicleNo = null } = found ?? {}
     return errand.keep(async (papers, books) => {
       const last = (await readEwayBill(books, document.ewbNo))?.legs.at(-1)
-      const moved = vehicleNo && vehicleNo !== last?.vehicleNo
-      const leg = { mode: 'road' as const, vehicleNo, lrNo: null, lrDate: null, place: '' }
+      const leg = found?.leg && !isSameLeg(found.leg, last) ? found.leg : undefined
       if (found?.cancelled) await releaseEway(books, papers)
-      else await moveEway(books, papers, validUntil, moved ? leg : undefined)
+      else await moveEway(books, papers, validUntil, leg)
       return undefined
     })
   }
@@ -147,7 +153,7 @@ export async function obtainEway(errand: Errand, given: Dispatch): Promise<void>
     const permit = await errand.risk('eway', () =>
       irn
         ? session.generateEwayByIrn(irn, irpCarriage(consignment, dispatch))
-        : session.generateEway(ewayPayload(consignment, dispatch)),
+        : session.generateEway(ewayPayload(consignment, dispatch), subjectOf(consignment)),
     )
     await adopt(errand, permit, given)
   }
@@ -163,68 +169,16 @@ export function generateEway(
     async prepare(books, papers) {
       if (papers.document.ewbNo) return null
       const consignment = await prepareEway(books, job, given)
-      if (consignment.movement !== 'saleReturn') assertNoIrnDue(books, job, papers)
+      if (travelsOnIrn(consignment)) assertNoIrnDue(books, job, papers)
       return consignment.company.gstin
     },
     talk: (errand) => obtainEway(errand, given),
   })
 }
 
-function numberOf({ ewbNo }: Carried): string {
+export function numberOf({ ewbNo }: Carried): string {
   if (ewbNo) return ewbNo
   throw invalid('noEwayBill', say('This document has no e-way bill.'))
-}
-
-export function changeVehicle(
-  job: Job,
-  credentials: Credentials | null,
-  change: VehicleChange,
-): Promise<Carried> {
-  return runErrand(job, credentials, {
-    prepare(books, { document }) {
-      numberOf(document)
-      assertLeg(change)
-      return gstinOf(books, job, document)
-    },
-    async talk(errand) {
-      const { document } = errand.papers
-      const validUntil = await errand.session.changeVehicle(
-        numberOf(document),
-        change,
-        !document.ewbValidUntil,
-      )
-      await errand.keep(async (papers, books) => {
-        await moveEway(books, papers, validUntil, change)
-        return { action: 'ewayVehicle' }
-      })
-    },
-  })
-}
-
-export function extendEway(
-  job: Job,
-  credentials: Credentials | null,
-  extension: Extension,
-): Promise<Carried> {
-  return runErrand(job, credentials, {
-    prepare(books, { document }) {
-      numberOf(document)
-      if (!mayExtend(document.ewbValidUntil, books.now))
-        throw invalid(
-          'notExtendable',
-          say('An e-way bill can be extended from 8 hours before its end to 8 hours after.'),
-        )
-      assertLeg(extension)
-      return gstinOf(books, job, document)
-    },
-    async talk(errand) {
-      const validUntil = await errand.session.extend(numberOf(errand.papers.document), extension)
-      await errand.keep(async (papers, books) => {
-        await moveEway(books, papers, validUntil, extension)
-        return { action: 'ewayExtension' }
-      })
-    },
-  })
 }
 
 /** The portal judges the 24 hours, since it alone knows the hour of a number that was typed in. */
@@ -269,7 +223,7 @@ export function ewayForUpload(job: Job, given: Dispatch): Promise<object> {
     if (found.document.ewbNo)
       throw invalid('hasEwayBill', say('This document has an e-way bill already.'))
     const consignment = await prepareEway(books, job, given)
-    if (consignment.movement !== 'saleReturn') assertNoIrnDue(books, job, found)
+    if (travelsOnIrn(consignment)) assertNoIrnDue(books, job, found)
     if (irnFor(found.document, consignment))
       throw invalid(
         'byIrn',
@@ -284,36 +238,5 @@ export function ewayForUpload(job: Job, given: Dispatch): Promise<object> {
       return { action: 'uploadFile' }
     })
     return ewayUploadEntry(consignment, dispatch)
-  })
-}
-
-export function typeInEway(
-  job: Job,
-  { ewbNo, madeOn, validTo, ...given }: TypedEway,
-): Promise<Carried> {
-  return atDesk(job, async (papers, books) => {
-    const { document } = papers
-    const consignment = await consignmentOf(books, job, document)
-    const today = dayOf(books.now)
-    if (madeOn > today || madeOn < consignment.date)
-      throw invalid(
-        'wrongDay',
-        say("An e-way bill is made between the document's date and today."),
-        'madeOn',
-      )
-    const old = await readEwayBill(books, document.ewbNo)
-    if (old && !old.typed)
-      throw invalid('hasEwayBill', say('This document has an e-way bill already.'), 'ewbNo')
-    if (old) await releaseEway(books, papers, true)
-    const madeAt = (madeOn === today ? books.now : indianMoment(madeOn)).toISOString()
-    const dispatch = dispatchOf(document, { ...given, partAOnly: !validTo })
-    const permit = { ewbNo, madeAt, validUntil: validTo && endOfDay(validTo) }
-    await bindEway(books, papers, permit, {
-      consignment,
-      dispatch,
-      test: job.portal.test,
-      typed: true,
-    })
-    return { action: 'ewayTypedIn' }
   })
 }

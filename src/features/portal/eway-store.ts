@@ -1,10 +1,10 @@
 import { routeOf, type Carried, type Consignment } from '@textile/core/consignment'
 import { say } from '@textile/core/phrase'
-import type { Dispatch, EwayBill, Leg } from '@textile/core/portal'
+import type { Dispatch, EwayBill, Leg, PortalStatus } from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
-import { and, desc, eq, isNull, type SQL } from 'drizzle-orm'
+import { and, desc, eq, isNotNull, isNull, type SQL } from 'drizzle-orm'
 import type { Access, Books } from '../../books/books'
-import type { Permit } from './nic/nic-session'
+import type { Permit } from './nic/nic-replies'
 import { settle, type Papers } from './papers'
 import { ewayBills } from './portal-tables'
 
@@ -17,6 +17,26 @@ export async function readEwayBill(
 ): Promise<typeof ewayBills.$inferSelect | null> {
   const [bill] = await db.select().from(ewayBills).where(numbered(companyId, ewbNo))
   return bill ?? null
+}
+
+export async function lastCancelledEway(
+  { db, companyId }: Access,
+  { id, ewbNo }: Carried,
+): Promise<PortalStatus['cancelledEway']> {
+  if (ewbNo) return null
+  const [last] = await db
+    .select({ ewbNo: ewayBills.ewbNo, cancelledAt: ewayBills.cancelledAt })
+    .from(ewayBills)
+    .where(
+      and(
+        eq(ewayBills.companyId, companyId),
+        eq(ewayBills.documentId, id),
+        isNotNull(ewayBills.cancelledAt),
+      ),
+    )
+    .orderBy(desc(ewayBills.cancelledAt))
+    .limit(1)
+  return (last as PortalStatus['cancelledEway'] | undefined) ?? null
 }
 
 /** How goods last travelled between these two PIN codes for this party. */
@@ -79,7 +99,7 @@ export async function bindEway(
 /** A new end of validity, and a new vehicle if there is one. */
 export async function moveEway(
   books: Books,
-  { document }: Papers,
+  { document, state }: Papers,
   validUntil: string | null,
   leg?: Leg & { place: string },
 ): Promise<void> {
@@ -94,6 +114,7 @@ export async function moveEway(
     )
   }
   document.ewbValidUntil = validUntil ?? document.ewbValidUntil
+  settle(state, 'vehicle')
   await books.db
     .update(ewayBills)
     .set({ validUntil: document.ewbValidUntil, legs })
@@ -113,4 +134,5 @@ export async function releaseEway(
   document.portalTest &&= !!document.irn
   state.otherEway = null
   settle(state, 'eway')
+  settle(state, 'vehicle')
 }

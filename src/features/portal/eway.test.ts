@@ -195,6 +195,6 @@ scenario('goods coming in, going back and going abroad travel too', async (books
   for (const [document, entry] of cases) {
     const bill = handle(books, document)
     expect((await bill.do('ewaybill/upload', lorry)).billLists).toMatchObject([entry])
-    expect((await bill.do('ewaybill')).ewbNo).toMatch(/^\d{12}$/)
+    expect((await bill.do('ewaybill')).ewbNo).toMatch(/^\d{14}$/)
   }
 })

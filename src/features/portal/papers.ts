@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util'
 import type { Carried, Consignment } from '@textile/core/consignment'
-import { say } from '@textile/core/phrase'
+import { say, type Phrase } from '@textile/core/phrase'
 import type { Doubt } from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
 import { and, eq } from 'drizzle-orm'
@@ -16,6 +16,8 @@ export interface Consignor<Doc extends Carried = Carried> {
   consignment(access: Access, document: Doc): Consignment | null | Promise<Consignment | null>
   /** Brings the document's copy of addresses and HSN codes up to date. */
   refresh?(books: Books, document: Doc): Promise<void>
+  /** Why a refused field did not take what was mended on its item or party. */
+  whyNotMended?(access: Access, document: Doc, field: string): Promise<Phrase | null>
   /** Whether its e-way bill has to wait for an IRN. */
   awaitsIrn?(books: Books, document: Doc): boolean
 }
@@ -64,7 +66,7 @@ export async function readPapers<Doc extends Carried>(
   const state = (await readState(access, id)) ?? {
     ...{ companyId: access.companyId, path: kind.path, documentId: id },
     ...{ busyUntil: null, doubts: [], sent: [], otherIrn: null, otherEway: null },
-    ...{ signedInvoice: null, irnCancelled: false },
+    ...{ signedInvoice: null, irnCancelled: false, declinedGstins: [] },
   }
   return { document, state }
 }
@@ -74,6 +76,16 @@ export function assertIdle(state: PortalState | undefined, now: Date): void {
     throw invalid(
       'portalBusy',
       say('This document is with the portal right now. Try again in a few seconds.'),
+    )
+}
+
+export function assertIrnUsable({ state }: Papers): void {
+  if (state.irnCancelled)
+    throw invalid(
+      'irnCancelled',
+      say(
+        'The IRN of this number is cancelled on the portal, and a number is never used again. Cancel this bill and make a new one.',
+      ),
     )
 }
 
@@ -125,6 +137,8 @@ export async function amendPapers<Doc extends Carried>(
       .set(Object.fromEntries(changed.map((key) => [key, after[key]])))
       .where(withIds(table, books.companyId, [id]))
   }
+  // An invoice shows this, but has no column for it.
+  if ('irnCancelled' in after) after.irnCancelled = state.irnCancelled
   if (entry || changed.length) {
     const about = { entity: kind.entity, entityId: id, before, after, ...kind.describe(after) }
     await books.audit({ ...about, action: 'portalCheck', ...entry })

@@ -4,12 +4,13 @@ import { addDays, dayOf } from '@textile/core/dates'
 import { ewayNeed, haulOf, type Haul } from '@textile/core/eway-rules'
 import { least } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
-import { HOUR_MS, type Desk, type DeskList, type DeskRow } from '@textile/core/portal'
+import { HOUR_MS, type Desk, type DeskList, type DeskRow, type Doubt } from '@textile/core/portal'
 import { figureHistory, type DatedFigure } from '@textile/core/statutory'
 import { sql, type SQL } from 'drizzle-orm'
 import type { Access } from '../../books/books'
 import { rows } from '../../db/sql'
 import { BILL_VALUE } from '../invoices/invoices-tables'
+import { LACKING_IRN } from '../invoices/lacking-irn'
 import { ownFigures } from '../statutory/statutory-service'
 import type { ChallanConsignor, Consignor } from './papers'
 
@@ -29,6 +30,9 @@ const MILL = sql`(select json_build_object('stateCode', p.state_code, 'city', p.
   join parties p on p.company_id = r.company_id and p.id = r.party_id
   where r.company_id = i.company_id and r.sale_id = i.id and r.status = 'posted' limit 1)`
 
+const irnCancelled = (companyId: string): SQL =>
+  sql`select document_id from portal_states where company_id = ${companyId} and irn_cancelled`
+
 async function listed({ db }: Access, query: SQL): Promise<Listed> {
   const found = await rows<DeskRow & { count: number }>(
     db,
@@ -40,14 +44,22 @@ async function listed({ db }: Access, query: SQL): Promise<Listed> {
 /** Oldest first, since those are nearest to the portal's limit. */
 function lackingIrn(access: Access): Promise<Listed> {
   const { companyId, now } = access
+  const kinds = LACKING_IRN.map(
+    (lacking) => sql`select ${INVOICE_ROW}, entered_at as rank from invoices i
+      where (select must_einvoice from companies where id = ${companyId}) and company_id = ${companyId}
+      and date >= ${addDays(dayOf(now), -IRN_LIST_DAYS)} and not outcome_unknown and ${lacking}
+      and id not in (${irnCancelled(companyId)})`,
+  )
+  return listed(access, sql.join(kinds, sql` union all `))
+}
+
+/** Void on the portal, and still posted in the books. */
+function cancelledThere(access: Access): Promise<Listed> {
+  const { companyId } = access
   return listed(
     access,
-    sql`select ${INVOICE_ROW}, entered_at as rank from invoices i
-      where (select must_einvoice from companies where id = ${companyId})
-      and company_id = ${companyId} and kind = 'sale' and date >= ${addDays(dayOf(now), -IRN_LIST_DAYS)}
-      and status = 'posted' and irn is null and not outcome_unknown and company ->> 'gstin' is not null
-      and (party ->> 'gstin' is not null or party ->> 'registration' = 'overseas')
-      and exists (select from invoice_lines l where l.company_id = i.company_id and l.invoice_id = i.id and l.gst_rate > 0)`,
+    sql`select ${INVOICE_ROW}, entered_at as rank from invoices
+      where company_id = ${companyId} and status = 'posted' and id in (${irnCancelled(companyId)})`,
   )
 }
 
@@ -70,7 +82,7 @@ async function invoicesLackingEway(
       ) goods on goods.value > ${lowest}
       where i.company_id = ${companyId} and kind = 'sale' and date >= ${since} and type = 'invoice' and status = 'posted'
       and ewb_no is null and ${BILL_VALUE} > ${lowest}::numeric and company ->> 'gstin' is not null
-      order by date desc, entered_at desc`,
+      and i.id not in (${irnCancelled(companyId)}) order by date desc, entered_at desc`,
   )
   return found
     .filter((row) => ewayNeed({ ...row, movement: 'sale', distanceKm: null }, own).needed)
@@ -124,9 +136,9 @@ async function lackingEway(access: Access, challans: ChallanConsignor[]): Promis
 
 async function inDoubt(access: Access, consignors: Consignor[]): Promise<Listed> {
   const { db, companyId } = access
-  const found = await rows<{ path: string; id: string; count: number }>(
+  const found = await rows<{ path: string; id: string; doubts: Doubt[]; count: number }>(
     db,
-    sql`select path, document_id as id, (count(*) over ())::int as count from portal_states
+    sql`select path, document_id as id, doubts, (count(*) over ())::int as count from portal_states
       where company_id = ${companyId} and json_array_length(doubts) > 0 order by doubts -> 0 ->> 'at' limit ${SHOWN}`,
   )
   const shown: DeskRow[] = []
@@ -136,7 +148,12 @@ async function inDoubt(access: Access, consignors: Consignor[]): Promise<Listed>
       // A bill for services has no consignment, but names the same things itself.
       const { number, date, party, total } =
         (await consignment(access, document)) ?? (document as unknown as Consignment)
-      shown.push({ path: kind.path, id: document.id, number, date, partyName: party.name, total })
+      const { id } = document
+      const doubts = found.find((each) => each.id === id)?.doubts ?? []
+      const awaits = (['irn', 'eway'] as const).find((each) =>
+        doubts.some(({ about }) => about === each),
+      )
+      shown.push({ path: kind.path, id, number, date, partyName: party.name, total, awaits })
     }
   }
   return { count: found[0]?.count ?? 0, rows: shown }
@@ -160,22 +177,26 @@ export async function readDesk(
   invoices: Consignor,
   challans: ChallanConsignor[],
 ): Promise<Omit<Desk, 'portal'>> {
-  const [unknown, irn, eway, ending] = await Promise.all([
+  const [cancelled, unknown, irn, eway, ending] = await Promise.all([
+    cancelledThere(access),
     inDoubt(access, [invoices, ...challans]),
     lackingIrn(access),
     lackingEway(access, challans),
     expiring(access),
   ])
-  return { unknown, irn, eway, expiring: ending }
+  return { cancelled, unknown, irn, eway, expiring: ending }
 }
 
 export function homeOf({
+  cancelled,
   unknown,
   irn,
   eway,
   expiring: ending,
-}: Omit<Desk, 'portal'>): Partial<Home> {
+}: Omit<Desk, 'portal'>): Pick<Home, 'pendingEwayBills' | 'alerts'> {
   const phrases = [
+    cancelled.count &&
+      say('Bills whose IRN is cancelled on the portal: {{count}}', { count: cancelled.count }),
     unknown.count && say('Waiting for the portal’s answer: {{count}}', { count: unknown.count }),
     irn.count && say('Bills without an IRN: {{count}}', { count: irn.count }),
     ending.count && say('E-way bills about to expire: {{count}}', { count: ending.count }),

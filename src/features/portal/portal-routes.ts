@@ -6,6 +6,7 @@ import {
   credentialsInput,
   dispatchInput,
   extensionInput,
+  gstinChoiceInput,
   signedResultInput,
   typedEwayInput,
   uploadInput,
@@ -23,21 +24,18 @@ import { receiptKind } from '../job-work/receipts-service'
 import { cancelInvoice } from './cancel-service'
 import { outcomeOf, takeOneResult, takeResults } from './einvoice-results'
 import { generateIrn, irnForUpload, restoreRegistered } from './einvoice-service'
-import type { Job } from './errand'
+import { explained, type Job } from './errand'
+import { changeVehicle, extendEway } from './eway-en-route'
 import { ewayUploadFile } from './eway-payload'
-import {
-  cancelEway,
-  changeVehicle,
-  ewayForUpload,
-  extendEway,
-  generateEway,
-  typeInEway,
-} from './eway-service'
+import { cancelEway, ewayForUpload, generateEway } from './eway-service'
+import { typeInEway } from './eway-typed'
+import { chooseGstin } from './gstin-change'
 import { invoiceConsignor } from './invoice-consignor'
 import { challanConsignor, type ChallanConsignor, type Consignor } from './papers'
 import { Portal } from './portal'
 import { homeOf, readDesk } from './portal-desk'
 import { busyWatcher, checkWithPortal, disown, readStatus } from './portal-status'
+import { keyAlerts, signingKeyKind } from './signing-keys'
 import { mishapInput } from './stand-in/stand-in'
 
 const CHALLANS: ChallanConsignor[] = [
@@ -71,7 +69,10 @@ function documentRoutes<Doc extends Carried>(
       method,
       `/${kind.path}/:id/${path}`,
       { ...route, of: kind },
-      ({ id, access, write, body }) => work({ id, access, write, portal, consignor }, body),
+      ({ id, access, write, body }) => {
+        const job = { id, access, write, portal, consignor }
+        return explained(job, () => work(job, body))
+      },
     )
 }
 
@@ -167,7 +168,17 @@ function mountEinvoices(api: Api, portal: Portal): void {
       body: signedResultInput,
       megabytes: RESULT_MEGABYTES,
     },
-    (job, { text, ackNo }) => takeOneResult(job, text, ackNo),
+    takeOneResult,
+  )
+  route(
+    'post',
+    'gstin',
+    {
+      summary: 'Take a GSTIN that has changed, or keep the billed one',
+      right: 'canEdit',
+      body: gstinChoiceInput,
+    },
+    (job, { use }) => chooseGstin(job, use),
   )
   route(
     'post',
@@ -202,7 +213,8 @@ async function gather(
     outcomes.push(
       await outcomeOf(id, number, async () => {
         if (!consignor) throw notFound()
-        entries.push(await entryOf({ id, access, write, portal, consignor }))
+        const job = { id, access, write, portal, consignor }
+        entries.push(await explained(job, () => entryOf(job)))
       }),
     )
   }
@@ -252,10 +264,7 @@ function mountDesk(api: Api, portal: Portal): void {
       megabytes: RESULT_MEGABYTES,
     },
     async ({ id, access, write, body }) => ({
-      outcomes: await takeResults(
-        { id, access, write, portal, consignor: invoiceConsignor },
-        body.text,
-      ),
+      outcomes: await takeResults({ id, access, write, portal, consignor: invoiceConsignor }, body),
     }),
   )
 }
@@ -279,6 +288,10 @@ function routes(api: Api): void {
 
 export const portalFeature: Feature = {
   routes,
+  records: [signingKeyKind],
   watchers: CONSIGNORS.map(busyWatcher),
-  home: async (access) => homeOf(await readDesk(access, invoiceConsignor, CHALLANS)),
+  async home(access) {
+    const home = homeOf(await readDesk(access, invoiceConsignor, CHALLANS))
+    return { ...home, alerts: [...home.alerts, ...(await keyAlerts(access))] }
+  },
 }

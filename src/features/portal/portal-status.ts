@@ -2,18 +2,27 @@ import { routeOf, type Carried, type Consignment } from '@textile/core/consignme
 import { ewayNeed, haulOf } from '@textile/core/eway-rules'
 import type { Invoice } from '@textile/core/invoice'
 import { say } from '@textile/core/phrase'
-import { dispatchOf, type Clash, type Credentials, type PortalStatus } from '@textile/core/portal'
+import {
+  dispatchOf,
+  mayCancel,
+  pastLookUp,
+  type Clash,
+  type Credentials,
+  type PortalStatus,
+} from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
 import type { Watcher } from '../../books/books'
 import { ownFigures } from '../statutory/statutory-service'
 import { invoiceFigures } from './einvoice-payload'
-import { checkIrn, pastLookUp, registeredVersion } from './einvoice-service'
+import { checkIrn, registeredVersion } from './einvoice-service'
 import { atDesk, runErrand, type Errand, type Job } from './errand'
 import { consignmentFigures } from './eway-payload'
 import { checkEway, gstinOf } from './eway-service'
-import { lastDispatch, readEwayBill } from './eway-store'
+import { lastCancelledEway, lastDispatch, readEwayBill } from './eway-store'
+import { gstinChangeOn } from './gstin-change'
 import { invoiceConsignor } from './invoice-consignor'
 import { assertIdle, readPapers, readState, settle, type Consignor, type Papers } from './papers'
+import { signatureOn, trustedKeys } from './signing-keys'
 
 function clashOf({ document, state }: Papers, consignment: Consignment | null): Clash | null {
   const { otherIrn, otherEway } = state
@@ -47,6 +56,17 @@ function mayDisown({ portal, access }: Job, { state }: Papers): boolean {
   )
 }
 
+/** Judged afresh, so that a key which is added later clears the bills that it signed. */
+async function signatureOf(
+  { access, portal }: Job,
+  { document, state }: Papers,
+): Promise<PortalStatus['signature']> {
+  const { signedQr, portalTest } = document as Partial<Invoice>
+  if (!signedQr || portalTest) return null
+  const { signedInvoice } = state
+  return signatureOn({ signedQr, signedInvoice }, await trustedKeys(access, portal))
+}
+
 export async function readStatus(job: Job): Promise<PortalStatus> {
   const { access, consignor } = job
   const papers = await readPapers(access, consignor.kind, job.id)
@@ -69,10 +89,14 @@ export async function readStatus(job: Job): Promise<PortalStatus> {
     start: start && { place: start.city ?? '', stateCode: start.stateCode },
     dispatch,
     ewayBill: await readEwayBill(access, document.ewbNo),
+    cancelledEway: await lastCancelledEway(access, document),
     doubts: state.doubts,
     mayDisown: mayDisown(job, papers),
     clash: clashOf(papers, consignment),
     irnCancelled: state.irnCancelled,
+    signature: await signatureOf(job, papers),
+    gstinChange:
+      consignor === invoiceConsignor ? await gstinChangeOn(access, document as Invoice) : null,
   }
 }
 
@@ -86,7 +110,10 @@ export function checkWithPortal(job: Job, credentials: Credentials | null): Prom
       const settled = ackDate && pastLookUp(ackDate, job.access.now)
       if (job.consignor === invoiceConsignor && !settled) await checkIrn(errand as Errand<Invoice>)
       await checkEway(errand)
-      if (!settled) await errand.keep(({ state }) => void settle(state, 'cancel'))
+      const mayHaveHitIrn = errand.papers.state.doubts.some(
+        ({ about, at }) => about === 'cancel' && settled && mayCancel(ackDate, new Date(at)),
+      )
+      if (!mayHaveHitIrn) await errand.keep(({ state }) => void settle(state, 'cancel'))
     },
   })
 }
@@ -95,7 +122,7 @@ export function disown(job: Job): Promise<Carried> {
   return atDesk(job, (papers) => {
     if (!mayDisown(job, papers))
       throw invalid('askThePortal', say('Only the portal can settle this. Check with it first.'))
-    papers.state.doubts = []
+    Object.assign(papers.state, { doubts: [], sent: [] })
     return { action: 'notUploaded' }
   })
 }

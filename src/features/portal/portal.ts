@@ -1,4 +1,4 @@
-import { createPublicKey, type KeyObject } from 'node:crypto'
+import { createPublicKey } from 'node:crypto'
 import { readFileSync } from 'node:fs'
 import { join } from 'node:path'
 import { count, optional, orElse } from '@textile/core/fields'
@@ -10,6 +10,7 @@ import type { Services } from '../../http/services'
 import { parseEnv } from '../../settings'
 import { PortalSession } from './nic/nic-session'
 import { EWAY, IRP, Wire, type Endpoint } from './nic/nic-wire'
+import { bareKey, type TrustedKey } from './signatures'
 import { StandIn, type Mishap } from './stand-in/stand-in'
 
 const keyFile = z.string().transform((path, context) => {
@@ -32,6 +33,7 @@ const address = z
 const commonSettings = z.object({
   // The app gives up after 15 seconds, so the server must have answered before that.
   PORTAL_TIMEOUT_MS: orElse(count(14_000, 1), 12_000),
+  IRP_SCHEMA_VERSION: orElse(z.string().regex(/^\d\.\d{1,2}$/), '1.1'),
   IRP_SIGNING_KEYS: orElse(
     z
       .string()
@@ -60,21 +62,24 @@ export class Portal {
   readonly kind: PortalKind
   /** Whether test numbers may enter these books. */
   readonly test: boolean
-  /** If any are set, a pasted result must be signed by one of them. */
-  readonly signingKeys: KeyObject[]
+  /** Keys that this server trusts for every company, beside those that ship. */
+  readonly signingKeys: TrustedKey[]
+  /** What an e-invoice gives as its `Version`. */
+  readonly schemaVersion: string
   /** What the stand-in does to the next request. */
   nextMishap: Mishap | null = null
   private readonly timeoutMs: number
   private wires?: Wires
   private standIn?: StandIn
 
-  constructor(private readonly services: Services) {
+  constructor(private readonly services: Pick<Services, 'settings' | 'now'>) {
     const { PORTAL, env } = services.settings
     const common = parseEnv(commonSettings, env)
     const nic = PORTAL === 'nic' ? parseEnv(nicSettings, env) : null
     this.kind = PORTAL
     this.test = PORTAL === 'stand-in' || nic?.NIC_MODE === 'sandbox'
-    this.signingKeys = common.IRP_SIGNING_KEYS
+    this.signingKeys = common.IRP_SIGNING_KEYS.map(bareKey)
+    this.schemaVersion = common.IRP_SCHEMA_VERSION
     this.timeoutMs = common.PORTAL_TIMEOUT_MS
     if (!nic) return
     const irp = {
@@ -95,10 +100,11 @@ export class Portal {
   /** Refuses at once if there is no way to the portal. Nothing is sent until the session is used. */
   dial(companyId: string, gstin: string, credentials: Credentials | null): PortalSession {
     const { settings, now } = this.services
-    if (this.kind === 'stand-in') {
+    if (this.kind === 'stand-in' && !this.standIn) {
       // Its keys take a moment to make, which a server that never calls it is spared.
-      this.standIn ??= new StandIn(join(settings.DATA_DIR, 'stand-in-portal'), now)
-      this.wires ??= this.wired(this.standIn.endpoints)
+      this.standIn = new StandIn(join(settings.DATA_DIR, 'stand-in-portal'), now)
+      this.wires = this.wired(this.standIn.endpoints)
+      this.signingKeys.push(bareKey(this.standIn.publicKey))
     }
     const { wires } = this
     if (!wires)

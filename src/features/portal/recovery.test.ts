@@ -160,7 +160,7 @@ scenario('an IRN stands when the e-way bill of the same tap is refused', async (
     ewbNo: null,
     outcomeUnknown: false,
   })
-  expect((await bill.do('einvoice', { ewayBill: lorry })).ewbNo).toMatch(/^\d{12}$/)
+  expect((await bill.do('einvoice', { ewayBill: lorry })).ewbNo).toMatch(/^\d{14}$/)
 })
 
 scenario('while a call is under way, a second tap and an edit wait their turn', async (books) => {

@@ -1,5 +1,5 @@
-import { sum, toAmount } from '@textile/core/money'
-import type { Figures } from '@textile/core/portal'
+import { sum, toAmount, toQty } from '@textile/core/money'
+import type { Figures } from '@textile/core/portal-figures'
 import { decodeJwt } from 'jose'
 import { z } from 'zod'
 import { irnHash, portalMoment, unslashed } from './portal-format'
@@ -27,6 +27,8 @@ const qrData = z.object({
   DocTyp: z.string(),
   DocDt: z.string().regex(/^\d\d\/\d\d\/\d{4}$/),
   TotInvVal: z.coerce.number(),
+  ItemCnt: z.coerce.number().nullish(),
+  MainHsnCode: z.coerce.string().nullish(),
   Irn: z.string(),
   IrnDt: z.string(),
 })
@@ -35,20 +37,34 @@ const tax = z.number().nullish()
 const invoiceData = z.object({
   Irn: z.string(),
   AckNo: z.coerce.string(),
+  BuyerDtls: z.object({ Pos: z.coerce.string() }),
+  ItemList: z.array(
+    z.object({
+      HsnCd: z.coerce.string(),
+      Qty: z.number().nullish(),
+      Unit: z.string().nullish(),
+      AssAmt: z.number(),
+    }),
+  ),
   ValDtls: z.object({ AssVal: z.number(), CgstVal: tax, SgstVal: tax, IgstVal: tax }),
 })
 
 const dataOf = (token: string): unknown => JSON.parse(String(decodeJwt(token).data))
+
+/** The document that a QR is for, in the form of `irnHash`. A self-invoice is its buyer's. */
+export function signedDocument(signedQr: string): string {
+  const { SellerGstin, BuyerGstin, DocDt, DocTyp, DocNo } = qrData.parse(dataOf(signedQr))
+  return irnHash(SellerGstin === 'URP' ? BuyerGstin : SellerGstin, unslashed(DocDt), DocTyp, DocNo)
+}
 
 /** Reads what the portal signed. Throws if it is not a signed QR, or its IRN is not its document's. */
 export function readSigned(signedQr: string, signedInvoice: string | null): Registration {
   const qr = qrData.parse(dataOf(signedQr))
   const whole = signedInvoice ? invoiceData.parse(dataOf(signedInvoice)) : null
   const date = unslashed(qr.DocDt)
-  if (
-    qr.Irn !== irnHash(qr.SellerGstin, date, qr.DocTyp, qr.DocNo) ||
-    (whole && whole.Irn !== qr.Irn)
-  )
+  const isSelfInvoice = qr.SellerGstin === 'URP'
+  // What the portal hashes for a self-invoice is not published, so its IRN is taken as signed.
+  if ((!isSelfInvoice && qr.Irn !== signedDocument(signedQr)) || (whole && whole.Irn !== qr.Irn))
     throw new Error('The IRN does not belong to the signed document')
   const issuer = decodeJwt(signedQr).iss ?? ''
   const { AssVal, CgstVal, SgstVal, IgstVal } = whole?.ValDtls ?? {}
@@ -62,18 +78,22 @@ export function readSigned(signedQr: string, signedInvoice: string | null): Regi
     test: issuer === STAND_IN_ISSUER || /sandbox/i.test(issuer),
     number: qr.DocNo,
     figures: {
-      gstin: qr.BuyerGstin,
+      gstin: isSelfInvoice ? 'URP' : qr.BuyerGstin,
       date,
       total: toAmount(qr.TotInvVal),
+      lineCount: qr.ItemCnt ?? undefined,
+      mainHsn: qr.MainHsnCode ?? undefined,
       ...(whole && {
         taxable: toAmount(AssVal ?? 0),
         tax: toAmount(sum([CgstVal, SgstVal, IgstVal])),
+        placeOfSupply: whole.BuyerDtls.Pos.padStart(2, '0'),
+        goods: whole.ItemList.map(({ HsnCd, Qty, Unit, AssAmt }) => ({
+          hsn: HsnCd,
+          qty: toQty(Qty ?? 0),
+          unit: Unit ?? '',
+          value: toAmount(AssAmt),
+        })),
       }),
     },
   }
-}
-
-/** Whatever the portal states must equal ours. */
-export function sameFigures(theirs: Figures, ours: Figures): boolean {
-  return (Object.keys(theirs) as (keyof Figures)[]).every((key) => theirs[key] === ours[key])
 }

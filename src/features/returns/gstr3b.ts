@@ -1,4 +1,5 @@
 import { NO_TAX } from '@textile/core/gst-set-off'
+import { UIN } from '@textile/core/gstin'
 import { isZeroRated } from '@textile/core/invoice-tax'
 import { sql } from 'drizzle-orm'
 import { atOnce, rows } from '../../db/sql'
@@ -15,6 +16,7 @@ import {
 type SaleFigures = Figures &
   Pick<Supply, 'registration' | 'placeOfSupply' | 'interState' | 'reverseCharge'> & {
     isNil: boolean
+    toUin: boolean
   }
 type ToState = Figures & { placeOfSupply: string }
 
@@ -22,7 +24,7 @@ export interface Gstr3b {
   /** Table 3.1 */
   supplies: Record<'taxable' | 'zeroRated' | 'nil' | 'reverseCharge', Figures>
   /** Table 3.2 */
-  interState: Record<'unregistered' | 'composition', ToState[]>
+  interState: Record<'unregistered' | 'composition' | 'uin', ToState[]>
   /** Table 4. Blocked credit is shown as available and then reversed, as Circular 170/2022 asks. */
   credit: Record<PurchaseFigures['origin'] | 'reversed' | 'net' | 'otherState', Figures>
   /** Table 5 */
@@ -34,17 +36,20 @@ export async function gstr3bOf(scope: ReturnScope): Promise<Gstr3b> {
     rows<SaleFigures>(
       scope.db,
       sql`select registration, "placeOfSupply", "interState", "reverseCharge", section = 'nil' as "isNil",
+        coalesce(gstin ~ ${UIN}, false) as "toUin",
         sum(taxable) as taxable, sum(cgst) as cgst, sum(sgst) as sgst, sum(igst) as igst
-      from (${supplies(scope)}) s group by 1, 2, 3, 4, 5 order by 2`,
+      from (${supplies(scope)}) s group by 1, 2, 3, 4, 5, 6 order by 2`,
     ),
     rows<PurchaseFigures>(scope.db, purchaseFigures(scope)),
   )
   // Under reverse charge the value is ours to report, and the tax the buyer's to pay.
   const ours = sales.map((sale) => (sale.reverseCharge ? { ...sale, ...NO_TAX } : sale))
   const taxable = ours.filter((sale) => !sale.isNil && !isZeroRated(sale.registration))
-  const byState = (registration: Supply['registration']): ToState[] =>
+  const byState = (buyer: keyof Gstr3b['interState']): ToState[] =>
     groupsOf(
-      taxable.filter((sale) => sale.interState && sale.registration === registration),
+      taxable.filter(
+        (sale) => sale.interState && (sale.toUin ? 'uin' : sale.registration) === buyer,
+      ),
       ({ placeOfSupply }) => placeOfSupply,
     ).map((group) => ({ placeOfSupply: group[0].placeOfSupply, ...totalOf(group) }))
 
@@ -59,7 +64,11 @@ export async function gstr3bOf(scope: ReturnScope): Promise<Gstr3b> {
       nil: totalOf(ours.filter((sale) => sale.isNil)),
       reverseCharge: bought(({ origin }) => origin !== 'OTH'),
     },
-    interState: { unregistered: byState('unregistered'), composition: byState('composition') },
+    interState: {
+      unregistered: byState('unregistered'),
+      composition: byState('composition'),
+      uin: byState('uin'),
+    },
     credit: {
       IMPS: available('IMPS'),
       ISRC: available('ISRC'),
@@ -105,7 +114,7 @@ export function gstr3bFile(
     inter_sup: {
       unreg_details: toStates(interState.unregistered),
       comp_details: toStates(interState.composition),
-      uin_details: [],
+      uin_details: toStates(interState.uin),
     },
     itc_elg: {
       itc_avl: typed({

@@ -1,6 +1,7 @@
 import { label } from '@textile/core/phrase'
 import { sql, type SQL } from 'drizzle-orm'
 import { anyOf } from '../../db/sql'
+import { hasLine, LACKING_IRN } from '../invoices/lacking-irn'
 import { INPUT_ACCOUNTS } from './set-off'
 import type { ReturnScope } from './supplies'
 
@@ -8,11 +9,14 @@ const REFUSED = label('The portal will refuse these')
 const DOUBTFUL = label('Worth a second look')
 
 const SALE = sql`i.status = 'posted' and i.kind = 'sale'`
-const hasLine = (that: SQL): SQL =>
-  sql`exists (select from invoice_lines l where l.company_id = i.company_id and l.invoice_id = i.id and ${that})`
 
 /** Each is a test of a document `i` of the company `c`. */
 const RULES: [weight: string, problem: string, test: SQL][] = [
+  [
+    label('Cancel these first'),
+    label('Its IRN is cancelled on the portal'),
+    sql`i.status = 'posted' and (i.company_id, i.id) in (select company_id, document_id from portal_states where irn_cancelled)`,
+  ],
   [REFUSED, label("The buyer's GSTIN is our own"), sql`${SALE} and i.party->>'gstin' = c.gstin`],
   [
     REFUSED,
@@ -43,7 +47,15 @@ const RULES: [weight: string, problem: string, test: SQL][] = [
   [
     DOUBTFUL,
     label('It has no IRN'),
-    sql`${SALE} and c.must_einvoice and i.irn is null and i.party->>'registration' <> 'unregistered' and ${hasLine(sql`l.gst_rate > 0`)}`,
+    sql`c.must_einvoice and (${sql.join(LACKING_IRN, sql` or `)})`,
+  ],
+  [
+    DOUBTFUL,
+    label('The party has another GSTIN now than the bill'),
+    sql`${SALE} and i.irn is null and i.type = 'invoice' and exists (select from parties p
+      where p.company_id = i.company_id and p.id = i.party_id and p.gstin is distinct from i.party->>'gstin'
+        and not exists (select from portal_states s where s.company_id = i.company_id and s.document_id = i.id
+          and coalesce(p.gstin, 'URP') = any(s.declined_gstins)))`,
   ],
   [DOUBTFUL, label('The portal has not answered for it'), sql`${SALE} and i.outcome_unknown`],
   [DOUBTFUL, label('It is a draft, so it is left out'), sql`i.status = 'draft'`],

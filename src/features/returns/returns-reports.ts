@@ -168,6 +168,7 @@ function summaryRows(
       [
         ...toStates(label('To unregistered buyers'), interState.unregistered),
         ...toStates(label('To composition dealers'), interState.composition),
+        ...toStates(label('To UIN holders'), interState.uin),
       ],
     ],
     [

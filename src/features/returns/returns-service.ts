@@ -19,13 +19,14 @@ import type { Source } from '../../books/ledger'
 import { post, unpost } from '../../books/post'
 import { readRows, withIds } from '../../books/record-store'
 import type { RecordKind } from '../../books/records'
-import { onlyRow, type Db } from '../../db/sql'
+import { firstRow, onlyRow, type Db } from '../../db/sql'
 import { SIGN } from '../reports/trade-reports'
 import { filedPeriods } from './filed-periods'
 import { problemsIn } from './return-problems'
 import { gstReturns } from './returns-tables'
 import { setOffFor, setOffLines } from './set-off'
 import { inReturn } from './supplies'
+import { voidSales } from './void-sales'
 
 export async function gstinOf(db: Db, companyId: string): Promise<string> {
   const { gstin } = await onlyRow<{ gstin: string | null }>(
@@ -71,6 +72,21 @@ async function save(
     throw invalid(
       'filedAlready',
       say('{{name}} is marked as filed already.', { name: nameOf(twin) }),
+      'period',
+    )
+
+  // Filing would shut it in: left out of the return, and no longer open to cancelling.
+  const cancelledIrn = await firstRow<{ number: string }>(
+    db,
+    sql`select number from (${voidSales([companyId])}) void where date between ${days.from} and ${days.to} limit 1`,
+  )
+  if (cancelledIrn)
+    throw invalid(
+      'irnCancelled',
+      say(
+        'The IRN of {{number}} is cancelled on the portal. Cancel that bill first.',
+        cancelledIrn,
+      ),
       'period',
     )
 

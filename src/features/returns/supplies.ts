@@ -6,6 +6,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import { ofCompanies, type Db } from '../../db/sql'
 import { named } from '../reports/report-definition'
 import { MOVED_QTY, SIGN } from '../reports/trade-reports'
+import { isVoid } from './void-sales'
 
 export interface ReturnScope extends Days {
   db: Db
@@ -22,7 +23,7 @@ export function inReturn(
   kind: InvoiceKind,
 ): SQL {
   return sql`${ofCompanies('i', companyIds)} and i.kind = ${kind} and i.status = 'posted'
-    and i.date between ${from} and ${to} and i.company->>'gstin' is not null`
+    and i.date between ${from} and ${to} and i.company->>'gstin' is not null and not ${isVoid(sql`i.id`, companyIds)}`
 }
 
 /**

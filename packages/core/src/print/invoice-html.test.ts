@@ -14,6 +14,14 @@ const printed = (changes = {}, extras = {}) =>
   textOf(invoiceHtml(sampleInvoice(changes), sampleCompany(), extras))
 
 describe('a tax invoice', () => {
+  it('loses its QR and says that it is void once its IRN is cancelled', () => {
+    const htmlOf = (irnCancelled) =>
+      invoiceHtml(sampleInvoice({ stored: { ...PORTAL_FACTS, irnCancelled } }), sampleCompany())
+    expect(htmlOf(false)).toContain('class="beside-qr"')
+    expect(htmlOf(true)).not.toContain('class="beside-qr"')
+    expect(textOf(htmlOf(true))).toContain('Its IRN is cancelled on the portal')
+  })
+
   it('carries every particular of rule 46', () => {
     // 40 × 25 m at L98 is 980 m; × ₹50 less 2% is 48,020; with freight 48,500; IGST 5% is 2,425.
     const text = printed(

@@ -1,6 +1,6 @@
 import type { Company } from '../company'
 import { formatDay, formatMoment } from '../dates'
-import type { Invoice, InvoiceLine } from '../invoice'
+import { isSelfInvoice, type Invoice, type InvoiceLine } from '../invoice'
 import { foldedLength } from '../measure'
 import { formatQty, plain } from '../money'
 import { stateName } from '../states'
@@ -22,7 +22,7 @@ import {
 } from './blocks'
 import { html, type Content } from './html'
 import { designAndShade, hsnTable, linesTable, totals } from './invoice-figures'
-import { cautions, endorsement, isSelfInvoice, noteReason, printedTitle } from './invoice-wording'
+import { cautions, endorsement, noteReason, printedTitle } from './invoice-wording'
 import { COPIES, page } from './page'
 import { takaGrid } from './table'
 
@@ -91,7 +91,9 @@ function portalFacts(invoice: Invoice): Fact[] {
 
 /** Who, when and how it travels; the signed QR stands beside them, on the first page. */
 function particulars(invoice: Invoice, extras: InvoiceExtras): Content {
-  const { irn, signedQr } = invoice
+  const { irn } = invoice
+  // A cancelled IRN's QR would still scan as good.
+  const signedQr = invoice.irnCancelled ? null : invoice.signedQr
   const who = together(
     signedQr
       ? boxes(parties(invoice), documentFacts(invoice, extras))

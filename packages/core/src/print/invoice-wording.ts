@@ -1,11 +1,7 @@
-import type { Invoice } from '../invoice'
+import { isSelfInvoice, type Invoice } from '../invoice'
 import { carriesTax } from '../invoice-tax'
 import { exact } from '../money'
 import { stateTaxName } from '../states'
-
-/** Under reverse charge we invoice ourselves for an unregistered supplier: CGST section 31(3)(f). */
-export const isSelfInvoice = ({ kind, type, reverseCharge, party }: Invoice): boolean =>
-  kind === 'purchase' && type === 'invoice' && reverseCharge && !party.gstin
 
 export function printedTitle(invoice: Invoice): string {
   const { kind, type, company, party, lines } = invoice
@@ -28,7 +24,7 @@ export function noteReason({ kind, type, goodsReturned }: Invoice): string | nul
 
 /** The words that the proviso to rule 46 prescribes for a zero-rated supply. */
 export function endorsement(invoice: Invoice): string | null {
-  if (invoice.kind !== 'sale' || !invoice.company.gstin) return null
+  if (invoice.kind !== 'sale' || !invoice.company.gstin || invoice.sezNotAuthorised) return null
   const { registration } = invoice.party
   if (registration !== 'sez' && registration !== 'overseas') return null
   const supply =
@@ -58,6 +54,11 @@ export function cautions(invoice: Invoice): Caution[] {
     found.push({
       stamp: 'Cancelled',
       sentence: `Cancelled${cancelReason ? `: ${cancelReason}` : ''}`,
+    })
+  } else if (invoice.irnCancelled) {
+    found.push({
+      stamp: 'IRN cancelled',
+      sentence: 'Its IRN is cancelled on the portal. This is not a valid tax document.',
     })
   } else if (status === 'draft') {
     found.push({ stamp: 'Draft', sentence: 'Draft. This is not a tax document.' })

@@ -1,94 +1,21 @@
-import { toAmount } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
-import type { Extension, Figures, VehicleChange } from '@textile/core/portal'
+import type { Extension, VehicleChange } from '@textile/core/portal'
 import { Refusal } from '@textile/core/refusal'
 import { z } from 'zod'
 import { legPayload, type EwayPayload } from '../eway-payload'
-import { portalMoment, tidy, unslashed } from '../portal-format'
-import { readSigned, type Registration } from '../signed-invoice'
-import { refusalFor, silent } from './nic-errors'
+import { tidy } from '../portal-format'
+import type { Registration } from '../signed-invoice'
+import { NotDone, refusalFor, silent, type Subject } from './nic-errors'
+import {
+  ewbNumber,
+  heldPermit,
+  irpPermit,
+  newPermit,
+  registered,
+  validity,
+  type Permit,
+} from './nic-replies'
 import type { Answer, Caller, Wire } from './nic-wire'
-
-/** An e-way bill as the portal holds it. */
-export interface Permit {
-  ewbNo: string
-  madeAt: string
-  validUntil: string | null
-  /** Only on one that was looked up: a new one is as it was asked for. */
-  found?: {
-    cancelled: boolean
-    figures: Figures
-    vehicleNo: string | null
-    distanceKm: number | null
-  }
-}
-
-const moment = z.string().transform(portalMoment)
-const maybeMoment = z
-  .string()
-  .nullish()
-  .transform((text) => (text?.trim() ? portalMoment(text) : null))
-const ewbNumber = z.coerce.string().regex(/^\d{12}$/)
-const validity = z.object({ validUpto: maybeMoment })
-
-const registered = z
-  .object({
-    AckNo: z.coerce.string(),
-    Status: z.string(),
-    SignedQRCode: z.string(),
-    SignedInvoice: z.string().nullish(),
-  })
-  .transform((reply): Registration => ({
-    ...readSigned(reply.SignedQRCode, reply.SignedInvoice ?? null),
-    ackNo: reply.AckNo,
-    cancelled: reply.Status === 'CNL',
-  }))
-
-export const irpPermit = z
-  .object({ EwbNo: ewbNumber, EwbDt: moment, EwbValidTill: maybeMoment })
-  .transform((reply): Permit => ({
-    ewbNo: reply.EwbNo,
-    madeAt: reply.EwbDt,
-    validUntil: reply.EwbValidTill,
-  }))
-
-const newPermit = validity
-  .extend({ ewayBillNo: ewbNumber, ewayBillDate: moment })
-  .transform((reply): Permit => ({
-    ewbNo: reply.ewayBillNo,
-    madeAt: reply.ewayBillDate,
-    validUntil: reply.validUpto,
-  }))
-
-const heldPermit = validity
-  .extend({
-    ewbNo: ewbNumber,
-    ewayBillDate: moment,
-    status: z.string(),
-    supplyType: z.string(),
-    docDate: z.string(),
-    fromGstin: z.string(),
-    toGstin: z.string(),
-    totInvValue: z.number(),
-    actualDist: z.number().nullish(),
-    // The portal's own spelling. Newest first.
-    VehiclListDetails: z.array(z.object({ vehicleNo: z.string().nullish() })).nullish(),
-  })
-  .transform((bill): Permit => ({
-    ewbNo: bill.ewbNo,
-    madeAt: bill.ewayBillDate,
-    validUntil: bill.validUpto,
-    found: {
-      cancelled: bill.status.trim() !== 'ACT',
-      figures: {
-        gstin: (bill.supplyType.trim() === 'O' ? bill.toGstin : bill.fromGstin).trim(),
-        date: unslashed(bill.docDate),
-        total: toAmount(bill.totInvValue),
-      },
-      vehicleNo: bill.VehiclListDetails?.[0]?.vehicleNo || null,
-      distanceKm: bill.actualDist || null,
-    },
-  }))
 
 // The two portals number the same reasons differently.
 const IRN_REASONS = new Map([
@@ -107,8 +34,8 @@ const DELAY_REASONS = { calamity: 1, lawAndOrder: 2, transhipment: 4, accident: 
 const says = (answer: Answer, ...codes: string[]): boolean =>
   !!answer.errors?.some(({ code }) => codes.includes(code))
 
-function read<Out>(answer: Answer, shape: z.ZodType<Out>, hsns?: string[]): Out {
-  if (answer.errors) throw refusalFor(answer.errors[0] ?? { code: '', message: '' }, hsns)
+function read<Out>(answer: Answer, shape: z.ZodType<Out>, subject?: Subject): Out {
+  if (answer.errors) throw refusalFor(answer.errors[0] ?? { code: '', message: '' }, subject)
   try {
     return shape.parse(answer.data)
   } catch {
@@ -140,7 +67,7 @@ export class PortalSession {
   ) {}
 
   /** Gives the IRN that the number has already, if it has one. The caller compares its figures. */
-  async generateIrn(payload: object, irn: string, hsns: string[]): Promise<Registration> {
+  async generateIrn(payload: object, irn: string, subject: Subject): Promise<Registration> {
     const send = (): Promise<Answer> => this.irp('/eicore/v1.03/Invoice', payload)
     let answer = await send()
     // A new or revived GSTIN is unknown to the portal until it is asked to fetch it.
@@ -150,9 +77,9 @@ export class PortalSession {
       const synced = await this.irp(`/eivital/v1.04/Master/syncgstin/${stale[0]}`).catch(() => null)
       if (synced && !synced.errors) answer = await send()
     }
-    return says(answer, '2150', '2278')
-      ? fetchedAgain(this.findIrn(irn))
-      : read(answer, registered, hsns)
+    if (!answer.errors || !says(answer, '2150', '2278')) return read(answer, registered, subject)
+    const named = /"Irn":"(\w{64})"/.exec(JSON.stringify(answer.info ?? null))?.[1]
+    return fetchedAgain(this.findIrn(named ?? irn))
   }
 
   async findIrn(irn: string): Promise<Registration | null> {
@@ -171,14 +98,10 @@ export class PortalSession {
     return says(answer, '4002') ? fetchedAgain(this.findEwayByIrn(Irn)) : read(answer, irpPermit)
   }
 
-  async generateEway(payload: EwayPayload): Promise<Permit> {
+  async generateEway(payload: EwayPayload, subject: Subject): Promise<Permit> {
     const answer = await this.eway('GENEWAYBILL', payload)
     if (says(answer, '604')) return fetchedAgain(this.findEwayByDocument(payload))
-    return read(
-      answer,
-      newPermit,
-      payload.itemList.map(({ hsnCode }) => String(hsnCode)),
-    )
+    return read(answer, newPermit, subject)
   }
 
   async findEwayByIrn(irn: string): Promise<Permit | null> {
@@ -232,11 +155,19 @@ export class PortalSession {
 
   async cancelEway(ewbNo: string, reason: string): Promise<void> {
     const answer = await this.eway('CANEWB', {
-      ewbNo: Number(ewbNo),
+      ewbNo: onTheWire(ewbNo),
       cancelRsnCode: EWAY_REASONS.get(reason) ?? 4,
       cancelRmrk: tidy(reason, 50),
     })
-    if (!says(answer, '312')) read(answer, z.unknown())
+    if (!says(answer, '312', '343')) return void read(answer, z.unknown())
+    // 312 is said both of a cancelled bill and of another firm's.
+    const held = await this.ewayLookUp('GetEwayBill', { ewbNo })
+    if (!held.errors && read(held, heldPermit).found?.cancelled) return
+    const phrase = say(
+      'The portal does not show e-way bill {{ewbNo}} as cancelled, and this company did not make it. Check the number, or ask whoever made it to cancel it.',
+      { ewbNo },
+    )
+    throw new NotDone(422, 'portalRefused', phrase, { details: { portalCode: '312' } })
   }
 
   private irp(path: string, body?: object): Promise<Answer> {
@@ -254,9 +185,13 @@ export class PortalSession {
   }
 }
 
+/** The portal wants a JSON number, which holds 15 digits for certain. */
+const onTheWire = (ewbNo: string): number | string =>
+  Number.isSafeInteger(Number(ewbNo)) ? Number(ewbNo) : ewbNo
+
 function whereabouts(ewbNo: string, at: VehicleChange | Extension): object {
   return {
-    ewbNo: Number(ewbNo),
+    ewbNo: onTheWire(ewbNo),
     ...legPayload(at),
     fromPlace: tidy(at.place, 50),
     fromState: Number(at.stateCode),

@@ -1,1 +1,1 @@
-export { TypedEwayScreen as default } from '@/features/portal/eway-screens'
+export { TypedEwayScreen as default } from '@/features/portal/typed-eway-screen'

@@ -1,0 +1,1 @@
+export { SigningKeysScreen as default } from '@/features/portal/signing-keys-screen'
