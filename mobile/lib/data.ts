@@ -66,7 +66,7 @@ export function useCompanyPath(): (rest: string) => string {
   return (rest) => `/companies/${id}/${rest}`
 }
 
-function useQueued(collection: string): Queued[] {
+export function useQueued(collection: string): Queued[] {
   const [entries, { id }] = [useStore(outbox), useCompany()]
   return useMemo(
     () => entries.filter((entry) => entry.collection === collection && entry.companyId === id),

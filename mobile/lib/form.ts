@@ -60,6 +60,7 @@ export interface Fault {
   /** Empty when the fault is about no one field. */
   field: string
   message: string
+  error?: unknown
 }
 
 /** What a screen's frame needs of its form. */
@@ -151,7 +152,11 @@ export function useEntryForm<Draft extends FieldValues, Input>({
       saved.current = JSON.stringify(form.getValues())
     } catch (error) {
       mark([
-        { field: (error instanceof Refusal && error.extra.field) || '', message: messageOf(error) },
+        {
+          field: (error instanceof Refusal && error.extra.field) || '',
+          message: messageOf(error),
+          error,
+        },
       ])
     } finally {
       saving.current = false

@@ -1,9 +1,9 @@
-import { formatDay, type Day } from '@textile/core/dates'
-import { exact, fixed, formatQty, toAmount, toQty, type Figure } from '@textile/core/money'
-import { say } from '@textile/core/phrase'
+import type { Day } from '@textile/core/dates'
+import { exact, fixed, toAmount, toQty, type Figure } from '@textile/core/money'
 import { Refusal } from '@textile/core/refusal'
+import { shortagePhrase, type Shortage } from '@textile/core/shortage'
 import { sql, type SQL } from 'drizzle-orm'
-import { firstRow, insertion, repeated, rows } from '../db/sql'
+import { insertion, repeated, rows } from '../db/sql'
 import type { Books } from './books'
 import { sourceColumns, type Source } from './ledger'
 import { stockMoves, type StockReason } from './stock-tables'
@@ -79,14 +79,6 @@ export function postingStock(
   return { writes: [insertion(stockMoves, stored), levels], changes }
 }
 
-interface Shortfall {
-  itemId: string
-  name: string
-  unit: string
-  date: Day
-  closing: string
-}
-
 /**
  * Refuses changes that leave an item negative on their day or any later one. A day that was negative
  * already passes if they make it no worse, so such stock can still be mended.
@@ -99,7 +91,7 @@ export async function assertStockCovers(
   const { db, companyId, company } = books
   if (company.allowNegativeStock || !changes.some((change) => exact(change.qty).lt(0))) return
   // Closings are worked back from today's level, so only later moves are read.
-  const short = await firstRow<Shortfall>(
+  const found = await rows<Omit<Shortage, 'fields'>>(
     db,
     repeated(sql`with changed as (select "itemId" as item_id, date, qty from ${asRows(changes)}),
       days as (
@@ -118,22 +110,24 @@ export async function assertStockCovers(
             - sum(moved) over (partition by item_id) + sum(moved) over so_far as closing
         from days window so_far as (partition by item_id order by date)
       )
-      select c.item_id as "itemId", i.name, i.unit, c.date, c.closing
-      from (select * from closings where closing < 0 and changed < 0 order by closing, date limit 1) c
+      select c.item_id as "itemId", i.name, i.unit, c.date, -c.closing as qty,
+        (select qty from stock_levels where company_id = ${companyId} and item_id = c.item_id)
+          - (select sum(qty) from changed where item_id = c.item_id) as "stockQty"
+      from (select distinct on (item_id) * from closings where closing < 0 and changed < 0 order by item_id, closing, date) c
       join items i on i.company_id = ${companyId} and i.id = c.item_id`),
   )
-  if (!short) return
-  const values = {
-    item: short.name,
-    qty: formatQty(exact(short.closing).neg()),
-    unit: short.unit,
-    day: formatDay(short.date),
-  }
-  const field = moves.findLast((move) => move.itemId === short.itemId)?.field
-  throw new Refusal(
-    422,
-    'shortStock',
-    say('{{item}} would be short by {{qty}} {{unit}} on {{day}}.', values),
-    { field, details: { itemId: short.itemId, date: short.date } },
-  )
+  if (!found.length) return
+  const placeOf = ({ itemId }: { itemId: string }): number =>
+    changes.findLastIndex((change) => change.itemId === itemId)
+  const short = found
+    .sort((a, b) => placeOf(a) - placeOf(b))
+    .map((each) => ({
+      ...each,
+      fields: moves.flatMap(({ itemId, field }) => (itemId === each.itemId && field) || []),
+    }))
+  const [{ itemId, date, fields }] = short as [Shortage]
+  throw new Refusal(422, 'shortStock', shortagePhrase(short), {
+    field: fields.at(-1),
+    details: { itemId, date, short },
+  })
 }

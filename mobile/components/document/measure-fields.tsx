@@ -1,5 +1,14 @@
-import { foldedLength, measuredQty, type Measure } from '@textile/core/measure'
-import { exact, formatQty, plain, typed } from '@textile/core/money'
+import { isCounted, isPieceUnit, type Unit } from '@textile/core/item'
+import {
+  foldedLength,
+  lengthUnit,
+  measuredQty,
+  metresOf,
+  piecesOf,
+  type Count,
+  type Measure,
+} from '@textile/core/measure'
+import { formatQty, plain, typed } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { useWatch, type FieldValues, type UseFormReturn } from 'react-hook-form'
 import { draftOf, setField } from '@/lib/form'
@@ -7,81 +16,108 @@ import { dotted, t } from '@/lib/i18n'
 import { NumberField, TextField } from '../form/fields'
 import { useHasError } from '../form/use-field'
 import { Columns, FieldRow, Fold } from '../layout/section'
+import { Text } from '../ui/text'
+import { BLANK_MEASURE, measureOf, type MeasuredLine } from './measure-draft'
+import type { Offered } from './offered'
 import { TakaField } from './taka-field'
 
-export const BLANK_MEASURE = {
-  pieces: '',
-  cut: '',
-  fold: '',
-  takas: [] as string[],
-  design: '',
-  shade: '',
-}
-export type MeasureDraft = typeof BLANK_MEASURE
-
-const positive = (text: string): string | null => (exact(typed(text)).gt(0) ? text : null)
-
-export function measureOf({ pieces, cut, fold, takas }: MeasureDraft): Measure {
-  return {
-    pieces: Number(positive(pieces)) || null,
-    cut: positive(cut),
-    fold: positive(fold),
-    takas,
-  }
-}
-
-/** "40 pcs × 25 · L98 · D-114" */
-export function describeMeasure({
-  pieces,
-  cut,
-  fold,
-  takas,
-  design,
-  shade,
-}: Measure & { design: string | null; shade: string | null }): string {
+/** "40 pcs × 25 · L98 · D-114", and for counted goods "48 pcs × 6.3 · 302.4 m". */
+export function describeMeasure(
+  line: Measure & Count & { design: string | null; shade: string | null },
+): string {
+  const { cut, fold, takas, design, shade } = line
+  const [pieces, metres] = [cut ? piecesOf(line) : line.pieces, metresOf(line)]
   const counted = takas.length
     ? t('{{count}} takas', { count: takas.length })
     : pieces && t('{{count}} pcs', { count: pieces }) + (cut ? ` × ${plain(cut)}` : '')
-  return dotted(counted, fold && `L${plain(fold)}`, design, shade)
+  return dotted(
+    counted,
+    fold && `L${plain(fold)}`,
+    metres && `${formatQty(metres)} m`,
+    design,
+    shade,
+  )
 }
 
 interface MeasureFieldsProps<Draft extends FieldValues> {
   form: UseFormReturn<Draft>
   /** The path of a line that has `qty` and the keys of `BLANK_MEASURE`, such as `lines.0`. */
   line: string
-  unit: string
-  /** This item is usually measured so. */
-  usual?: boolean
+  /** Undefined until an item is chosen. */
+  unit: Unit | undefined
 }
 
-/** Pieces × cut, or a taka list, less fold. They work out the line's quantity. */
-export function MeasureFields<Draft extends FieldValues>({
+/** The quantity of a line that has `MeasureFields`. With `locks`, one that they work out cannot be typed over. */
+export function QuantityField<Draft extends FieldValues>({
   line,
   unit,
+  suffix = unit,
+  locks,
+  ...props
+}: MeasureFieldsProps<Draft> & { suffix?: string; locks?: boolean }): ReactElement {
+  const form = props.form as UseFormReturn
+  const isWorkedOut = useWatch({
+    control: form.control,
+    name: line,
+    compute: (draft: MeasuredLine) =>
+      isPieceUnit(unit)
+        ? draft.takas.length > 0
+        : measuredQty(measureOf(draft), unit ?? 'm') !== null,
+  })
+  function follow(qty: string): void {
+    const draft = form.getValues(line) as MeasuredLine & { offered: Offered }
+    if (isPieceUnit(unit) && draft.pieces && !draft.takas.length)
+      setField(form, `${line}.pieces`, /^\d+$/.test(qty) ? qty : '')
+    // A cut that was only offered would overwrite this length as soon as pieces were typed.
+    for (const key of ['cut', 'fold'] as const)
+      if (!isCounted(unit ?? 'm') && draft[key] === draft.offered.values[key])
+        setField(form, `${line}.${key}`, '')
+  }
+  return (
+    <NumberField
+      grow
+      form={form}
+      name={`${line}.qty`}
+      label={t('Quantity')}
+      suffix={suffix}
+      readOnly={locks && isWorkedOut}
+      onChanged={follow}
+    />
+  )
+}
+
+/** Pieces × cut, or a taka list, less fold. They give a length's quantity, and counted goods' metres. */
+export function MeasureFields<Draft extends FieldValues>({
+  line,
+  unit = 'm',
   usual,
   ...props
-}: MeasureFieldsProps<Draft>): ReactElement {
+}: MeasureFieldsProps<Draft> & {
+  /** This item is usually measured so. */
+  usual?: boolean
+}): ReactElement {
   const form = props.form as UseFormReturn
   const draft = useWatch({
     control: form.control,
     name: line,
-    compute: (all: MeasureDraft) => draftOf(BLANK_MEASURE, all),
+    compute: (all: MeasuredLine) => draftOf({ ...BLANK_MEASURE, qty: '' }, all),
   })
   const measure = measureOf(draft)
-  const folded = foldedLength(measure)
+  const described = { ...draft, ...measure, qty: typed(draft.qty), unit }
+  const [folded, metres] = [foldedLength(measure), metresOf(described)]
   const hasError = useHasError(
     form,
     Object.keys(BLANK_MEASURE).map((key) => `${line}.${key}`),
   )
 
   function workOut(): void {
-    const qty = measuredQty(measureOf(form.getValues(line) as MeasureDraft))
+    const qty = measuredQty(measureOf(form.getValues(line) as MeasuredLine), unit)
     if (qty) setField(form, `${line}.qty`, plain(qty))
   }
   function takeTakas(takas: string[]): void {
     setField(form, `${line}.pieces`, takas.length ? String(takas.length) : '')
     setField(form, `${line}.cut`, '')
-    if (!takas.length) setField(form, `${line}.qty`, '')
+    if (!takas.length && measuredQty(measure, unit)) setField(form, `${line}.qty`, '')
     workOut()
   }
   const byTaka = measure.takas.length > 0
@@ -89,7 +125,7 @@ export function MeasureFields<Draft extends FieldValues>({
     <Fold
       slim
       title={t('Pieces, takas and design')}
-      summary={describeMeasure({ ...draft, ...measure })}
+      summary={describeMeasure(described)}
       open={usual || hasError}
     >
       <Columns>
@@ -126,11 +162,14 @@ export function MeasureFields<Draft extends FieldValues>({
             form={form}
             name={`${line}.takas`}
             label={t('Taka list')}
-            unit={unit}
+            unit={lengthUnit(unit)}
             onChanged={takeTakas}
             hint={
               folded && measure.fold
-                ? t('{{qty}} {{unit}} before fold', { qty: formatQty(folded), unit })
+                ? t('{{qty}} {{unit}} before fold', {
+                    qty: formatQty(folded),
+                    unit: lengthUnit(unit),
+                  })
                 : undefined
             }
           />
@@ -140,6 +179,11 @@ export function MeasureFields<Draft extends FieldValues>({
           </FieldRow>
         </Columns>
       </Columns>
+      {metres && (
+        <Text size="label" color="muted">
+          {t('{{qty}} m in all. The rate is per {{unit}}.', { qty: formatQty(metres), unit })}
+        </Text>
+      )}
     </Fold>
   )
 }

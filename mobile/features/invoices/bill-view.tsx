@@ -1,3 +1,4 @@
+import { netRate, typedRate, type BillPosition } from '@textile/core/bill-position'
 import { formatDay } from '@textile/core/dates'
 import { invoiceTitle, type InvoiceLine } from '@textile/core/invoice'
 import type { DrawnInvoice } from '@textile/core/invoice-draw-up'
@@ -17,11 +18,31 @@ import { Text } from '@/components/ui/text'
 import { dotted, t } from '@/lib/i18n'
 
 /** "100 m × ₹200.00 · less 2%" */
-export function describeLine({ qty, unit, rate, discountPct }: InvoiceLine): string {
+function describeLine({ qty, unit, rate, discountPct }: InvoiceLine): string {
   return dotted(
     `${formatQty(qty)} ${unit} × ₹${formatRate(rate)}`,
     exact(discountPct).gt(0) && t('less {{percent}}%', { percent: plain(discountPct) }),
   )
+}
+
+export const lineName = ({ itemName, design, shade }: InvoiceLine): string =>
+  dotted(itemName, design, shade)
+
+/** What the notes have left of a line: "50 m × ₹90.00". Null while it stands as billed. */
+export function describeKept(billed: InvoiceLine, position: BillPosition): string | null {
+  const stands = position.lines.get(billed.id)
+  if (!stands || (stands.qty.eq(billed.qty) && stands.rate.eq(netRate(billed)))) return null
+  if (stands.qty.isZero()) return t('All returned')
+  return `${formatQty(stands.qty)} ${billed.unit} × ₹${formatRate(typedRate(stands.rate))}`
+}
+
+export function describePosition(billed: InvoiceLine, position: BillPosition): string {
+  const kept = describeKept(billed, position)
+  const lines = [
+    t('Billed: {{line}}', { line: describeLine(billed) }),
+    kept && t('After notes: {{line}}', { line: kept }),
+  ]
+  return lines.filter(Boolean).join('\n')
 }
 
 export function BillHeading({

@@ -1,3 +1,9 @@
+import {
+  discountGivenBack,
+  netRate,
+  typedRate,
+  type BillPosition,
+} from '@textile/core/bill-position'
 import { isDay, today } from '@textile/core/dates'
 import {
   invoiceInput,
@@ -12,9 +18,11 @@ import {
   type InvoiceContext,
 } from '@textile/core/invoice-draw-up'
 import { lineValue } from '@textile/core/invoice-tax'
-import { exact, least, sum, toAmount, typed } from '@textile/core/money'
+import { exact, plain, typed } from '@textile/core/money'
 import { Refusal } from '@textile/core/refusal'
-import { BLANK_MEASURE } from '@/components/document/measure-fields'
+import { BLANK_MEASURE } from '@/components/document/measure-draft'
+import { NOT_OFFERED } from '@/components/document/offered'
+import type { Ordered } from '@/components/document/usual-rate'
 import { draftOf, withoutBlankEnd } from '@/lib/form'
 import { newId } from '@/lib/new-id'
 
@@ -27,6 +35,8 @@ const BLANK_LINE = {
   orderLineId: '',
   againstLineId: '',
   ...BLANK_MEASURE,
+  offered: NOT_OFFERED,
+  ordered: null as Ordered | null,
 }
 export type LineDraft = typeof BLANK_LINE
 
@@ -79,10 +89,15 @@ const NOTHING_TYPED = /^0\.0+$/
 
 export function lineDraft(values: object = {}): LineDraft {
   const line = draftOf(BLANK_LINE, values)
+  const { itemId, rate, orderLineId } = line
+  const discountPct = line.discountPct.replace(NOTHING_TYPED, '')
   return {
     ...line,
     id: line.id || newId(),
-    discountPct: line.discountPct.replace(NOTHING_TYPED, ''),
+    discountPct,
+    // An order's terms are for the ordered item alone.
+    offered: { itemId, to: null, values: orderLineId ? { rate, discountPct } : {} },
+    ordered: orderLineId ? { itemId, rate, discountPct } : null,
   }
 }
 
@@ -106,21 +121,28 @@ export function invoiceDraft(values: {
 export const NOTE_REASONS = ['return', 'lower', 'higher'] as const
 export type NoteReason = (typeof NOTE_REASONS)[number]
 
-/** A return keeps the bill's rate and asks for the quantity; a rate difference does the reverse. */
+/** A return starts from the rate in force and asks for the quantity; a rate difference does the reverse. */
 export function noteLine(
-  { id, itemId, qty, rate, discountPct, cut, fold, design, shade }: InvoiceLine,
+  billed: InvoiceLine,
+  position: BillPosition,
   goodsReturned: boolean,
 ): LineDraft {
-  return lineDraft({
-    itemId,
-    design,
-    shade,
-    againstLineId: id,
-    ...(goodsReturned ? { rate, discountPct, cut, fold } : { qty }),
-  })
+  const { id, itemId, design, shade } = billed
+  const { qty, rate } = position.lines.get(id) ?? {}
+  const about = { itemId, design, shade, againstLineId: id }
+  if (!goodsReturned) return lineDraft({ ...about, qty: qty && plain(qty) })
+  const terms =
+    rate && !rate.eq(netRate(billed))
+      ? { rate: plain(typedRate(rate)) }
+      : { rate: billed.rate, discountPct: billed.discountPct }
+  const line = lineDraft({ ...about, ...terms, cut: billed.cut, fold: billed.fold })
+  return { ...line, offered: { ...line.offered, values: { cut: line.cut, fold: line.fold } } }
 }
 
-export function noteDraft(bill: Invoice, reason: NoteReason): InvoiceDraft {
+export const isKept = ({ id }: InvoiceLine, position: BillPosition): boolean =>
+  exact(position.lines.get(id)?.qty).gt(0)
+
+export function noteDraft(bill: Invoice, position: BillPosition, reason: NoteReason): InvoiceDraft {
   const goodsReturned = reason === 'return'
   const { kind, partyId, id: againstId } = bill
   const header = {
@@ -130,35 +152,32 @@ export function noteDraft(bill: Invoice, reason: NoteReason): InvoiceDraft {
     goodsReturned,
     type: reason === 'higher' ? 'debitNote' : 'creditNote',
   }
+  const kept = bill.lines.filter((line) => isKept(line, position))
   return {
     ...invoiceDraft(header),
-    lines: bill.lines.length === 1 ? bill.lines.map((line) => noteLine(line, goodsReturned)) : [],
+    lines: kept.length === 1 ? kept.map((line) => noteLine(line, position, goodsReturned)) : [],
   }
 }
 
-/** Returned goods give back their share of the bill's discount too. */
-function returnedDiscount(lines: LineDraft[], bill: Invoice): string {
-  const shares = lines.map(({ againstLineId, qty }) => {
-    const billed = bill.lines.find(({ id }) => id === againstLineId)
-    return (
-      billed &&
-      exact(lineValue(billed))
-        .minus(billed.taxable)
-        .times(least(typed(qty), billed.qty))
-        .div(billed.qty)
-    )
-  })
-  return toAmount(sum(shares))
-}
-
+/** `position` is that of a note's bill. Returned goods give back their share of its discount. */
 export function toInvoiceInput(
   draft: InvoiceDraft,
-  bill: Invoice | null,
+  position: BillPosition | null,
 ): Omit<InvoiceDraft, 'shipTo'> & { shipTo: object | null } {
+  const lines = withoutBlankEnd(draft, BLANK_LINE).lines.map((line) =>
+    line.ordered && line.ordered.itemId !== line.itemId ? { ...line, orderLineId: '' } : line,
+  )
   return {
-    ...withoutBlankEnd(draft, BLANK_LINE),
+    ...draft,
+    lines,
     shipTo: Object.values(draft.shipTo).some(Boolean) ? draft.shipTo : null,
-    discount: bill && draft.goodsReturned ? returnedDiscount(draft.lines, bill) : draft.discount,
+    discount:
+      position && draft.goodsReturned
+        ? discountGivenBack(
+            position,
+            lines.map((line) => ({ ...line, qty: typed(line.qty) })),
+          )
+        : draft.discount,
   }
 }
 
@@ -190,6 +209,7 @@ const headerInput = invoiceInput.omit({ lines: true })
 export function liveInvoice(
   draft: InvoiceDraft,
   context: InvoiceContext,
+  position: BillPosition | null,
   read: LineReader,
 ): DrawnInvoice | null {
   const {
@@ -206,7 +226,7 @@ export function liveInvoice(
     printedCgst,
     printedSgst,
     printedIgst,
-  } = toInvoiceInput(draft, context.bill)
+  } = toInvoiceInput(draft, position)
   const lines = draft.lines.map(read).filter((line) => line !== undefined)
   if (!lines.length || !lines.every((line) => line !== null)) return null
   const { data: header } = headerInput.safeParse({

@@ -1,8 +1,11 @@
 import { invoiceInput, invoiceTitle, type Invoice } from '@textile/core/invoice'
 import { drawUpInvoice } from '@textile/core/invoice-draw-up'
 import { useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
+import { useWatch } from 'react-hook-form'
 import { Waiting } from '@/components/data/states'
+import { ShortStockSheet } from '@/components/document/short-stock-sheet'
+import { UsualRates } from '@/components/document/usual-rate'
 import { Screen } from '@/components/layout/screen'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
@@ -19,10 +22,11 @@ import {
   toInvoiceInput,
   type InvoiceDraft,
 } from './invoice-draft'
-import { useInvoiceEntry, type InvoiceEntry } from './invoice-form'
+import { useInvoiceEntry, type InvoiceEntry, type InvoiceSource } from './invoice-form'
 import { LinesStep, LiveTotals } from './lines-step'
 import { NoteStep } from './note-step'
 import { PartyStep, useFollowParty } from './party-step'
+import { useBillNotes } from './use-bill-notes'
 
 const ITEM_STEP_FIELDS = [
   'lines',
@@ -48,11 +52,12 @@ function KeepAsDraft({ form, before }: InvoiceEntry): ReactElement | null {
 }
 
 function ReviewStep(entry: InvoiceEntry): ReactElement {
-  const { form, context, bill } = entry
-
+  const { form, context, position } = entry
+  // An offered rate may still be on its way.
+  const draft = useWatch({ control: form.control }) as InvoiceDraft
   const items = useItems()
   // The steps before this one have been checked, so the draft is a whole input.
-  const input = invoiceInput.safeParse(toInvoiceInput(form.getValues(), bill)).data
+  const input = invoiceInput.safeParse(toInvoiceInput(draft, position)).data
   if (!context || !input) return <Waiting query={items} />
   const drawn = drawUpInvoice(input, context)
   return (
@@ -64,41 +69,44 @@ function ReviewStep(entry: InvoiceEntry): ReactElement {
   )
 }
 
-interface InvoiceFormProps {
-  start(): InvoiceDraft
-  before: Invoice | null
-  bill: Invoice | null
-}
+const OFFERED = { rate: '', discountPct: '', cut: '', fold: '' }
 
-function InvoiceForm({ start, before, bill }: InvoiceFormProps): ReactElement {
-  const [initial] = useState(start)
-  const entry = useInvoiceEntry(initial, before, bill)
+function InvoiceForm(source: InvoiceSource): ReactElement {
+  const { initial, ...entry } = useInvoiceEntry(source)
+  const { before, bill } = source
   useFollowParty(entry)
-  const { form, context } = entry
+  const { form, context, position } = entry
   const isSale = initial.kind === 'sale'
-  const first = bill
-    ? { title: t('Bill'), content: <NoteStep {...entry} bill={bill} /> }
-    : { title: isSale ? t('Customer') : t('Supplier'), content: <PartyStep {...entry} /> }
+  const first =
+    bill && position
+      ? { title: t('Bill'), content: <NoteStep {...entry} bill={bill} position={position} /> }
+      : { title: isSale ? t('Customer') : t('Supplier'), content: <PartyStep {...entry} /> }
   return (
-    <SteppedScreen
-      form={form}
-      title={t(invoiceTitle(initial as Pick<Invoice, 'kind' | 'type'>))}
-      subtitle={dotted(before ? (before.number ?? t('Draft')) : t('New'), context?.party.name)}
-      startAt={initial.orderId && isSale && !before ? 1 : 0}
-      steps={[
-        first,
-        { title: t('Items'), fields: ITEM_STEP_FIELDS, content: <LinesStep {...entry} /> },
-        { title: t('Review'), content: <ReviewStep {...entry} /> },
-      ]}
-      summary={<LiveTotals {...entry} />}
-      beside={<KeepAsDraft {...entry} />}
-      saveLabel={t('Save')}
-      onSave={() => form.save()}
-    />
+    <>
+      <SteppedScreen
+        form={form}
+        title={t(invoiceTitle(initial as Pick<Invoice, 'kind' | 'type'>))}
+        subtitle={dotted(before ? (before.number ?? t('Draft')) : t('New'), context?.party.name)}
+        startAt={initial.orderId && isSale && !before ? 1 : 0}
+        steps={[
+          first,
+          { title: t('Items'), fields: ITEM_STEP_FIELDS, content: <LinesStep {...entry} /> },
+          { title: t('Review'), content: <ReviewStep {...entry} /> },
+        ]}
+        summary={<LiveTotals {...entry} />}
+        beside={<KeepAsDraft {...entry} />}
+        saveLabel={t('Save')}
+        onSave={() => form.save()}
+      />
+      <UsualRates form={form} blank={OFFERED} />
+      <ShortStockSheet form={form}>
+        <KeepAsDraft {...entry} />
+      </ShortStockSheet>
+    </>
   )
 }
 
-/** A note's form waits for the bill that it corrects. */
+/** A note's form waits for the bill that it corrects, and for that bill's notes. */
 function WithBill({
   billId,
   children,
@@ -107,7 +115,8 @@ function WithBill({
   children(bill: Invoice | null): ReactElement
 }): ReactElement {
   const bill = useGet<Invoice>(billId ? `/invoices/${encodeURIComponent(billId)}` : null)
-  if (billId && !bill.data)
+  const notes = useBillNotes(bill.data?.id)
+  if (billId && !notes)
     return (
       <Screen title={t('Bill')}>
         <Waiting query={bill} />
@@ -127,7 +136,11 @@ export function NewInvoiceScreen(): ReactElement {
         <InvoiceForm
           before={null}
           bill={bill}
-          start={() => (bill ? noteDraft(bill, reason) : invoiceDraft({ kind, ...prefill }))}
+          start={(position) =>
+            bill && position
+              ? noteDraft(bill, position, reason)
+              : invoiceDraft({ kind, ...prefill })
+          }
         />
       )}
     </WithBill>

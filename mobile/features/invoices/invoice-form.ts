@@ -1,20 +1,22 @@
+import { assertNotesFit, positionOf, type BillPosition } from '@textile/core/bill-position'
 import type { Page } from '@textile/core/fields'
 import { invoiceInput, invoiceTitle, type Invoice, type InvoiceInput } from '@textile/core/invoice'
 import { drawUpInvoice, type InvoiceContext } from '@textile/core/invoice-draw-up'
 import type { Party } from '@textile/core/party'
-import { Refusal } from '@textile/core/refusal'
+import { withRules } from '@textile/core/refusal'
 import type { OwnFigure } from '@textile/core/statutory'
-import { router } from 'expo-router'
-import { useMemo } from 'react'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useMemo, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useCompany } from '@/lib/company'
 import { useCompanyPath, useGet, useItems, useParties } from '@/lib/data'
 import { useRecordForm, type RecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
-import { goBack } from '@/lib/navigation'
+import { goBack, handBack } from '@/lib/navigation'
 import { newId } from '@/lib/new-id'
 import { notify } from '@/lib/notify'
 import { toInvoiceInput, type InvoiceDraft } from './invoice-draft'
+import { useBillNotes } from './use-bill-notes'
 
 export type InvoiceForm = RecordForm<InvoiceDraft, InvoiceInput>
 
@@ -24,13 +26,28 @@ export interface InvoiceEntry {
   context: (InvoiceContext & { party: Party }) | null
   before: Invoice | null
   bill: Invoice | null
+  /** Where a note's bill stands before this note. */
+  position: BillPosition | null
 }
 
-export function useInvoiceEntry(
-  initial: InvoiceDraft,
-  before: Invoice | null,
-  bill: Invoice | null,
-): InvoiceEntry {
+export interface InvoiceSource {
+  start(position: BillPosition | null): InvoiceDraft
+  before: Invoice | null
+  bill: Invoice | null
+}
+
+export function useInvoiceEntry({
+  start,
+  before,
+  bill,
+}: InvoiceSource): InvoiceEntry & { initial: InvoiceDraft } {
+  const notes = useBillNotes(bill?.id ?? (before?.number ? before.id : null))
+  const position = useMemo(() => {
+    const own = notes?.findIndex(({ id }) => id === before?.id) ?? -1
+    return bill && positionOf(bill, (own < 0 ? notes : notes?.slice(0, own)) ?? [])
+  }, [bill, notes, before?.id])
+  const [initial] = useState(() => start(position))
+  const { returning } = useLocalSearchParams<{ returning?: string }>()
   const company = useCompany()
   const [{ data: parties }, { data: items }] = [useParties(), useItems()]
   const ownFigures = useGet<Page<OwnFigure>>(useCompanyPath()('statutory-figures'), { limit: 1000 })
@@ -52,20 +69,13 @@ export function useInvoiceEntry(
       : null
   }
 
-  // What the calculation refuses, such as too large a discount, is marked before anything is sent.
-  const schema = invoiceInput.superRefine((input, check) => {
+  // What the calculation or the bill's notes refuse is marked before anything is sent.
+  const schema = withRules(invoiceInput, (input) => {
     const context = contextFor(input.partyId)
-    try {
-      if (context && !check.issues.length) drawUpInvoice(input, context)
-    } catch (error) {
-      if (!(error instanceof Refusal)) throw error
-      check.addIssue({
-        code: 'custom',
-        message: error.phrase.text,
-        params: error.phrase.values,
-        path: error.extra.field?.split('.'),
-      })
-    }
+    const drawn = context && drawUpInvoice(input, context)
+    const noted = bill ?? before
+    if (drawn && noted && notes)
+      assertNotesFit(noted, notes, { ...drawn, id: before?.id ?? '', number: null })
   })
 
   const form = useRecordForm<InvoiceDraft, InvoiceInput, Invoice>({
@@ -73,7 +83,7 @@ export function useInvoiceEntry(
     record: before,
     schema,
     initial,
-    toInput: (draft) => toInvoiceInput(draft, bill),
+    toInput: (draft) => toInvoiceInput(draft, position),
     title: (input) => dotted(t(invoiceTitle(input)), contextFor(input.partyId)?.party.name),
     editPath: before?.status === 'draft' ? `/invoices/${before.id}/draft` : undefined,
     preview(input) {
@@ -81,6 +91,7 @@ export function useInvoiceEntry(
       return context ? drawUpInvoice(input, context) : input
     },
     onSaved(saved, id) {
+      if (returning) return handBack(id)
       const justPosted = saved?.status === 'posted' && !before
       if (!justPosted)
         notify(
@@ -96,6 +107,8 @@ export function useInvoiceEntry(
     form,
     before,
     bill,
+    position,
+    initial,
     context: contextFor(useWatch({ control: form.control, name: 'partyId' })),
   }
 }

@@ -89,7 +89,7 @@ function TransportFold({ form }: InvoiceEntry): ReactElement {
 }
 
 export function LinesStep(entry: InvoiceEntry): ReactElement {
-  const { form, bill } = entry
+  const { form, bill, position } = entry
   const { fields, append, remove } = useFieldArray({
     control: form.control,
     name: 'lines',
@@ -104,6 +104,7 @@ export function LinesStep(entry: InvoiceEntry): ReactElement {
             form={form}
             index={index}
             billed={bill?.lines.find(({ id }) => id === line.againstLineId)}
+            position={position}
             onRemove={fields.length > 1 ? remove : undefined}
           />
         ))}
@@ -122,10 +123,10 @@ export function LinesStep(entry: InvoiceEntry): ReactElement {
   )
 }
 
-export function LiveTotals({ form, context }: InvoiceEntry): ReactElement {
+export function LiveTotals({ form, context, position }: InvoiceEntry): ReactElement {
   const draft = useWatch({ control: form.control }) as InvoiceDraft
   const [read] = useState(lineReader)
-  const live = context && liveInvoice(draft, context, read)
+  const live = context && liveInvoice(draft, context, position, read)
   const shown = (figure: string | null | undefined): string => (figure ? formatRupees(figure) : '–')
   return (
     <FigureStrip

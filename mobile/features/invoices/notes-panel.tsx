@@ -1,20 +1,28 @@
+import { positionOf } from '@textile/core/bill-position'
 import type { Invoice, InvoiceSummary } from '@textile/core/invoice'
 import { router } from 'expo-router'
 import { useState, type ReactElement } from 'react'
+import { Card, Fact } from '@/components/data/facts'
 import { Row } from '@/components/data/row'
 import { Section } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
+import { Text } from '@/components/ui/text'
 import { useCanEnter } from '@/lib/company'
 import { useList } from '@/lib/data'
 import { t } from '@/lib/i18n'
-import type { NoteReason } from './invoice-draft'
+import { describeKept, lineName } from './bill-view'
+import { isKept, type NoteReason } from './invoice-draft'
 import { invoiceRow } from './invoice-row'
+import { useBillNotes } from './use-bill-notes'
 
 /** A bill's credit and debit notes, and the way to start one. */
 export function NotesPanel({ bill }: { bill: Invoice }): ReactElement | null {
   const notes = useList<InvoiceSummary>('invoices', { againstId: bill.id }).data ?? []
   const canAdd = useCanEnter('canAdd')
+  // Read here, so that a note can still be made if the connection goes.
+  const position = positionOf(bill, useBillNotes(canAdd ? bill.id : null) ?? [])
+  const changed = bill.lines.filter((line) => describeKept(line, position))
   const [choosing, setChoosing] = useState(false)
   const start = (reason: NoteReason) => (): void => {
     setChoosing(false)
@@ -30,7 +38,15 @@ export function NotesPanel({ bill }: { bill: Invoice }): ReactElement | null {
           onPress={() => router.push(`/invoices/${note.id}`)}
         />
       ))}
-      {canAdd && (
+      {changed.length > 0 && (
+        <Card>
+          <Text strong>{t('Left after the notes')}</Text>
+          {changed.map((line) => (
+            <Fact key={line.id} label={lineName(line)} value={describeKept(line, position)} />
+          ))}
+        </Card>
+      )}
+      {canAdd && bill.lines.some((line) => isKept(line, position)) && (
         <Button
           look="outlined"
           icon="add"

@@ -2,11 +2,17 @@ import type { Account } from '@textile/core/accounts'
 import { suggestFromHsn } from '@textile/core/hsn'
 import {
   GST_RATES,
+  isPieceUnit,
   itemInput,
   SERVICE_ACCOUNT_GROUPS,
+  takesPriceBand,
   UNIT_NAMES,
   type Item,
+  type Unit,
 } from '@textile/core/item'
+import { assertOpeningCount } from '@textile/core/measure'
+import { withRules } from '@textile/core/refusal'
+import { useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 import {
   ChoiceField,
@@ -43,7 +49,7 @@ type Draft = typeof BLANK
 /** What is hidden by another choice is not sent. */
 const toInput = (draft: Draft): object => ({
   ...draft,
-  priceBand: draft.priceBand && draft.unit === 'pcs' && !draft.isService,
+  priceBand: draft.priceBand && takesPriceBand(draft.unit) && !draft.isService,
   ...(draft.isService ? { openingQty: '', openingPieces: '', openingRate: '' } : { accountId: '' }),
 })
 
@@ -60,14 +66,16 @@ function ItemForm({ item }: { item: Item | null }): ReactElement {
   const form = useRecordForm({
     collection: 'items',
     record: item,
-    schema: itemInput,
+    schema: withRules(itemInput, (input) => assertOpeningCount(input, item)),
     initial,
     toInput,
     title: ({ name }) => dotted(t('Item'), name),
   })
   const [hsn, unit, isService, priceBand] = form.watch(['hsn', 'unit', 'isService', 'priceBand'])
+  // A bill that is short of this item asks for its opening stock alone.
+  const isOpening = useLocalSearchParams<{ only?: string }>().only === 'opening'
   const suggestion = suggestFromHsn(hsn)
-  const isPiece = unit === 'pcs' && !isService
+  const isPiece = takesPriceBand(unit) && !isService
 
   function follow(code: string): void {
     const suggested = suggestFromHsn(code)
@@ -76,7 +84,7 @@ function ItemForm({ item }: { item: Item | null }): ReactElement {
     setField(form, 'gstRate', suggested.gstRate)
     setField(form, 'priceBand', suggested.priceBand)
     setField(form, 'isService', suggested.isService)
-    if (suggested.priceBand) setField(form, 'unit', 'pcs')
+    if (suggested.priceBand && !takesPriceBand(unit)) setField(form, 'unit', 'pcs')
   }
   const usual =
     suggestion &&
@@ -87,46 +95,53 @@ function ItemForm({ item }: { item: Item | null }): ReactElement {
         : t('Usually {{rate}}% GST', { rate: suggestion.gstRate }),
     )
   return (
-    <FormScreen form={form} onSave={form.save} title={item ? t('Edit item') : t('New item')}>
-      <Stacked>
-        <TextField form={form} name="name" label={t('Item name')} autoCapitalize="words" />
-        <TextField
-          form={form}
-          name="hsn"
-          label={t('HSN code')}
-          keyboardType="number-pad"
-          maxLength={8}
-          onChanged={follow}
-          hint={usual ?? t('An e-invoice needs at least 6 digits.')}
-        />
-        <ChoiceField form={form} name="unit" label={t('Unit')} options={optionsOf(UNIT_NAMES)} />
-        {isPiece && (
+    <FormScreen
+      form={form}
+      onSave={form.save}
+      title={item ? t('Edit item') : t('New item')}
+      subtitle={isOpening ? item?.name : undefined}
+    >
+      {!isOpening && (
+        <Stacked>
+          <TextField form={form} name="name" label={t('Item name')} autoCapitalize="words" />
+          <TextField
+            form={form}
+            name="hsn"
+            label={t('HSN code')}
+            keyboardType="number-pad"
+            maxLength={8}
+            onChanged={follow}
+            hint={usual ?? t('An e-invoice needs at least 6 digits.')}
+          />
+          <ChoiceField form={form} name="unit" label={t('Unit')} options={optionsOf(UNIT_NAMES)} />
+          {isPiece && (
+            <SwitchField
+              form={form}
+              name="priceBand"
+              label={t('GST by price')}
+              hint={t('For garments: the rate follows the price of a piece after discount.')}
+            />
+          )}
+          {!(isPiece && priceBand) && (
+            <ChoiceField
+              form={form}
+              name="gstRate"
+              label={t('GST rate')}
+              options={GST_RATES.map((value) => ({ value, label: `${value}%` }))}
+            />
+          )}
+          <NumberField form={form} name="rate" label={t('Selling rate')} suffix={`₹/${unit}`} />
           <SwitchField
             form={form}
-            name="priceBand"
-            label={t('GST by price')}
-            hint={t('For garments: the rate follows the price of a piece after discount.')}
+            name="isService"
+            label={t('A service or an expense')}
+            hint={t('It moves no stock.')}
           />
-        )}
-        {!(isPiece && priceBand) && (
-          <ChoiceField
-            form={form}
-            name="gstRate"
-            label={t('GST rate')}
-            options={GST_RATES.map((value) => ({ value, label: `${value}%` }))}
-          />
-        )}
-        <NumberField form={form} name="rate" label={t('Selling rate')} suffix={`₹/${unit}`} />
-        <SwitchField
-          form={form}
-          name="isService"
-          label={t('A service or an expense')}
-          hint={t('It moves no stock.')}
-        />
-        {isService && (
-          <ExpenseField form={form} name="accountId" label={t('When bought, it is booked to')} />
-        )}
-      </Stacked>
+          {isService && (
+            <ExpenseField form={form} name="accountId" label={t('When bought, it is booked to')} />
+          )}
+        </Stacked>
+      )}
       {!isService && (
         <Section icon="cube-outline" title={t('Opening stock')}>
           <FieldRow>
@@ -145,7 +160,7 @@ function ItemForm({ item }: { item: Item | null }): ReactElement {
               suffix={`₹/${unit}`}
             />
           </FieldRow>
-          {unit !== 'pcs' && (
+          {!isPieceUnit(unit as Unit) && (
             <NumberField
               whole
               form={form}

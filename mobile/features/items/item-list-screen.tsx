@@ -1,4 +1,4 @@
-import type { Item } from '@textile/core/item'
+import { isPieceUnit, type Item } from '@textile/core/item'
 import { formatQty, formatRate } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { Shortcuts } from '@/components/data/shortcuts'
@@ -50,7 +50,7 @@ export function ItemListScreen(): ReactElement {
         ),
         figure: item.isService ? t('Service') : `${formatQty(item.stockQty)} ${item.unit}`,
         figureNote:
-          item.stockPieces > 0 && item.unit !== 'pcs'
+          item.stockPieces > 0 && !isPieceUnit(item.unit)
             ? t('{{count}} pcs', { count: item.stockPieces })
             : undefined,
         editable: true,

@@ -1,4 +1,4 @@
-import { UNIT_NAMES, type Item } from '@textile/core/item'
+import { isPieceUnit, UNIT_NAMES, type Item } from '@textile/core/item'
 import { exact, formatQty, formatRate } from '@textile/core/money'
 import type { ReactElement } from 'react'
 import { Card, Fact } from '@/components/data/facts'
@@ -10,7 +10,7 @@ import { AREAS } from '../areas'
 function ItemDetail({ item }: { item: Item }): ReactElement {
   const { unit } = item
   const pieces =
-    item.stockPieces > 0 && unit !== 'pcs' && t('{{count}} pcs', { count: item.stockPieces })
+    item.stockPieces > 0 && !isPieceUnit(unit) && t('{{count}} pcs', { count: item.stockPieces })
   return (
     <DetailScreen
       collection="items"

@@ -7,11 +7,14 @@ import {
   type JobReceipt,
   type LotStory,
 } from '@textile/core/job-work'
+import { assertCounts } from '@textile/core/measure'
 import { exact, toQty } from '@textile/core/money'
+import { withRules } from '@textile/core/refusal'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
 import { useWatch } from 'react-hook-form'
 import { Waiting } from '@/components/data/states'
+import { ShortStockSheet } from '@/components/document/short-stock-sheet'
 import { Screen } from '@/components/layout/screen'
 import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
@@ -24,6 +27,7 @@ import { LotsStep } from './issue-lots-step'
 import { PartyStep } from './issue-party-step'
 import { issueDraft, lotDraft, type IssueDraft } from './job-drafts'
 import { carriedLots, type Origin } from './job-origins'
+import { UsualTerms } from './usual-terms'
 
 function IssueEntry({ before, values }: { before: JobIssue | null; values: object }): ReactElement {
   const [initial] = useState(() => issueDraft(values))
@@ -38,7 +42,14 @@ function IssueEntry({ before, values }: { before: JobIssue | null; values: objec
   const form = useRecordForm<IssueDraft, JobIssueInput, JobIssue>({
     collection: 'job-issues',
     record: before,
-    schema: jobIssueInput,
+    // A lot that is moved on is left to the server, which knows how it was sent.
+    schema: withRules(jobIssueInput, ({ lines }) =>
+      assertCounts(
+        lines,
+        ({ itemId, fromLotId }) => (fromLotId ? undefined : items.find(({ id }) => id === itemId)),
+        before?.lines,
+      ),
+    ),
     initial,
     toInput: (draft) => withoutBlankEnd(draft, lotDraft()),
     title: ({ partyId }) => dotted(title, partyOf(partyId).name),
@@ -61,17 +72,21 @@ function IssueEntry({ before, values }: { before: JobIssue | null; values: objec
   })
   const partyId = useWatch({ control: form.control, name: 'partyId' })
   return (
-    <SteppedScreen
-      form={form}
-      title={title}
-      subtitle={dotted(before ? before.number : t('New'), partyOf(partyId).name)}
-      steps={[
-        { title: partyTitle(initial.ownGoods), content: <PartyStep form={form} /> },
-        { title: t('Lots'), fields: ['lines'], content: <LotsStep form={form} /> },
-      ]}
-      saveLabel={t('Save')}
-      onSave={() => form.save()}
-    />
+    <>
+      <SteppedScreen
+        form={form}
+        title={title}
+        subtitle={dotted(before ? before.number : t('New'), partyOf(partyId).name)}
+        steps={[
+          { title: partyTitle(initial.ownGoods), content: <PartyStep form={form} /> },
+          { title: t('Lots'), fields: ['lines'], content: <LotsStep form={form} /> },
+        ]}
+        saveLabel={t('Save')}
+        onSave={() => form.save()}
+      />
+      <UsualTerms form={form} />
+      <ShortStockSheet form={form} />
+    </>
   )
 }
 

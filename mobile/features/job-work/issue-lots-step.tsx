@@ -1,17 +1,17 @@
-import { CHARGE_BASIS_NAMES, type JobTerms } from '@textile/core/job-work'
-import { useEffect, useRef, type ReactElement } from 'react'
+import { CHARGE_BASIS_NAMES } from '@textile/core/job-work'
+import type { ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { AddLine } from '@/components/document/add-line'
 import { LineCard } from '@/components/document/line-card'
-import { MeasureFields } from '@/components/document/measure-fields'
+import { MeasureFields, QuantityField } from '@/components/document/measure-fields'
 import { ChoiceField, CodeField, NumberField, optionsOf } from '@/components/form/fields'
 import { ItemField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
 import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
-import { useCompanyPath, useGet, useItems } from '@/lib/data'
+import { useItems } from '@/lib/data'
 import { t } from '@/lib/i18n'
 import { measured } from './challan-parts'
-import { BLANK_TERMS, lotDraft, typedDraft, type IssueForm } from './job-drafts'
+import { lotDraft, type IssueForm } from './job-drafts'
 
 function LotCard({
   form,
@@ -24,29 +24,8 @@ function LotCard({
 }): ReactElement {
   const at = `lines.${index}` as const
   const lot = useWatch({ control: form.control, name: at })
-  const [partyId, process, ownGoods, isOpening] = useWatch({
-    control: form.control,
-    name: ['partyId', 'process', 'ownGoods', 'isOpening'],
-  })
+  const [ownGoods, isOpening] = useWatch({ control: form.control, name: ['ownGoods', 'isOpening'] })
   const item = useItems().data?.find(({ id }) => id === lot.itemId)
-  const path = useCompanyPath()('job-terms')
-  const isNew = !lot.id && !lot.reprocessOfLotId
-  const { data: terms } = useGet<JobTerms | null>(
-    isNew && partyId && process.trim() && item ? path : null,
-    { partyId, process, itemId: lot.itemId },
-  )
-
-  // Remembered terms replace blank or remembered ones, never what was typed.
-  const offered = useRef(BLANK_TERMS)
-  const { getValues, setValue } = form
-  useEffect(() => {
-    if (terms === undefined) return
-    const next = typedDraft(BLANK_TERMS, terms)
-    for (const key of Object.keys(next) as (keyof typeof next)[])
-      if (getValues(`${at}.${key}`) === offered.current[key]) setValue(`${at}.${key}`, next[key])
-    offered.current = next
-  }, [terms, at, getValues, setValue])
-
   const isCarried = Boolean(lot.fromLotId || lot.fromReceiptLineId)
   const inStock =
     ownGoods &&
@@ -81,13 +60,7 @@ function LotCard({
           hint={inStock || undefined}
         />
         <FieldRow>
-          <NumberField
-            grow
-            form={form}
-            name={`${at}.qty`}
-            label={t('Quantity')}
-            suffix={item?.unit}
-          />
+          <QuantityField form={form} line={at} unit={item?.unit} />
           {isOpening && rate}
           {!ownGoods && !isOpening && (
             <NumberField
@@ -100,7 +73,7 @@ function LotCard({
           )}
         </FieldRow>
       </Columns>
-      <MeasureFields form={form} line={at} unit={item?.unit ?? ''} />
+      <MeasureFields form={form} line={at} unit={item?.unit} />
       <Columns>
         <FieldRow>
           <NumberField grow form={form} name={`${at}.jobRate`} label={t('Job rate')} suffix="₹" />

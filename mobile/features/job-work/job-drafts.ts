@@ -1,5 +1,5 @@
 import { today } from '@textile/core/dates'
-import type { Item, Unit } from '@textile/core/item'
+import { isPieceUnit, type Item, type Unit } from '@textile/core/item'
 import { workedLine } from '@textile/core/job-outcome'
 import type {
   Grade,
@@ -11,7 +11,8 @@ import type {
   ReceiptLineInput,
 } from '@textile/core/job-work'
 import { exact, plain, sum, typed } from '@textile/core/money'
-import { BLANK_MEASURE } from '@/components/document/measure-fields'
+import { BLANK_MEASURE } from '@/components/document/measure-draft'
+import { NOT_OFFERED } from '@/components/document/offered'
 import { draftOf, type RecordForm } from '@/lib/form'
 import { dotted } from '@/lib/i18n'
 import { newId } from '@/lib/new-id'
@@ -40,6 +41,7 @@ const BLANK_LOT = {
   ...{ fromLotId: '', fromReceiptLineId: '', reprocessOfLotId: '' },
   ...BLANK_MEASURE,
   ...BLANK_TERMS,
+  offered: NOT_OFFERED,
 }
 const BLANK_CHALLAN = { partyId: '', date: '', challanNo: '', remarks: '', ...BLANK_TRANSPORT }
 const BLANK_ISSUE = {
@@ -54,7 +56,12 @@ const BLANK_ISSUE = {
 export type IssueDraft = typeof BLANK_ISSUE
 export type IssueForm = RecordForm<IssueDraft, JobIssueInput>
 
-export const lotDraft = (values?: object): typeof BLANK_LOT => typedDraft(BLANK_LOT, values)
+/** A saved lot has its terms, and one sent back to be done again is free. Any other follows its mill. */
+export function lotDraft(values?: object): typeof BLANK_LOT {
+  const lot = typedDraft(BLANK_LOT, values)
+  const to = lot.id || lot.reprocessOfLotId ? null : ''
+  return { ...lot, offered: { itemId: lot.itemId, to, values: {} } }
+}
 
 export function issueDraft(values: object): IssueDraft {
   const draft = draftOf({ ...BLANK_ISSUE, date: today() }, values)
@@ -112,12 +119,20 @@ export function receiptDraft(values: Partial<JobReceipt>): ReceiptDraft {
 }
 
 /** A line that only returns grey or writes it off leaves its outputs blank. */
-export function receiptInputOf(draft: ReceiptDraft): ReceiptDraft {
+export function receiptInputOf(draft: ReceiptDraft, items: Item[]): ReceiptDraft {
   const isBlank = ({ clearedQty, outputs }: LineDraft): boolean =>
     exact(typed(clearedQty)).isZero() && outputs.every(({ qty }) => !qty)
+  // Goods counted by the piece show no second count.
+  const shown = (output: typeof BLANK_OUTPUT): typeof BLANK_OUTPUT =>
+    isPieceUnit(items.find(({ id }) => id === output.itemId)?.unit)
+      ? { ...output, pieces: '' }
+      : output
   return {
     ...draft,
-    lines: draft.lines.map((line) => (isBlank(line) ? { ...line, outputs: [] } : line)),
+    lines: draft.lines.map((line) => ({
+      ...line,
+      outputs: isBlank(line) ? [] : line.outputs.map(shown),
+    })),
   }
 }
 
@@ -135,7 +150,7 @@ export function liveOutcome(
       outputs: line.outputs.map(({ itemId, qty, pieces }) => ({
         qty: typed(qty),
         unit: unitOf(itemId) ?? lot.unit,
-        pieces: Number(typed(pieces)),
+        pieces: isPieceUnit(unitOf(itemId)) ? null : Number(typed(pieces)),
       })),
     },
     saved,
@@ -175,6 +190,7 @@ export function queuedGoods(
 export function tickedTotals(
   lot: LotView,
   ticked: Map<number, string>,
+  outputUnit: Unit = lot.unit,
 ): { takaNos: number[]; clearedQty: string; takas: string[]; qty: string } {
   const takaNos = [...ticked.keys()].sort((a, b) => a - b)
   const takas = takaNos.map((no) => typed(ticked.get(no))).filter((length) => exact(length).gt(0))
@@ -184,7 +200,13 @@ export function tickedTotals(
   return {
     takaNos,
     takas,
-    clearedQty: takaNos.length ? plain(grey.toDecimalPlaces(3)) : '',
-    qty: takas.length ? plain(sum(takas)) : '',
+    clearedQty: takaNos.length
+      ? plain(isPieceUnit(lot.unit) ? takaNos.length : grey.toDecimalPlaces(3))
+      : '',
+    qty: isPieceUnit(outputUnit)
+      ? String(takaNos.length || '')
+      : takas.length
+        ? plain(sum(takas))
+        : '',
   }
 }

@@ -1,4 +1,5 @@
 import type { Invoice } from '@textile/core/invoice'
+import { isPieceUnit } from '@textile/core/item'
 import type { JobReceipt, LotStory } from '@textile/core/job-work'
 import { exact, sum } from '@textile/core/money'
 
@@ -27,7 +28,7 @@ function fromReceipt({ date, lines, lots }: JobReceipt): object {
 function transferOf({ lot }: LotStory): object {
   const { id, itemId, design, shade, process, pendingQty } = lot
   const open = lot.takas.filter((_, index) => !lot.closedTakaNos.includes(index + 1))
-  const takas = exact(pendingQty).eq(sum(open)) ? open : []
+  const takas = exact(pendingQty).eq(isPieceUnit(lot.unit) ? open.length : sum(open)) ? open : []
   return {
     process,
     lines: [

@@ -4,6 +4,8 @@ import {
   type JobReceiptInput,
   type LotView,
 } from '@textile/core/job-work'
+import { assertReceiptCounts } from '@textile/core/job-counts'
+import { withRules } from '@textile/core/refusal'
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
@@ -43,9 +45,11 @@ function ReceiptForm({
   const form = useRecordForm<ReceiptDraft, JobReceiptInput, JobReceipt>({
     collection: 'job-receipts',
     record: before,
-    schema: jobReceiptInput,
+    schema: withRules(jobReceiptInput, (input): void =>
+      assertReceiptCounts(input, (itemId) => items.find(({ id }) => id === itemId), lots, before),
+    ),
     initial,
-    toInput: receiptInputOf,
+    toInput: (draft) => receiptInputOf(draft, items),
     title: ({ partyId }) => dotted(receiptTitle(ownGoods), partyOf(partyId).name),
     preview: ({ partyId, lines }): object => ({
       company,

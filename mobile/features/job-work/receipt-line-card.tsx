@@ -1,3 +1,4 @@
+import { isPieceUnit, type Unit } from '@textile/core/item'
 import {
   GRADE_NAMES,
   GRADES,
@@ -30,7 +31,7 @@ interface LineProps {
 }
 
 /** Typing a finished length ticks its taka. The line's totals follow. */
-function TakaTicks({ form, index, lot }: LineProps): ReactElement {
+function TakaTicks({ form, index, lot, unit }: LineProps & { unit: Unit }): ReactElement {
   const at = `lines.${index}` as const
   const [own] = useState(() => form.getValues(at))
   const [ticked, setTicked] = useState(
@@ -41,7 +42,7 @@ function TakaTicks({ form, index, lot }: LineProps): ReactElement {
     if (length === null) next.delete(no)
     else next.set(no, length)
     setTicked(next)
-    const { takaNos, clearedQty, takas, qty } = tickedTotals(lot, next)
+    const { takaNos, clearedQty, takas, qty } = tickedTotals(lot, next, unit)
     setField(form, `${at}.takaNos`, takaNos)
     setField(form, `${at}.clearedQty`, clearedQty)
     setField(form, `${at}.outputs.0.takas`, takas.length === takaNos.length ? takas : [])
@@ -120,7 +121,7 @@ export function ReceiptLineCard({
       onRemove={onRemove}
     >
       <Text color="muted">{dotted(lot.itemName, lot.design, lot.shade, lot.process)}</Text>
-      {lot.takas.length > 0 && <TakaTicks {...props} />}
+      {lot.takas.length > 0 && <TakaTicks {...props} unit={unit} />}
       <View className="flex-row items-end gap-3">
         <NumberField
           grow
@@ -177,7 +178,8 @@ export function ReceiptLineCard({
                     label={t('Worth per unit')}
                   />
                 ) : null}
-                {grade === 'fresh' || lot.chargeOn === 'pieces' ? (
+                {(grade === 'fresh' || lot.chargeOn === 'pieces') &&
+                !isPieceUnit(itemOf(line.outputs[place]?.itemId)?.unit) ? (
                   <NumberField
                     grow
                     whole
@@ -228,13 +230,15 @@ export function ReceiptLineCard({
             label={t('Returned unprocessed')}
             suffix={lot.unit}
           />
-          <NumberField
-            grow
-            whole
-            form={form}
-            name={`${at}.unprocessedPieces`}
-            label={t('Unprocessed pieces')}
-          />
+          {!isPieceUnit(lot.unit) && (
+            <NumberField
+              grow
+              whole
+              form={form}
+              name={`${at}.unprocessedPieces`}
+              label={t('Unprocessed pieces')}
+            />
+          )}
         </FieldRow>
         <NumberField
           form={form}

@@ -4,12 +4,22 @@ import type { Item } from '@textile/core/item'
 import { sum, toAmount } from '@textile/core/money'
 import type { Order, OrderInput, OrderLine } from '@textile/core/order'
 import { letterheadOf, type Party } from '@textile/core/party'
+import { NOT_OFFERED } from '@/components/document/offered'
 import { draftOf, withoutBlankEnd } from '@/lib/form'
 import { newId } from '@/lib/new-id'
 
 export const USUAL_DAYS_TO_DELIVER = 15
 
-const BLANK_LINE = { id: '', itemId: '', qty: '', rate: '', discountPct: '', design: '', shade: '' }
+const BLANK_LINE = {
+  id: '',
+  itemId: '',
+  qty: '',
+  rate: '',
+  discountPct: '',
+  design: '',
+  shade: '',
+  offered: NOT_OFFERED,
+}
 type LineDraft = typeof BLANK_LINE
 
 const BLANK = {
@@ -27,7 +37,12 @@ export type OrderDraft = typeof BLANK
 /** The id is made here, so that an order still waiting to be sent can be billed. */
 export function lineDraft(values: object = {}): LineDraft {
   const line = draftOf(BLANK_LINE, values)
-  return { ...line, id: line.id || newId(), discountPct: line.discountPct.replace(/^0\.0+$/, '') }
+  return {
+    ...line,
+    id: line.id || newId(),
+    discountPct: line.discountPct.replace(/^0\.0+$/, ''),
+    offered: { ...NOT_OFFERED, itemId: line.itemId },
+  }
 }
 
 export function orderDraft(values: object): OrderDraft {

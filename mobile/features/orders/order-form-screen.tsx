@@ -1,6 +1,8 @@
 import { addDays, isDay } from '@textile/core/dates'
+import { assertCounts } from '@textile/core/measure'
 import { formatRupees, sum } from '@textile/core/money'
 import { ORDER_TITLES, orderInput, type Order, type OrderInput } from '@textile/core/order'
+import { withRules } from '@textile/core/refusal'
 import { useLocalSearchParams } from 'expo-router'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
@@ -13,6 +15,7 @@ import { SteppedScreen } from '@/components/layout/stepped-screen'
 import { WithRecord } from '@/components/layout/with-record'
 import { AddLine } from '@/components/document/add-line'
 import { LineCards } from '@/components/document/line-card'
+import { UsualRates } from '@/components/document/usual-rate'
 import { Chips } from '@/components/ui/chips'
 import { useItems, useParties } from '@/lib/data'
 import { setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
@@ -124,10 +127,14 @@ function ReviewStep({
   preview,
 }: StepProps & { preview(input: OrderInput): ShownOrder | null }): ReactElement {
   const items = useItems()
-  const input = orderInput.safeParse(toOrderInput(form.getValues())).data
+  // An offered rate may still be on its way.
+  const draft = useWatch({ control: form.control }) as OrderDraft
+  const input = orderInput.safeParse(toOrderInput(draft)).data
   const order = input && preview(input)
   return order ? <OrderBody isReview order={order} /> : <Waiting query={items} />
 }
+
+const OFFERED = { rate: '', discountPct: '' }
 
 function OrderForm({ before, values }: { before: Order | null; values: object }): ReactElement {
   const [initial] = useState(() => orderDraft(values))
@@ -136,7 +143,9 @@ function OrderForm({ before, values }: { before: Order | null; values: object })
   const form = useRecordForm<OrderDraft, OrderInput, Order>({
     collection: 'orders',
     record: before,
-    schema: orderInput,
+    schema: withRules(orderInput, ({ lines }) =>
+      assertCounts(lines, ({ itemId }) => items.find(({ id }) => id === itemId), before?.lines),
+    ),
     initial,
     toInput: toOrderInput,
     title: (input) => dotted(t(ORDER_TITLES[input.kind]), preview(input)?.party.name),
@@ -156,19 +165,22 @@ function OrderForm({ before, values }: { before: Order | null; values: object })
 
   const isSale = initial.kind === 'sale'
   return (
-    <SteppedScreen
-      form={form}
-      title={t(ORDER_TITLES[isSale ? 'sale' : 'purchase'])}
-      subtitle={dotted(before ? before.number : t('New'), party?.name)}
-      steps={[
-        { title: isSale ? t('Customer') : t('Supplier'), content: <PartyStep form={form} /> },
-        { title: t('Items'), fields: ['lines'], content: <LinesStep form={form} /> },
-        { title: t('Review'), content: <ReviewStep form={form} preview={preview} /> },
-      ]}
-      summary={<LiveValue form={form} />}
-      saveLabel={t('Save')}
-      onSave={() => form.save()}
-    />
+    <>
+      <SteppedScreen
+        form={form}
+        title={t(ORDER_TITLES[isSale ? 'sale' : 'purchase'])}
+        subtitle={dotted(before ? before.number : t('New'), party?.name)}
+        steps={[
+          { title: isSale ? t('Customer') : t('Supplier'), content: <PartyStep form={form} /> },
+          { title: t('Items'), fields: ['lines'], content: <LinesStep form={form} /> },
+          { title: t('Review'), content: <ReviewStep form={form} preview={preview} /> },
+        ]}
+        summary={<LiveValue form={form} />}
+        saveLabel={t('Save')}
+        onSave={() => form.save()}
+      />
+      <UsualRates form={form} blank={OFFERED} />
+    </>
   )
 }
 

@@ -1,17 +1,14 @@
-import type { LineHint } from '@textile/core/invoice'
-import { formatDay } from '@textile/core/dates'
-import { formatRate, formatRupees, plain } from '@textile/core/money'
-import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { formatRupees } from '@textile/core/money'
+import type { ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
 import { View } from 'react-native'
 import { LineCard } from '@/components/document/line-card'
+import { LastRate, useLineHint } from '@/components/document/usual-rate'
 import { NumberField, TextField } from '@/components/form/fields'
 import { describeItem, ItemField } from '@/components/form/master-fields'
 import { useHasError } from '@/components/form/use-field'
 import { Columns, FieldRow, Fold } from '@/components/layout/section'
-import { Text } from '@/components/ui/text'
-import { useCompanyPath, useGet, useItems } from '@/lib/data'
-import { setField } from '@/lib/form'
+import { useItems } from '@/lib/data'
 import { dotted, t } from '@/lib/i18n'
 import { typedValue } from '../invoices/invoice-draft'
 import type { OrderDraft } from './order-draft'
@@ -23,29 +20,10 @@ interface OrderLineCardProps {
 }
 
 export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): ReactElement {
-  const { control, getValues, setValue, clearErrors } = form
   const at = `lines.${index}` as const
-  const [line, kind, partyId] = useWatch({ control, name: [at, 'kind', 'partyId'] })
+  const line = useWatch({ control: form.control, name: at })
   const item = useItems().data?.find(({ id }) => id === line.itemId)
-
-  const [picked, setPicked] = useState(false)
-  const hintPath = useCompanyPath()('line-hint')
-  const last = useGet<LineHint>(picked && partyId ? hintPath : null, {
-    kind,
-    partyId,
-    itemId: line.itemId,
-  }).data?.last
-  const usualRate = picked
-    ? plain(last?.rate ?? (kind === 'sale' ? item?.rate : null) ?? 0).replace(/^0$/, '')
-    : null
-  // The usual rate replaces only a blank or an earlier offer, never what was typed.
-  const offered = useRef('')
-  useEffect(() => {
-    if (usualRate === null || getValues(`${at}.rate`) !== offered.current) return
-    offered.current = usualRate
-    setField({ setValue, clearErrors }, `${at}.rate`, usualRate)
-  }, [usualRate, at, getValues, setValue, clearErrors])
-
+  const hint = useLineHint(form, line.offered.to === null ? '' : line.itemId)
   return (
     <LineCard
       title={t('Line {{number}}', { number: index + 1 })}
@@ -59,7 +37,6 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
           name={`${at}.itemId`}
           label={t('Item')}
           hint={item && describeItem(item)}
-          onChanged={() => setPicked(true)}
         />
         <>
           <FieldRow>
@@ -75,14 +52,7 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
               <NumberField form={form} name={`${at}.discountPct`} label={t('Less %')} />
             </View>
           </FieldRow>
-          {last && (
-            <Text size="label" color="muted">
-              {t('Last rate to this party: ₹{{rate}} on {{day}}', {
-                rate: formatRate(last.rate),
-                day: formatDay(last.date),
-              })}
-            </Text>
-          )}
+          <LastRate hint={hint} />
           <Fold
             slim
             title={t('Design and shade')}

@@ -1,5 +1,8 @@
 import { today } from '@textile/core/dates'
+import { isPieceUnit, type Item } from '@textile/core/item'
+import { withRules } from '@textile/core/refusal'
 import {
+  assertEntryCounts,
   STOCK_ENTRY_NAMES,
   stockEntryInput,
   type StockEntry,
@@ -8,6 +11,7 @@ import {
 import { useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch, type UseFormReturn } from 'react-hook-form'
 import { LineCard } from '@/components/document/line-card'
+import { ShortStockSheet } from '@/components/document/short-stock-sheet'
 import { ChoiceField, DateField, NumberField, optionsOf, TextField } from '@/components/form/fields'
 import { describeItem, ItemField } from '@/components/form/master-fields'
 import { FormScreen } from '@/components/layout/form-screen'
@@ -31,11 +35,13 @@ const comesIn = (kind: string, line: typeof BLANK_LINE): boolean =>
   kind === 'adjust' && line.direction === 'in'
 
 /** What is hidden by another choice is not sent. */
-const toInput = (draft: Draft): Draft => ({
+const toInput = (draft: Draft, items: Item[] = []): Draft => ({
   ...draft,
-  lines: withoutBlankEnd(draft, BLANK_LINE).lines.map((line) =>
-    comesIn(draft.kind, line) ? line : { ...line, direction: 'out', rate: '' },
-  ),
+  lines: withoutBlankEnd(draft, BLANK_LINE).lines.map((line) => ({
+    ...line,
+    ...(!comesIn(draft.kind, line) && { direction: 'out', rate: '' }),
+    ...(isPieceUnit(items.find(({ id }) => id === line.itemId)?.unit) && { pieces: '' }),
+  })),
 })
 
 function EntryLine({
@@ -85,7 +91,7 @@ function EntryLine({
               label={t('Quantity')}
               suffix={item?.unit}
             />
-            {item?.unit !== 'pcs' && (
+            {!isPieceUnit(item?.unit) && (
               <NumberField grow whole form={form} name={`${at}.pieces`} label={t('Pieces')} />
             )}
           </FieldRow>
@@ -111,9 +117,9 @@ function StockEntryForm({ entry }: { entry: StockEntry | null }): ReactElement {
   const form = useRecordForm<Draft, StockEntryInput, StockEntry>({
     collection: 'stock-entries',
     record: entry,
-    schema: stockEntryInput,
+    schema: withRules(stockEntryInput, (input) => assertEntryCounts(input, items ?? [], entry)),
     initial,
-    toInput,
+    toInput: (draft) => toInput(draft, items),
     title: ({ kind, reason }) => dotted(t(STOCK_ENTRY_NAMES[kind]), reason),
     preview: (input) => ({
       ...input,
@@ -154,6 +160,7 @@ function StockEntryForm({ entry }: { entry: StockEntry | null }): ReactElement {
           onPress={() => append(BLANK_LINE, { shouldFocus: false })}
         />
       </Stacked>
+      <ShortStockSheet form={form} />
     </FormScreen>
   )
 }

@@ -16,6 +16,14 @@ const UNITS: Record<string, string> = {
   MTR: 'MTR-METERS',
   KGS: 'KGS-KILOGRAMS',
   PCS: 'PCS-PIECES',
+  YDS: 'YDS-YARDS',
+  SET: 'SET-SETS',
+  PRS: 'PRS-PAIRS',
+  DOZ: 'DOZ-DOZENS',
+  BOX: 'BOX-BOX',
+  NOS: 'NOS-NUMBERS',
+  ROL: 'ROL-ROLLS',
+  BAL: 'BAL-BALE',
   NA: 'NA',
 }
 const NIL_SUPPLIES: Record<NilSupply, string> = {

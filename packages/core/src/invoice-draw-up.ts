@@ -10,6 +10,7 @@ import type {
 } from './invoice'
 import { calculateInvoice, isZeroRated, placeOfSupplyOf } from './invoice-tax'
 import type { ItemInput } from './item'
+import { assertCounts, countFault } from './measure'
 import { letterheadOf, type PartyInput } from './party'
 import { say } from './phrase'
 import { invalid } from './refusal'
@@ -146,6 +147,13 @@ export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): Dra
       pieces: line.takas.length || line.pieces,
     }
   })
+  // What was billed in parts can be taken back in parts.
+  const miscounted = new Set(bill?.lines.filter(countFault).map(({ id }) => id))
+  assertCounts(
+    copied,
+    (line) => (miscounted.has(line.againstLineId ?? '') ? undefined : line),
+    context.before?.status === 'posted' ? context.before.lines : [],
+  )
   const figures = calculateInvoice({
     ...input,
     ...terms,

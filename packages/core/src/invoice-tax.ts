@@ -1,5 +1,6 @@
 import type { Day } from './dates'
 import type { Invoice, InvoiceFigures, InvoiceKind, LineFigures, Taxes } from './invoice'
+import { piecesPer, type Unit } from './item'
 import { exact, percentOf, shares, sum, toAmount } from './money'
 import type { Registration } from './party'
 import { say } from './phrase'
@@ -24,6 +25,8 @@ export interface TaxableLine {
   discountPct: string
   gstRate: string
   priceBand: boolean
+  /** Left out, the price band takes the quantity as pieces. */
+  unit?: Unit
 }
 
 export interface TaxableBill extends Supply {
@@ -81,7 +84,8 @@ export const taxOf = ({ cgst, sgst, igst }: Taxes): string => toAmount(sum([cgst
 function rateOf(line: TaxableLine, taxable: string, bill: TaxableBill): string {
   if (!line.priceBand) return line.gstRate
   const band = figureOn('priceBand', bill.date, bill.ownFigures ?? []).values
-  return exact(taxable).lte(exact(band.upTo).times(line.qty)) ? band.low : band.high
+  const pieces = exact(line.qty).times(piecesPer(line.unit ?? 'pcs'))
+  return exact(taxable).lte(pieces.times(band.upTo)) ? band.low : band.high
 }
 
 /** Spreads a purchase's printed taxes over its lines, so that the header is still their sum. */

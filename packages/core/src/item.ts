@@ -3,18 +3,53 @@ import type { AccountGroup } from './accounts'
 import * as field from './fields'
 import { label } from './phrase'
 
-export const UNITS = ['m', 'kg', 'pcs', 'tk'] as const
-export type Unit = (typeof UNITS)[number]
-
-export const UNIT_NAMES: Record<Unit, string> = {
+export const UNIT_NAMES = {
   m: label('Metres'),
   kg: label('Kg'),
   pcs: label('Pieces'),
   tk: label('Takas'),
+  yd: label('Yards'),
+  set: label('Sets'),
+  pair: label('Pairs'),
+  doz: label('Dozens'),
+  box: label('Boxes'),
+  cone: label('Cones'),
+  roll: label('Rolls'),
+  bale: label('Bales'),
+}
+export type Unit = keyof typeof UNIT_NAMES
+export const UNITS = Object.keys(UNIT_NAMES) as Unit[]
+
+/** GST's unit quantity codes. It has none for a taka or a cone. */
+export const PORTAL_UNITS: Record<Unit, string> = {
+  m: 'MTR',
+  kg: 'KGS',
+  pcs: 'PCS',
+  tk: 'PCS',
+  yd: 'YDS',
+  set: 'SET',
+  pair: 'PRS',
+  doz: 'DOZ',
+  box: 'BOX',
+  cone: 'NOS',
+  roll: 'ROL',
+  bale: 'BAL',
 }
 
-/** GST has no code for a taka. */
-export const PORTAL_UNITS: Record<Unit, string> = { m: 'MTR', kg: 'KGS', pcs: 'PCS', tk: 'PCS' }
+const MEASURED_UNITS: Unit[] = ['m', 'yd', 'kg']
+export const isCounted = (unit: Unit): boolean => !MEASURED_UNITS.includes(unit)
+
+/** Each of these is one piece, so a line's pieces and its quantity are the same figure. */
+export const PIECE_UNITS: Unit[] = ['pcs', 'tk', 'cone', 'roll']
+export const isPieceUnit = (unit: Unit | undefined): boolean =>
+  PIECE_UNITS.some((each) => each === unit)
+
+/** The pieces that one counted unit stands for, where a line does not say. */
+export const piecesPer = (unit: Unit): number => (unit === 'doz' ? 12 : 1)
+
+/** The band goes by the price of a piece. A set or a pair is sold as one; a box may hold any number. */
+export const takesPriceBand = (unit: string | null): boolean =>
+  ['pcs', 'set', 'pair', 'doz'].some((each) => each === unit)
 
 export const GST_RATES = ['0', '5', '12', '18', '28', '40'] as const
 
@@ -41,8 +76,8 @@ export const itemInput = z
     error: label('A service has no stock.'),
     path: ['openingQty'],
   })
-  .refine((item) => !item.priceBand || item.unit === 'pcs', {
-    error: label('The price band is for items sold by the piece.'),
+  .refine((item) => !item.priceBand || takesPriceBand(item.unit), {
+    error: label('The price band is for items sold by the piece, set, pair or dozen.'),
     path: ['unit'],
   })
 

@@ -9,6 +9,7 @@ import type {
   LotView,
   ReceiptLine,
 } from './job-work'
+import { piecesOf } from './measure'
 import { exact, fixed, most, shares, sum, toAmount, toQty, type Figure } from './money'
 
 export interface Returned {
@@ -37,7 +38,7 @@ export function outcomeOf(lot: JobTerms & { unit: Unit }, line: Returned): LineO
     shrinkage && lot.allowedShrinkagePct !== null
       ? most(shrinkage.minus(cleared.times(lot.allowedShrinkagePct).div(100)), 0)
       : 0
-  const pieces = sum(line.outputs.map(({ qty, unit, pieces }) => (unit === 'pcs' ? qty : pieces)))
+  const pieces = sum(line.outputs.map((output) => piecesOf({ ...output, qty: toQty(output.qty) })))
   const charged: Record<JobTerms['chargeOn'], [Figure, Unit]> = {
     input: [cleared, lot.unit],
     output: [outputQty, outputUnit],

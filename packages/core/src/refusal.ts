@@ -37,6 +37,22 @@ export function notFound(): Refusal {
   return new Refusal(404, 'notFound', say('This record was not found.'))
 }
 
+/** A schema that also runs rules of the books, so that a form marks their refusal before anything is sent. */
+export function withRules<Input>(
+  schema: z.ZodType<Input>,
+  rules: (input: Input) => void,
+): z.ZodType<Input> {
+  return schema.superRefine((input, check) => {
+    try {
+      if (!check.issues.length) rules(input)
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error
+      const { text: message, values: params } = error.phrase
+      check.addIssue({ code: 'custom', message, params, path: error.extra.field?.split('.') })
+    }
+  })
+}
+
 export interface FieldFault {
   field: string
   phrase: Phrase

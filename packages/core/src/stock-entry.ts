@@ -1,7 +1,9 @@
 import { z } from 'zod'
 import * as field from './fields'
 import { MAX_LINES, tradeFields } from './invoice'
-import type { Unit } from './item'
+import type { Item, Unit } from './item'
+import { assertCounts, countFault } from './measure'
+import { exact, toQty } from './money'
 import { label } from './phrase'
 
 export const STOCK_ENTRY_KINDS = ['shrinkage', 'adjust'] as const
@@ -56,4 +58,24 @@ export interface StockEntry extends StockEntryInput, field.Stored {
   cancelReason: string | null
   enteredAt: string
   lines: StockEntryLine[]
+}
+
+/** A part of a counted unit is taken only where it makes a miscounted stock whole again. */
+export function assertEntryCounts(
+  { lines }: StockEntryInput,
+  items: Item[],
+  before: StockEntry | null,
+): void {
+  assertCounts(
+    lines,
+    ({ itemId, direction, qty }) => {
+      const item = items.find(({ id }) => id === itemId)
+      if (!item || !countFault({ qty: item.stockQty, unit: item.unit })) return item
+      const left = exact(qty)
+        .times(direction === 'in' ? 1 : -1)
+        .plus(item.stockQty)
+      return countFault({ qty: toQty(left), unit: item.unit }) ? item : undefined
+    },
+    before?.lines,
+  )
 }

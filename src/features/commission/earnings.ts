@@ -1,5 +1,6 @@
 import type { Basis } from '@textile/core/commission'
 import type { Day } from '@textile/core/dates'
+import { isCounted, isPieceUnit, piecesPer, UNITS } from '@textile/core/item'
 import { sql, type SQL } from 'drizzle-orm'
 
 /** Which commission is meant. It is worked out from the books each time; only settled lines are stored. */
@@ -79,12 +80,23 @@ export function isInUse(earners: Earners, basis: Basis): SQL {
 export const isOn = (basis: Basis): SQL =>
   basis === 'sales' ? sql`r.basis <> 'receipts'` : sql`r.basis <> 'sales'`
 
+/** The pieces of the line `l`. */
+const PIECES = sql.raw(
+  `case l.unit ${UNITS.filter(isCounted)
+    .map(
+      (unit) =>
+        `when '${unit}' then ${isPieceUnit(unit) ? 'l.qty' : `coalesce(l.pieces, l.qty * ${piecesPer(unit)})`}`,
+    )
+    .join(' ')} else l.pieces end`,
+)
+
 /** What the rate of bill `r` applies to in its document `d`. A note that moves no goods has no quantity. */
 const MEASURE = sql`case when r.method = 'percent' then d.taxable
   when d.type <> 'invoice' and not d.goods_returned then 0
   else (
-    select coalesce(sum(case when l.unit = r.method or (r.method = 'pcs' and l.unit = 'tk') then l.qty
-      when r.method = 'pcs' then l.pieces end), 0)
+    select coalesce(sum(case when l.unit = r.method then l.qty
+      when r.method = 'pcs' then ${PIECES}
+      when r.method = 'm' and l.unit = 'yd' then round(l.qty * 0.9144, 3) end), 0)
     from invoice_lines l where l.company_id = d.company_id and l.invoice_id = d.id and not l.is_service
   ) end`
 

@@ -110,8 +110,18 @@ export const readUnit = choice<Unit>(
     ['kg', 'kg,kgs,kilo,kilogram,kilograms,किलो,કિલો'],
     ['pcs', 'pc,pcs,piece,pieces,no,nos,number,numbers,नग,નંગ'],
     ['tk', 'tk,taka,takas,than,thaan,તાકા'],
+    ['yd', 'yd,yds,yard,yards,गज,વાર'],
+    ['set', 'set,sets,सेट,સેટ'],
+    ['pair', 'pr,prs,pair,pairs,jodi,जोड़ी,જોડી'],
+    ['doz', 'dz,dzn,doz,dozen,dozens,दर्जन,ડઝન'],
+    ['box', 'box,boxes,बॉक्स,બોક્સ'],
+    ['cone', 'cone,cones,कोन,કોન'],
+    ['roll', 'rol,roll,rolls,रोल,રોલ'],
+    ['bale', 'bal,bale,bales,गाँठ,ગાંસડી'],
   ],
-  say('Write Mtr, Kg, Pcs or Taka. MT and MTS are not taken, as they may mean tonnes.'),
+  say(
+    'Write Mtr, Yard, Kg, Pcs, Taka, Set, Pair, Dozen, Box, Cone, Roll or Bale. MT and MTS are not taken, as they may mean tonnes.',
+  ),
 )
 
 export const readYesNo = choice(

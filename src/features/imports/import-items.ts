@@ -1,5 +1,6 @@
 import { suggestFromHsn } from '@textile/core/hsn'
-import { itemInput, type ItemInput, type Unit } from '@textile/core/item'
+import { itemInput, takesPriceBand, type ItemInput, type Unit } from '@textile/core/item'
+import { assertOpeningCount } from '@textile/core/measure'
 import {
   exact,
   formatQty,
@@ -10,6 +11,7 @@ import {
   toQty,
 } from '@textile/core/money'
 import { label, say } from '@textile/core/phrase'
+import { withRules } from '@textile/core/refusal'
 import { eq } from 'drizzle-orm'
 import { items } from '../../books/master-tables'
 import { createRecord } from '../../books/records'
@@ -51,11 +53,13 @@ function costOf(row: FileRow, qty: string | null, unit: Unit | null): string | n
   return rate
 }
 
+const newItemInput = withRules(itemInput, (item) => assertOpeningCount(item, null))
+
 function readItem(row: FileRow): ItemInput | null {
   const unit = row.read('unit', readUnit) ?? row.fault('unit', say('This is needed.'))
   const hsn = row.read('hsn', (text) => readCode(text).replaceAll('.', ''))
   const openingQty = row.read('openingQty', (text) => readMeasure(text, unit))
-  return row.checked(itemInput, {
+  return row.checked(newItemInput, {
     ...{ unit, hsn, openingQty },
     name: row.read('name', readName),
     gstRate: row.read('gstRate', readPercent),
@@ -63,7 +67,7 @@ function readItem(row: FileRow): ItemInput | null {
     openingPieces: row.read('openingPieces', readCount),
     openingRate: costOf(row, openingQty, unit),
     isService: hsn?.startsWith('99'),
-    priceBand: unit === 'pcs' && suggestFromHsn(hsn ?? '')?.priceBand,
+    priceBand: takesPriceBand(unit) && suggestFromHsn(hsn ?? '')?.priceBand,
   })
 }
 

@@ -8,6 +8,7 @@ import { alongside, withVersion } from '../../http/record-routes'
 import type { Feature } from '../feature'
 import { invoiceChecks } from './invoice-checks'
 import { lineHint } from './invoice-hints'
+import { cancelledNoteWatcher, liveNotes } from './invoice-rules'
 import { invoiceKind } from './invoices-service'
 
 const hintQuery = z.object({ kind: z.enum(INVOICE_KINDS), partyId: field.id, itemId: field.id })
@@ -18,6 +19,13 @@ function routes(api: Api): void {
     '/companies/:id/line-hint',
     { summary: 'The last rate and measure of an item', right: 'member', query: hintQuery },
     ({ access, query }) => lineHint(access, query),
+  )
+
+  api.member(
+    'get',
+    '/invoices/:id/notes',
+    { summary: "A bill's posted notes, whole and newest first", right: 'member', of: invoiceKind },
+    async ({ access, id }) => ({ rows: (await liveNotes(access, id)).reverse(), next: null }),
   )
 
   // Finishing a draft is still entering a bill, so a clerk who cannot edit may do it.
@@ -38,4 +46,9 @@ function routes(api: Api): void {
   )
 }
 
-export const invoicesFeature: Feature = { records: [invoiceKind], routes, checks: invoiceChecks }
+export const invoicesFeature: Feature = {
+  records: [invoiceKind],
+  routes,
+  checks: invoiceChecks,
+  watchers: [cancelledNoteWatcher],
+}

@@ -1,5 +1,6 @@
 import type { Page, Stored } from '@textile/core/fields'
 import { itemInput, SERVICE_ACCOUNT_GROUPS, type Item, type ItemInput } from '@textile/core/item'
+import { assertOpeningCount } from '@textile/core/measure'
 import { exact, negated, toAmount } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
@@ -92,6 +93,7 @@ async function save(
   before: Item | null,
 ): Promise<Item> {
   const item = { ...input, ...stamp }
+  assertOpeningCount(item, before)
   if (before) await assertSameGoods(books, item, before)
   if (item.accountId) {
     const { group } = await referenced(books, accounts, item.accountId, 'accountId')

@@ -31,12 +31,14 @@ import type { StockMove } from '../../books/stock'
 import { lotRate, refreshStockValues } from '../../books/stock-value'
 import { anyOf, firstRow, insertion, onlyRow, rows, together, type Db } from '../../db/sql'
 import { parsed } from '../../http/errors'
+import { liveNotes } from '../invoices/invoice-rules'
 import { invoiceKind } from '../invoices/invoices-service'
 import { itemKind } from '../items/items-service'
 import { filteredBy } from '../reports/report-definition'
 import { deductTds } from '../statutory/tds-service'
 import { assertLive, inTheWay } from './challan-rules'
 import { liveInvoice } from './challans-store'
+import { claimLines } from './claim-lines'
 import { assertNotBefore } from './issue-rules'
 import { jobBillLines, jobBills } from './job-work-tables'
 import { LIVE_LINES, LINES_OF_LOTS } from './lots-store'
@@ -289,7 +291,8 @@ export function claimExcess(books: Books, billId: string, date: Day): Promise<Jo
       )
       if (exact(value).isZero())
         throw invalid('noExcess', say('This bill has no excess shrinkage to claim.'))
-      const { lines } = await readRecord(books, invoiceKind, bill.invoiceId)
+      const invoice = await readRecord(books, invoiceKind, bill.invoiceId)
+      const lines = claimLines(invoice, await liveNotes(books, invoice.id), value)
       const note = await createRecord(
         books,
         invoiceKind,
@@ -302,7 +305,7 @@ export function claimExcess(books: Books, billId: string, date: Day): Promise<Jo
             againstId: bill.invoiceId,
           },
           remarks: 'Debit note for shrinkage beyond the allowance',
-          lines: [{ itemId: lines[0]?.itemId, qty: '1', rate: value, design: 'Excess shrinkage' }],
+          lines,
         }),
       )
       await db

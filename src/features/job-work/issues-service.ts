@@ -1,4 +1,5 @@
 import type { Stored } from '@textile/core/fields'
+import { assertLotCounts } from '@textile/core/job-counts'
 import {
   jobIssueInput,
   type JobIssue,
@@ -115,6 +116,12 @@ async function save(
     number: input.challanNo ?? '',
     lines: await drawUpLots(books, input, before, sources),
   }
+  assertLotCounts(
+    input,
+    (itemId) => issue.lines.find((lot) => lot.itemId === itemId),
+    sources.lots,
+    before,
+  )
   if (before) await assertUsesStillFit(books, issue, before)
   await assertSourcesFit(books, issue, before, sources)
   if (!issue.isOpening)

@@ -1,6 +1,7 @@
 import type { Day } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
 import { invoiceInput, type Invoice } from '@textile/core/invoice'
+import { assertReceiptCounts } from '@textile/core/job-counts'
 import { returnedGoods, workedLine } from '@textile/core/job-outcome'
 import {
   jobReceiptInput,
@@ -236,6 +237,8 @@ async function save(
     before,
   )
   const lines = await drawUpLines(books, input, { id: stamp.id, number }, lots, before)
+  const outputs = new Map(lines.flatMap((line) => line.outputs).map((each) => [each.itemId, each]))
+  assertReceiptCounts(input, (itemId) => outputs.get(itemId), lots, before)
 
   await storeReceipt(db, { ...input, ...heading, ownGoods, number, lines })
   await syncPending(db, companyId, [...lotIdsOf(input), ...lotIdsOf(before)])

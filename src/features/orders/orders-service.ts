@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import { dayOf, latestDay } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
 import { lineValue } from '@textile/core/invoice-tax'
+import { assertCounts } from '@textile/core/measure'
 import { sum, toAmount } from '@textile/core/money'
 import { isPending, orderInput, type Order, type OrderInput } from '@textile/core/order'
 import { say } from '@textile/core/phrase'
@@ -78,6 +79,7 @@ async function save(
     companyId,
     typed.map((line) => line.itemId),
   )
+  assertCounts(typed, ({ itemId }) => known.find(({ id }) => id === itemId), before?.lines)
   const usedIds = new Set<string>()
   const lines = typed.map((line, position) => {
     if (!known.some(({ id }) => id === line.itemId)) throw notInBooks(`lines.${position}.itemId`)

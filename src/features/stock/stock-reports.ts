@@ -1,4 +1,5 @@
 import { addDays } from '@textile/core/dates'
+import { PIECE_UNITS } from '@textile/core/item'
 import { label } from '@textile/core/phrase'
 import { sql, type SQL } from 'drizzle-orm'
 import { refreshStockValues, stockAsOf } from '../../books/stock-value'
@@ -8,6 +9,12 @@ import {
   type ReportDefinition,
   type ReportScope,
 } from '../reports/report-definition'
+
+/** Goods of the item `i` that are counted by the piece have no second count. */
+const piecesIn = (alias: string): SQL =>
+  sql.raw(
+    `case when i.unit in ('${PIECE_UNITS.join("', '")}') then ${alias}.qty::bigint else ${alias}.pieces end`,
+  )
 
 /** Each item's stock at the end of the as-of day. */
 export async function closingStock({ db, companyIds, to }: ReportScope): Promise<SQL> {
@@ -47,7 +54,7 @@ const stockSummary: ReportDefinition = {
     scope,
   ) => sql`select s.company_id as "companyId", s.item_id as "itemId", i.name as item, i.unit, i.hsn,
       '/reports/stock-ledger?itemId=' || s.item_id || ${`&from=${scope.from}&to=${scope.to}`}::text as href,
-      s.qty, s.pieces, s.average, s.value, s.qty_at_job_work as "qtyAtJobWork",
+      s.qty, ${piecesIn('s')} as pieces, s.average, s.value, s.qty_at_job_work as "qtyAtJobWork",
       coalesce(o.qty, 0) as "openingQty", coalesce(o.value, 0) as "openingValue",
       s.received - coalesce(o.received, 0) as "inQty", s.received - s.qty - coalesce(o.received - o.qty, 0) as "outQty"
     from ${await closingStock(scope)} s
@@ -106,8 +113,8 @@ const stockLedger: ReportDefinition = {
     return sql`select r.company_id as "companyId", r.item_id as "itemId", i.name as item, i.unit, r.date, r.movement,
         r.reference, r.href, p.name as party,
         case when r.moved and r.qty > 0 then r.qty end as "inQty", case when r.moved and r.qty < 0 then -r.qty end as "outQty",
-        case when r.moved then nullif(r.pieces, 0) end as pieces,
-        sum(r.qty) over so_far as balance, sum(r.pieces) over so_far as "balancePieces",
+        case when r.moved then nullif(${piecesIn('r')}, 0) end as pieces,
+        sum(r.qty) over so_far as balance, sum(${piecesIn('r')}) over so_far as "balancePieces",
         row_number() over so_far * ${scope.choices.first === 'newest' ? -1 : 1}::int as place
       from (
         select company_id, item_id, ${scope.from}::date as date, false as moved, ${label('Opening stock')}::text as movement,

@@ -2,16 +2,21 @@ import type { Stored } from '@textile/core/fields'
 import { exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
-import { stockEntryInput, type StockEntry, type StockEntryInput } from '@textile/core/stock-entry'
+import {
+  assertEntryCounts,
+  stockEntryInput,
+  type StockEntry,
+  type StockEntryInput,
+} from '@textile/core/stock-entry'
 import { and, eq } from 'drizzle-orm'
 import { assertOpenDay, type Books } from '../../books/books'
 import type { Source } from '../../books/ledger'
-import { items } from '../../books/master-tables'
 import { numberFor } from '../../books/numbers'
 import { post, unpost, type Postings } from '../../books/post'
-import { notInBooks, readRows, storeRow, withIds } from '../../books/record-store'
+import { notInBooks, storeRow, withIds } from '../../books/record-store'
 import { readRecord, type RecordKind } from '../../books/records'
 import { insertion, together } from '../../db/sql'
+import { itemKind } from '../items/items-service'
 import { stockEntries, stockEntryLines } from './stock-entries-tables'
 import { listStockEntries, readStockEntries } from './stock-store'
 
@@ -43,10 +48,14 @@ function assertNotCancelled({ status }: StockEntry): void {
   if (status === 'cancelled') throw invalid('cancelled', say('This document is cancelled.'))
 }
 
-async function assertGoods({ db, companyId }: Books, { lines }: StockEntryInput): Promise<void> {
-  const known = await readRows(
+async function assertGoods(
+  { db, companyId }: Books,
+  input: StockEntryInput,
+  before: StockEntry | null,
+): Promise<void> {
+  const { lines } = input
+  const known = await itemKind.read(
     db,
-    items,
     companyId,
     lines.map((line) => line.itemId),
   )
@@ -56,6 +65,7 @@ async function assertGoods({ db, companyId }: Books, { lines }: StockEntryInput)
     if (!item) throw notInBooks(field)
     if (item.isService) throw invalid('service', say('A service has no stock.'), field)
   })
+  assertEntryCounts(input, known, before)
 }
 
 async function save(
@@ -68,7 +78,7 @@ async function save(
   const { lines, ...typed } = input
   if (before) assertNotCancelled(before)
   assertOpenDay(books, input.date)
-  await assertGoods(books, input)
+  await assertGoods(books, input, before)
 
   const header = {
     ...typed,

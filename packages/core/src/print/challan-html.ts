@@ -25,6 +25,7 @@ import {
   type Fact,
 } from './blocks'
 import type { Content } from './html'
+import { measureColumns } from './measure-columns'
 import { COPIES, page } from './page'
 import { table, takaGrid } from './table'
 
@@ -48,7 +49,7 @@ function goodsTable(goods: Goods[]): Content {
         cell: (row) => [row.itemName, detail(joined(row.design, row.shade, row.note))],
       },
       { heading: 'HSN', kind: 'short', cell: (row) => row.hsn },
-      { heading: 'Pieces', kind: 'figure', optional: true, cell: (row) => row.pieces },
+      ...measureColumns(goods),
       { heading: 'Quantity', kind: 'figure', cell: (row) => `${formatQty(row.qty)} ${row.unit}` },
       {
         heading: 'Taxable value',

@@ -22,6 +22,7 @@ import {
 import { detail, sums, type Fact } from './blocks'
 import { html, type Content, type Html } from './html'
 import { taxNames } from './invoice-wording'
+import { measureColumns } from './measure-columns'
 import { table, type Column } from './table'
 
 type TaxHead = (typeof TAX_HEADS)[number]
@@ -68,13 +69,7 @@ export function linesTable(invoice: Invoice): Html {
         kind: 'short',
         cell: ({ hsn }) => hsn,
       },
-      figure(
-        'Pcs',
-        ({ pieces }) => pieces && formatQty(pieces),
-        formatQty(sum(lines.map(({ pieces }) => pieces))),
-      ),
-      figure('Cut', ({ cut }) => cut && formatQty(cut)),
-      figure('Fold', ({ fold }) => fold && `L${plain(fold)}`),
+      ...measureColumns(lines),
       figure('Quantity', ({ qty, unit }) => `${formatQty(qty)} ${unit}`, quantityTotals(lines)),
       figure('Rate ₹', ({ rate }) => formatRate(rate)),
       figure('Disc.', ({ discountPct }) => !exact(discountPct).isZero() && percent(discountPct)),

@@ -1,7 +1,7 @@
 import type { Company } from '../company'
 import { formatDay, formatMoment } from '../dates'
 import { isSelfInvoice, type Invoice, type InvoiceLine } from '../invoice'
-import { foldedLength } from '../measure'
+import { foldedLength, lengthUnit } from '../measure'
 import { formatQty, plain } from '../money'
 import { stateName } from '../states'
 import {
@@ -139,7 +139,7 @@ function billSheet(invoice: Invoice, company: Company, extras: InvoiceExtras): C
 function takaCaption(line: InvoiceLine, index: number): Content {
   const { takas, fold, qty, unit } = line
   const counted = `${takas.length} ${takas.length === 1 ? 'taka' : 'takas'}`
-  const measured = `${counted}, ${formatQty(foldedLength(line) ?? qty)} ${unit === 'kg' ? 'kg' : 'm'}`
+  const measured = `${counted}, ${formatQty(foldedLength(line) ?? qty)} ${lengthUnit(unit)}`
   const billed = fold && `L${plain(fold)}, billed ${formatQty(qty)} ${unit}`
   const notes = [designAndShade(line), measured, billed].filter(Boolean).join(' · ')
   return html`<b>${index + 1}. ${line.itemName}</b> · ${notes}`
