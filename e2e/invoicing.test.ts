@@ -171,7 +171,6 @@ test('a bill by pieces, cut and fold has part of its goods returned', async () =
   await phone.see('Enter a number, like 1250.50.')
   await phone.fill({ Quantity: '981' })
   await phone.tap('Next')
-  await phone.tap('Save')
   await phone.see('This returns 1 m more than the bill has left.')
   await phone.fill({ Quantity: '100' })
   await phone.shot('note-lines')

@@ -109,6 +109,8 @@ test('a sale is blocked for stock, and goes through once the stock is adjusted',
   await clerk.fill({ Quantity: '100' })
   await clerk.tap('Next')
   await clerk.tap('Save')
+  await clerk.see('20 m short')
+  await clerk.tap('Close')
   await clerk.see(/Printed Rayon would be short by 20 m on \d+\s\w+\s\d{4}/)
   await clerk.shot('sale-blocked')
   expect((await books.user.get(books.at('invoices'))).rows).toEqual([])

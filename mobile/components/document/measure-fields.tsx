@@ -1,5 +1,6 @@
 import { isCounted, isPieceUnit, type Unit } from '@textile/core/item'
 import {
+  countFault,
   foldedLength,
   lengthUnit,
   measuredQty,
@@ -21,15 +22,17 @@ import { BLANK_MEASURE, measureOf, type MeasuredLine } from './measure-draft'
 import type { Offered } from './offered'
 import { TakaField } from './taka-field'
 
-/** "40 pcs × 25 · L98 · D-114", and for counted goods "48 pcs × 6.3 · 302.4 m". */
+/** "40 pcs × 25 · L98 · D-114", and for counted goods "Cut 6.3 · 302.4 m". */
 export function describeMeasure(
   line: Measure & Count & { design: string | null; shade: string | null },
 ): string {
   const { cut, fold, takas, design, shade } = line
   const [pieces, metres] = [cut ? piecesOf(line) : line.pieces, metresOf(line)]
-  const counted = takas.length
-    ? t('{{count}} takas', { count: takas.length })
-    : pieces && t('{{count}} pcs', { count: pieces }) + (cut ? ` × ${plain(cut)}` : '')
+  const byCut =
+    isPieceUnit(line.unit) && !countFault(line)
+      ? cut && `${t('Cut')} ${plain(cut)}`
+      : pieces && t('{{count}} pcs', { count: pieces }) + (cut ? ` × ${plain(cut)}` : '')
+  const counted = takas.length ? t('{{count}} takas', { count: takas.length }) : byCut
   return dotted(
     counted,
     fold && `L${plain(fold)}`,
@@ -181,7 +184,7 @@ export function MeasureFields<Draft extends FieldValues>({
       </Columns>
       {metres && (
         <Text size="label" color="muted">
-          {t('{{qty}} m in all. The rate is per {{unit}}.', { qty: formatQty(metres), unit })}
+          {t('{{qty}} m in all. The rate goes by the count.', { qty: formatQty(metres) })}
         </Text>
       )}
     </Fold>

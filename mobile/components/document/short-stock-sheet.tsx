@@ -1,9 +1,9 @@
 import { formatDay } from '@textile/core/dates'
-import { exact, formatQty, least, plain } from '@textile/core/money'
+import { exact, formatQty, most, plain } from '@textile/core/money'
 import { Refusal } from '@textile/core/refusal'
 import { shortagePhrase, type Shortage } from '@textile/core/shortage'
 import { useIsFocused } from 'expo-router'
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useMemo, useState, type ReactElement, type ReactNode } from 'react'
 import type { FieldPath, FieldValues } from 'react-hook-form'
 import { useCan, useCanEnter, useCompany } from '@/lib/company'
 import { send, useItems } from '@/lib/data'
@@ -32,30 +32,42 @@ function describe({ date, fields }: Shortage): string {
   )
 }
 
-interface WaysOnProps {
-  shortages: Shortage[]
-  onSave(): unknown
-  onClose(): void
+interface ShortStockProps<Draft extends FieldValues, Input> {
+  form: RecordForm<Draft, Input>
+  /** One more way on. */
   children?: ReactNode
 }
 
-function WaysOn({ shortages, onSave, onClose, children }: WaysOnProps): ReactElement {
+function WaysOn<Draft extends FieldValues, Input>({
+  form,
+  shortages,
+  onClose,
+  children,
+}: ShortStockProps<Draft, Input> & { shortages: Shortage[]; onClose(): void }): ReactElement {
   const [company, { data: items }] = [useCompany(), useItems()]
   const canOpen = useCanEnter('canEdit') && !company.lockedUntil
   const [canBuy, isOwner] = [useCanEnter('canAdd'), useCan('owner')]
   const [hasLeft, setLeft] = useState(false)
 
   // Stock that was entered from here counts at once. The server has the last word on saving.
-  const left = shortages.flatMap((shortage) => {
-    const now = hasLeft && items?.find(({ id }) => id === shortage.itemId)?.stockQty
-    const qty = least(
-      shortage.qty,
-      exact(shortage.qty)
-        .minus(now || shortage.stockQty)
-        .plus(shortage.stockQty),
-    )
-    return qty.gt(0) ? [{ ...shortage, qty: plain(qty) }] : []
-  })
+  const left = useMemo(
+    () =>
+      shortages.flatMap((shortage) => {
+        const now = hasLeft ? items?.find(({ id }) => id === shortage.itemId)?.stockQty : null
+        const added = most(exact(now ?? shortage.stockQty).minus(shortage.stockQty), 0)
+        const qty = exact(shortage.qty).minus(added)
+        return qty.gt(0) && !company.allowNegativeStock ? [{ ...shortage, qty: plain(qty) }] : []
+      }),
+    [shortages, hasLeft, items, company.allowNegativeStock],
+  )
+  const { setError, clearErrors } = form
+  useEffect(() => {
+    clearErrors()
+    for (const shortage of left)
+      for (const field of shortage.fields)
+        setError(field as FieldPath<Draft>, { message: spoken(shortagePhrase([shortage])) })
+  }, [left, setError, clearErrors])
+
   function leaveFor(href: string, fields: object): void {
     setLeft(true)
     addAndReturn(href, fields, () => undefined)
@@ -71,13 +83,17 @@ function WaysOn({ shortages, onSave, onClose, children }: WaysOnProps): ReactEle
     await queryClient.refetchQueries({ queryKey: ['/companies'] })
   }
 
-  const isMended = !left.length || company.allowNegativeStock
+  const isMended = !left.length
   return (
-    <Sheet open={useIsFocused()} title={t('Not enough stock')} onClose={onClose}>
+    <Sheet
+      open={useIsFocused()}
+      title={isMended ? t('Ready to save') : t('Not enough stock')}
+      onClose={onClose}
+    >
       {isMended ? (
         <>
           <Notice tone="success" message={t('Nothing is in the way now.')} />
-          <Button label={t('Save')} onPress={onSave} />
+          <Button label={t('Save')} onPress={() => form.save()} />
         </>
       ) : (
         <>
@@ -128,26 +144,13 @@ function WaysOn({ shortages, onSave, onClose, children }: WaysOnProps): ReactEle
   )
 }
 
-/** When a save is refused for want of stock, marks every short line and offers the ways on. `children` adds one. */
-export function ShortStockSheet<Draft extends FieldValues, Input>({
-  form,
-  children,
-}: {
-  form: RecordForm<Draft, Input>
-  children?: ReactNode
-}): ReactElement | null {
-  const { fault, setError } = form
+/** When a save is refused for want of stock, marks every short line and offers the ways on. */
+export function ShortStockSheet<Draft extends FieldValues, Input>(
+  props: ShortStockProps<Draft, Input>,
+): ReactElement | null {
+  const { fault } = props.form
   const [closed, setClosed] = useState<Fault | null>(null)
   const shortages = shortagesIn(fault)
-  useEffect(() => {
-    for (const shortage of shortages ?? [])
-      for (const field of shortage.fields)
-        setError(field as FieldPath<Draft>, { message: spoken(shortagePhrase([shortage])) })
-  }, [shortages, setError])
   if (!shortages || closed === fault) return null
-  return (
-    <WaysOn shortages={shortages} onSave={() => form.save()} onClose={() => setClosed(fault)}>
-      {children}
-    </WaysOn>
-  )
+  return <WaysOn {...props} shortages={shortages} onClose={() => setClosed(fault)} />
 }

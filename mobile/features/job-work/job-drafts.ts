@@ -1,5 +1,5 @@
 import { today } from '@textile/core/dates'
-import { isPieceUnit, type Item, type Unit } from '@textile/core/item'
+import { isCounted, isPieceUnit, type Item, type Unit } from '@textile/core/item'
 import { workedLine } from '@textile/core/job-outcome'
 import type {
   Grade,
@@ -119,20 +119,12 @@ export function receiptDraft(values: Partial<JobReceipt>): ReceiptDraft {
 }
 
 /** A line that only returns grey or writes it off leaves its outputs blank. */
-export function receiptInputOf(draft: ReceiptDraft, items: Item[]): ReceiptDraft {
+export function receiptInputOf(draft: ReceiptDraft): ReceiptDraft {
   const isBlank = ({ clearedQty, outputs }: LineDraft): boolean =>
     exact(typed(clearedQty)).isZero() && outputs.every(({ qty }) => !qty)
-  // Goods counted by the piece show no second count.
-  const shown = (output: typeof BLANK_OUTPUT): typeof BLANK_OUTPUT =>
-    isPieceUnit(items.find(({ id }) => id === output.itemId)?.unit)
-      ? { ...output, pieces: '' }
-      : output
   return {
     ...draft,
-    lines: draft.lines.map((line) => ({
-      ...line,
-      outputs: isBlank(line) ? [] : line.outputs.map(shown),
-    })),
+    lines: draft.lines.map((line) => (isBlank(line) ? { ...line, outputs: [] } : line)),
   }
 }
 
@@ -150,7 +142,7 @@ export function liveOutcome(
       outputs: line.outputs.map(({ itemId, qty, pieces }) => ({
         qty: typed(qty),
         unit: unitOf(itemId) ?? lot.unit,
-        pieces: isPieceUnit(unitOf(itemId)) ? null : Number(typed(pieces)),
+        pieces: Number(typed(pieces)),
       })),
     },
     saved,
@@ -190,23 +182,23 @@ export function queuedGoods(
 export function tickedTotals(
   lot: LotView,
   ticked: Map<number, string>,
-  outputUnit: Unit = lot.unit,
+  outputUnit: Unit,
 ): { takaNos: number[]; clearedQty: string; takas: string[]; qty: string } {
   const takaNos = [...ticked.keys()].sort((a, b) => a - b)
   const takas = takaNos.map((no) => typed(ticked.get(no))).filter((length) => exact(length).gt(0))
   const grey = sum(takaNos.map((no) => lot.takas[no - 1]))
     .times(lot.fold ?? 100)
     .div(100)
+  // Boxes or sets are not told by the takas, so their count is typed.
+  const made = isCounted(outputUnit)
+    ? exact(isPieceUnit(outputUnit) ? takaNos.length : 0)
+    : sum(takas)
   return {
     takaNos,
     takas,
     clearedQty: takaNos.length
       ? plain(isPieceUnit(lot.unit) ? takaNos.length : grey.toDecimalPlaces(3))
       : '',
-    qty: isPieceUnit(outputUnit)
-      ? String(takaNos.length || '')
-      : takas.length
-        ? plain(sum(takas))
-        : '',
+    qty: made.isZero() ? '' : plain(made),
   }
 }

@@ -49,7 +49,7 @@ function ReceiptForm({
       assertReceiptCounts(input, (itemId) => items.find(({ id }) => id === itemId), lots, before),
     ),
     initial,
-    toInput: (draft) => receiptInputOf(draft, items),
+    toInput: receiptInputOf,
     title: ({ partyId }) => dotted(receiptTitle(ownGoods), partyOf(partyId).name),
     preview: ({ partyId, lines }): object => ({
       company,

@@ -1,4 +1,4 @@
-import { isPieceUnit, type Unit } from '@textile/core/item'
+import { isCounted, isPieceUnit, type Unit } from '@textile/core/item'
 import {
   GRADE_NAMES,
   GRADES,
@@ -7,7 +7,7 @@ import {
   type LotView,
 } from '@textile/core/job-work'
 import { formatQty, plain } from '@textile/core/money'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import { LineCard } from '@/components/document/line-card'
@@ -49,6 +49,13 @@ function TakaTicks({ form, index, lot, unit }: LineProps & { unit: Unit }): Reac
     setField(form, `${at}.outputs.0.pieces`, takaNos.length ? String(takaNos.length) : '')
     setField(form, `${at}.outputs.0.qty`, qty)
   }
+  // The fresh item, and so its unit, may be chosen after the ticks.
+  const tickedIn = useRef(unit)
+  useEffect(() => {
+    if (tickedIn.current !== unit && ticked.size && !own.id)
+      setField(form, `${at}.outputs.0.qty`, tickedTotals(lot, ticked, unit).qty)
+    tickedIn.current = unit
+  })
   const open = lot.takas
     .map((length, place) => ({ length, no: place + 1 }))
     .filter(({ no }) => own.takaNos.includes(no) || !lot.closedTakaNos.includes(no))
@@ -121,7 +128,9 @@ export function ReceiptLineCard({
       onRemove={onRemove}
     >
       <Text color="muted">{dotted(lot.itemName, lot.design, lot.shade, lot.process)}</Text>
-      {lot.takas.length > 0 && <TakaTicks {...props} unit={unit} />}
+      {lot.takas.length > 0 && (isPieceUnit(lot.unit) || !isCounted(lot.unit)) && (
+        <TakaTicks {...props} unit={unit} />
+      )}
       <View className="flex-row items-end gap-3">
         <NumberField
           grow
@@ -141,6 +150,8 @@ export function ReceiptLineCard({
       </View>
       {outputs.fields.map(({ key, grade }, place) => {
         const output = `${at}.outputs.${place}` as const
+        const outputUnit = itemOf(line.outputs[place]?.itemId)?.unit
+        const isByPiece = isPieceUnit(outputUnit)
         const labels = {
           fresh: [t('Fresh item'), t('Fresh quantity')],
           seconds: [t('Seconds item'), t('Seconds quantity')],
@@ -167,8 +178,11 @@ export function ReceiptLineCard({
                   form={form}
                   name={`${output}.qty`}
                   label={labels[1]}
-                  suffix={itemOf(line.outputs[place]?.itemId)?.unit}
-                  onChanged={() => setField(form, `${output}.takas`, [])}
+                  suffix={outputUnit}
+                  onChanged={() => {
+                    setField(form, `${output}.takas`, [])
+                    if (isByPiece) setField(form, `${output}.pieces`, '')
+                  }}
                 />
                 {grade !== 'fresh' && lot.ownGoods ? (
                   <NumberField
@@ -178,8 +192,7 @@ export function ReceiptLineCard({
                     label={t('Worth per unit')}
                   />
                 ) : null}
-                {(grade === 'fresh' || lot.chargeOn === 'pieces') &&
-                !isPieceUnit(itemOf(line.outputs[place]?.itemId)?.unit) ? (
+                {(grade === 'fresh' || lot.chargeOn === 'pieces') && !isByPiece ? (
                   <NumberField
                     grow
                     whole

@@ -87,6 +87,17 @@ scenario('per metre, a return counts and a rate difference does not', async (boo
   expect(await earned()).toBe('450.00')
 })
 
+scenario('yards earn as metres, and a dozen as twelve pieces', async (books) => {
+  const { broker, terms, earned } = await withBroker(books, { commissionPct: null })
+  const firm = await books.party('customer', '24', { brokerId: broker.id })
+  await terms({ method: 'm', rate: '1' })
+  await books.sell(firm, [[await books.item({ unit: 'yd' }), '100', '50']])
+  expect(await earned()).toBe('91.44')
+  await terms({ kind: 'purchase', method: 'pcs', rate: '2' })
+  await books.buy(firm, [[await books.item({ unit: 'doz' }), '2.5', '600']])
+  expect(await earned()).toBe('151.44')
+})
+
 scenario('purchases earn only under terms for purchases', async (books) => {
   const { broker, cloth, terms, earned } = await withBroker(books)
   await books.buy(await books.party('supplier', '24', { brokerId: broker.id }), [

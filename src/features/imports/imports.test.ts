@@ -146,14 +146,16 @@ scenario('items come with their opening stock', async ({ enter, preview, all }) 
     ['Georgette', 540752, 'Mtr', { t: 'n', v: 0.05, z: '0%' }, '1,200.5 Mtr', 32],
     ['Yarn', '5402 33', 'KGS', '5%', 900, null, 100800],
     ['Dyeing', 998821, 'mtrs', 5],
+    ['Socks', 611595, 'PRS', 5],
   ])
   expect((await enter('items', file)).body.totals).toMatchObject([{ amount: '139216.00' }])
   expect(await all('items')).toMatchObject([
     { name: 'Dyeing', isService: true },
     { name: 'Georgette', unit: 'm', gstRate: '5', stockQty: '1200.500' },
+    { name: 'Socks', unit: 'pair', priceBand: true },
     { name: 'Yarn', hsn: '540233', unit: 'kg', openingRate: '112.000' },
   ])
-  expect((await enter('items', file)).body).toMatchObject({ toAdd: 0, repeated: 3 })
+  expect((await enter('items', file)).body).toMatchObject({ toAdd: 0, repeated: 4 })
   const { faults } = await preview(
     'items',
     workbook([
@@ -161,9 +163,15 @@ scenario('items come with their opening stock', async ({ enter, preview, all }) 
       ['A', 540752, 'MT', 5],
       ['B', 540752, 'm', 5, 10],
       ['C', 540752, 'm', 5, '10 kg', 1],
+      ['D', 540752, 'Rolls', 5, 2.5, 1],
     ]),
   )
-  expect(faults.map(({ heading }) => heading)).toEqual(['UOM', 'Cost', 'Opening Qty'])
+  expect(faults.map(({ heading }) => heading)).toEqual([
+    'UOM',
+    'Cost',
+    'Opening Qty',
+    'Opening Qty',
+  ])
 })
 
 scenario('opening bills split a balance, or give one to a party that has none', async (books) => {

@@ -39,7 +39,7 @@ const anyInvoice = fc
     lines: fc.array(anyLine, { minLength: 1, maxLength: 12 }),
   })
   .map(({ stateCode, registration, ...typed }) => {
-    const lines = typed.lines.map((line) => ({ ...line, itemId: randomUUID() }))
+    const lines = typed.lines.map((line) => ({ ...line, itemId: randomUUID(), unit: 'm' }))
     const discount = toAmount(least(typed.discount, sum(lines.map(lineValue))))
     return drawUpInvoice(
       invoiceInput.parse({ ...typed, lines, discount, date: '2026-05-10', partyId: randomUUID() }),

@@ -60,6 +60,19 @@ const out = (item, qty, grade = 'fresh', rate = undefined) => ({
 })
 const made = (clearedQty, item, qty) => ({ clearedQty, outputs: [out(item, qty)] })
 
+scenario("a claim that passes a bill's first line falls on the next", async (books) => {
+  const job = await mills(books)
+  const issue = await job.issue({ qty: '1010', allowedShrinkagePct: '0' })
+  const small = await job.receive(issue, made('10', job.dyed, '10'))
+  const bill = await job.bill([small, await job.receive(issue, made('1000', job.dyed, '950'))])
+  // 50 m of grey at ₹20, against lines of ₹100 and ₹9,500.
+  const { claim } = await books.user.post(`/job-bills/${bill.id}/claim`, { date: '2026-06-02' })
+  expect((await books.reread(claim)).lines.map(({ taxable }) => taxable)).toEqual([
+    '100.00',
+    '900.00',
+  ])
+})
+
 scenario(
   'the worked example: two receipts, the job bill with TDS, and the claim',
   async (books) => {

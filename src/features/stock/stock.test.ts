@@ -154,3 +154,24 @@ scenario(
     })
   },
 )
+
+scenario('a refusal names every short item, and each line that holds it', async (books) => {
+  const [silk, rayon, plenty] = [
+    await books.item({ name: 'Silk', openingQty: '0' }),
+    await books.item({ name: 'Rayon', openingQty: '30' }),
+    await books.item(),
+  ]
+  const { body } = await books.trySell(await books.party(), [
+    [rayon, '20', '50'],
+    [plenty, '20', '50'],
+    [rayon, '20', '50'],
+    [silk, '310.75', '50'],
+  ])
+  expect(body.error).toBe(
+    'These would be short: Rayon 10 m (10 May 2026); Silk 310.75 m (10 May 2026).',
+  )
+  expect(body.details.short).toMatchObject([
+    { itemId: rayon.id, qty: '10.000', stockQty: '30.000', fields: ['lines.0.qty', 'lines.2.qty'] },
+    { itemId: silk.id, qty: '310.750', stockQty: '0.000', fields: ['lines.3.qty'] },
+  ])
+})

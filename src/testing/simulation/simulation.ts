@@ -6,7 +6,7 @@ import { Office } from './office'
 import { Phone } from './phone'
 import { cancelOldIrn, MISHAPS, visitPortal } from './portal'
 import { backUp, restore } from './restore'
-import { add, WRITES } from './writes'
+import { cancelRegistered, add, WRITES } from './writes'
 
 /** From January into June, so that every company passes a year's end. */
 const DAYS = 150
@@ -96,8 +96,12 @@ async function doTheRest(office) {
   const { chance, tally } = office
   for (let tries = 0; tries < 1000; tries++) {
     const missing = chance.pick(tally.neverDone([...KINDS_OF_OPERATION.keys()]))
-    if (!missing) return
+    if (!missing) break
     await (chance.odds(70) ? KINDS_OF_OPERATION.get(missing) : chance.pick(STEPS))(office)
+  }
+  for (let tries = 0; tries < 50 && tally.neverMet(['heldByPortal']).length; tries++) {
+    await visitPortal(office)
+    await makeWrite(office, 'cancel bill', cancelRegistered)
   }
 }
 

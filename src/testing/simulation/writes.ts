@@ -3,10 +3,23 @@ import { jobForms } from './forms/job-forms'
 import { masterForms } from './forms/master-forms'
 import { laterAllocation, moneyForms, wrongAllocation } from './forms/money-forms'
 import { tradeForms } from './forms/trade-forms'
+import { isCounted } from './model/goods'
 
 // Each of these makes one write from a user's view of the book, or nothing if it has no material.
 
 const FORMS = { ...masterForms, ...tradeForms, ...moneyForms, ...jobForms, ...commissionForms }
+
+/** Counted goods are nearly always typed whole. */
+function counted(book, chance, body) {
+  if (chance.odds(4)) return body
+  const whole = (qty) => String(Math.ceil(Number(qty)))
+  if (body.openingQty && isCounted(body)) return { ...body, openingQty: whole(body.openingQty) }
+  const lines = body.lines?.map((line) => {
+    const item = line.itemId && book.get(line.itemId)
+    return item && isCounted(item.body) ? { ...line, qty: whole(line.qty) } : line
+  })
+  return lines ? { ...body, lines } : body
+}
 
 function toCompany(book, route, collection, recordId, body) {
   const path = `/companies/${book.company.id}/${route}`
@@ -21,7 +34,7 @@ export const add =
   (path, ...sort) =>
   (book, chance) => {
     const [fields, id] = [FORMS[path].add(book, chance, ...sort), chance.id()]
-    return fields && toCompany(book, path, path, id, { ...fields, id })
+    return fields && toCompany(book, path, path, id, { ...counted(book, chance, fields), id })
   }
 
 /** Some users have an older copy open. */
@@ -41,7 +54,7 @@ const edit = (path, fits = any, action = '', more = {}) =>
   on(path, fits, (record, chance, book) => {
     const change = FORMS[path].edit(book, chance, record)
     const body = { ...record.body, ...change, ...more, version: versionSeen(chance, record) }
-    return change && toRecord('PUT', record, body, action)
+    return change && toRecord('PUT', record, counted(book, chance, body), action)
   })
 
 const remove = (path, fits = any) =>
@@ -69,6 +82,8 @@ const isBill = (record) => !isDraft(record) && record.type === 'invoice'
 const isNote = ({ type }) => type !== 'invoice'
 const mayBounce = ({ body }) => body.mode && body.mode !== 'cash'
 const bounceDay = ({ date }, chance) => ({ date: chance.day(chance.maybe(90, date)) })
+
+export const cancelRegistered = remove('invoices', ({ irn }) => irn)
 
 /** Adding, editing and removing, with how often each is drawn. */
 const lifeOf = (name, path, adds, edits, removals) => ({

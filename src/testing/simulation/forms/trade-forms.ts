@@ -1,4 +1,6 @@
-import { milli, shift, units } from '../model/arithmetic'
+import { milli, most, rupees, shift, total, units } from '../model/arithmetic'
+import { notesOn } from '../model/invoices'
+import { discountOn, replay, typedRate } from '../model/position'
 import { itemsOf, partiesOf } from './master-forms'
 
 /** Now and then a supplier buys, or a customer sells. */
@@ -73,15 +75,26 @@ function note(book, chance, kind, type) {
   const against = chance.recent(book.posted('invoices').filter(isBill))
   if (!against) return
   const goodsReturned = type === 'creditNote' && chance.odds(60)
-  const lines = chance
-    .some(against.body.lines, 2)
-    .map(({ id, itemId, qty, rate, discountPct }) => ({
-      ...{ id: chance.id(), againstLineId: id, itemId, discountPct },
-      qty: chance.odds(25) ? qty : units(chance.part(milli(qty), 5, 70)),
-      rate: goodsReturned ? rate : units(chance.part(milli(rate), 2, 30)),
-    }))
+  const position = replay(against, notesOn(book, against)).lines
+  const lines = chance.some(against.body.lines, 2).map(({ id, itemId, qty, rate, discountPct }) => {
+    const stands = position.get(id)
+    // Now and then a clerk overlooks the earlier notes.
+    const start = chance.odds(20)
+      ? { qty, rate, discountPct }
+      : { qty: units(most(stands.qty, 1n)), rate: units(typedRate(stands)) }
+    return {
+      ...{ ...start, id: chance.id(), againstLineId: id, itemId },
+      ...(chance.odds(75) && { qty: units(chance.part(milli(start.qty), 5, 70)) }),
+      ...(!goodsReturned && { rate: units(chance.part(milli(rate), 2, 30)) }),
+    }
+  })
+  const off = total(lines, (line) => discountOn(position.get(line.againstLineId), milli(line.qty)))
   const [date, { partyId }] = [chance.day(chance.maybe(90, against.date)), against.body]
-  return { kind, type, againstId: against.id, partyId, date, goodsReturned, lines }
+  return {
+    ...{ kind, type, againstId: against.id, partyId, date, goodsReturned, lines },
+    discount: goodsReturned ? chance.maybe(85, rupees(off)) : undefined,
+    freight: chance.maybe(against.figures.freight ? 30 : 4, chance.amount(0, 500)),
+  }
 }
 
 const invoices = {

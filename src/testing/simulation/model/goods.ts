@@ -2,6 +2,14 @@ import { milli, priced, total } from './arithmetic'
 import { cancelled } from './book'
 import { post } from './post'
 
+export const isCounted = ({ unit, isService }) => unit === 'pcs' && !isService
+
+export function needCounts(book, lines) {
+  const isPart = ({ goods, itemId, qty }) =>
+    isCounted(goods ?? book.need(itemId).body) && milli(qty) % 1000n !== 0n
+  book.refuseIf(lines.some(isPart), 'notACount')
+}
+
 const billsOf = (book, order) =>
   book
     .all('invoices')
@@ -26,6 +34,7 @@ export const orders = {
   save(book, order, before) {
     const { kind, partyId, date, lines } = order.body
     for (const id of [partyId, ...lines.map(({ itemId }) => itemId)]) book.need(id)
+    needCounts(book, lines)
     const named = billsOf(book, order).flatMap(({ body }) => body.lines)
     book.refuseIf(
       named.some(({ orderLineId }) => orderLineId && !lines.some(({ id }) => id === orderLineId)),
@@ -51,6 +60,7 @@ export const orders = {
 export const stockEntries = {
   save(book, entry, before) {
     const { date, lines } = entry.body
+    needCounts(book, lines)
     const moves = lines.map(({ itemId, direction, qty, rate }) => ({
       itemId: book.need(itemId).id,
       date,

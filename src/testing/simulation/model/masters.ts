@@ -1,6 +1,7 @@
 import { milli, paise, priced, total } from './arithmetic'
 import { entries, OPENING_DAY } from './book'
 import { added, allocate, dueOf, joined, less, NEVER } from './dues'
+import { needCounts } from './goods'
 import { erase, post } from './post'
 
 export const usualSide = ({ body }) => (body.type === 'customer' ? 'receivable' : 'payable')
@@ -52,6 +53,7 @@ export const parties = {
 export const items = {
   save(book, item, before) {
     obeyLock(book, item, before, 'openingQty', 'openingRate')
+    needCounts(book, [{ goods: item.body, qty: item.body.openingQty }])
     const qty = milli(item.body.openingQty)
     const cost = priced(qty, milli(item.body.openingRate))
     const moves = qty ? [{ itemId: item.id, date: OPENING_DAY, qty, cost }] : []
