@@ -93,6 +93,26 @@ test('offered figures follow the item and the customer, and typed ones stay', as
   await expectFields(phone, { Rate: '290' })
 })
 
+test('the next bill is offered the rate of the one just saved', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party(), await books.item({ rate: '60' })]
+  const phone = await newPhone(books, NEW_SALE)
+  for (const [offered, Rate] of [
+    ['60', '57'],
+    ['57', '56'],
+    ['56', '56'],
+  ]) {
+    await phone.pick('Customer', buyer.name)
+    await phone.tap('Next')
+    await phone.pick('Item', cloth.name)
+    await expectFields(phone, { Rate: offered })
+    await phone.fill({ Quantity: '10', Rate })
+    await phone.tap('Review')
+    await phone.tap('Save')
+    await phone.tap('Make another')
+  }
+})
+
 test("an order's rates follow its customer, and its bill stays linked through a slip", async () => {
   const books = await openBooks(server)
   const [old, fresh] = [await books.party(), await books.party()]

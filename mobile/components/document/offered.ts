@@ -5,6 +5,8 @@ export interface Offered {
   to: string | null
   /** Null marks a field that the user has taken over. */
   values: Record<string, string | null>
+  /** The user has seen the server's answer, so a later one for this item and party changes nothing. */
+  isFinal?: boolean
 }
 
 export type Figures = Record<string, string>

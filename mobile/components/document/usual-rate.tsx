@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query'
 import { formatDay } from '@textile/core/dates'
 import type { LineHint } from '@textile/core/invoice'
 import { exact, formatRate, plain } from '@textile/core/money'
@@ -20,13 +21,13 @@ export interface Ordered {
 export function useLineHint<Draft extends FieldValues>(
   { control }: UseFormReturn<Draft>,
   itemId: string,
-): LineHint | undefined {
+): UseQueryResult<LineHint> {
   const [kind, partyId] = useWatch({
     control: control as UseFormReturn['control'],
     name: ['kind', 'partyId'],
   }) as [string, string]
   const path = useCompanyPath()('line-hint')
-  return useGet<LineHint>(itemId && partyId ? path : null, { kind, partyId, itemId }).data
+  return useGet<LineHint>(itemId && partyId ? path : null, { kind, partyId, itemId })
 }
 
 const asTyped = (figure: string | null | undefined): string =>
@@ -36,7 +37,8 @@ function UsualRate({ blank, ...line }: OfferedLine & { blank: Figures }): null {
   const { form, at, itemId } = line
   const [kind, partyId] = useWatch({ control: form.control, name: ['kind', 'partyId'] })
   const item = useItems().data?.find(({ id }) => id === itemId)
-  const hint = useLineHint(form, itemId)
+  const source = useLineHint(form, itemId)
+  const hint = source.data
   const ordered = form.getValues(`${at}.ordered`) as Ordered | null | undefined
   const terms = ordered?.itemId === itemId ? ordered : hint?.last
   const figures = {
@@ -45,7 +47,7 @@ function UsualRate({ blank, ...line }: OfferedLine & { blank: Figures }): null {
     cut: asTyped(hint?.measure?.cut),
     fold: asTyped(hint?.measure?.fold),
   }
-  useOffer(line, { to: partyId as string, unit: item?.unit, figures, blank })
+  useOffer(line, { to: partyId as string, unit: item?.unit, figures, blank, source })
   return null
 }
 

@@ -43,7 +43,7 @@ function Card({ form, index, billed, position, onRemove }: InvoiceLineCardProps)
     name: [`${at}.itemId`, `${at}.offered.to`, 'goodsReturned'],
   })
   const item = useItems().data?.find(({ id }) => id === itemId)
-  const hint = useLineHint(form, offeredTo === null ? '' : itemId)
+  const hint = useLineHint(form, offeredTo === null ? '' : itemId).data
   const unit = billed?.unit ?? item?.unit
   // Pieces that were billed as their length go back the same way.
   const measuredIn = billed && countFault(billed) ? 'm' : unit

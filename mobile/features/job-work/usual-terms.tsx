@@ -13,13 +13,13 @@ function LotTerms(lot: OfferedLine): null {
   ]
   const unit = useItems().data?.find(({ id }) => id === itemId)?.unit
   const path = useCompanyPath()('job-terms')
-  const terms = useGet<JobTerms | null>(partyId && process.trim() ? path : null, {
+  const source = useGet<JobTerms | null>(partyId && process.trim() ? path : null, {
     partyId,
     process,
     itemId,
-  }).data
-  const figures = typedDraft(BLANK_TERMS, terms)
-  useOffer(lot, { to: `${partyId} ${process}`, unit, figures, blank: BLANK_TERMS })
+  })
+  const figures = typedDraft(BLANK_TERMS, source.data)
+  useOffer(lot, { to: `${partyId} ${process}`, unit, figures, blank: BLANK_TERMS, source })
   return null
 }
 

@@ -23,7 +23,7 @@ export function OrderLineCard({ form, index, onRemove }: OrderLineCardProps): Re
   const at = `lines.${index}` as const
   const line = useWatch({ control: form.control, name: at })
   const item = useItems().data?.find(({ id }) => id === line.itemId)
-  const hint = useLineHint(form, line.offered.to === null ? '' : line.itemId)
+  const hint = useLineHint(form, line.offered.to === null ? '' : line.itemId).data
   return (
     <LineCard
       title={t('Line {{number}}', { number: index + 1 })}

@@ -17,7 +17,7 @@ const EXPECTED = {
     GET /report-views, POST /report-views, DELETE /report-views/{id}`,
   member: `GET ~*, GET ~/open-items*, GET ~/settlements*, GET ~/opening-split, GET ~/line-hint, GET ~/portal,
     GET ~/job-lots, GET /job-lots/{id}, GET ~/job-parties, GET ~/job-terms, GET ~/job-charges,
-    GET /invoices/{id}/msme, GET /parties/{id}/msme, GET ~/audit/entries/{seq}`,
+    GET /invoices/{id}/notes, GET /invoices/{id}/msme, GET /parties/{id}/msme, GET ~/audit/entries/{seq}`,
   canAdd: `PUT /invoices/{id}/draft, POST ~/allocations, POST ~/returns/gstr2b,
     GET ~/imports/template, POST ~/imports/preview, POST ~/imports,
     GET ~/job-tds, POST /job-issues/{id}/lot-note, POST /job-receipts/{id}/sale, POST /job-bills/{id}/claim,
