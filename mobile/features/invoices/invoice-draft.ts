@@ -69,6 +69,7 @@ const BLANK = {
   disputed: false,
   placeOfSupply: '',
   withoutPayment: false,
+  sezNotAuthorised: false,
   reverseCharge: false,
   noCredit: false,
   printedCgst: '',

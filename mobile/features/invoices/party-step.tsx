@@ -90,7 +90,9 @@ function TaxFold({ form, context, before }: InvoiceEntry): ReactElement {
     <Fold
       title={t('GST')}
       summary={dotted(place && stateName(place), reverseCharge && t('Reverse charge'))}
-      open={useHasError(form, ['placeOfSupply', 'reverseCharge']) || Boolean(outdated)}
+      open={
+        useHasError(form, ['placeOfSupply', 'withoutPayment', 'reverseCharge']) || Boolean(outdated)
+      }
     >
       <StateField
         form={form}
@@ -104,6 +106,14 @@ function TaxFold({ form, context, before }: InvoiceEntry): ReactElement {
           name="withoutPayment"
           label={t('Without payment of IGST')}
           hint={t('Under a bond or a letter of undertaking.')}
+        />
+      )}
+      {isSale && context?.party.registration === 'sez' && (
+        <SwitchField
+          form={form}
+          name="sezNotAuthorised"
+          label={t('Not for authorised operations')}
+          hint={t('Such a sale always bears IGST.')}
         />
       )}
       <SwitchField

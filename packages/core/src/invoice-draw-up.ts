@@ -93,14 +93,14 @@ export const partyCopy = (party: PartyInput): Invoice['party'] => ({
 
 type Terms = Pick<
   Invoice,
-  'company' | 'party' | 'placeOfSupply' | 'withoutPayment' | 'reverseCharge'
+  'company' | 'party' | 'placeOfSupply' | 'withoutPayment' | 'sezNotAuthorised' | 'reverseCharge'
 >
 
 function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
   const { before, bill } = context
   if (bill) {
-    const { company, party, placeOfSupply, withoutPayment, reverseCharge } = bill
-    return { company, party, placeOfSupply, withoutPayment, reverseCharge }
+    const { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge } = bill
+    return { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge }
   }
   const posted = before?.status === 'posted' && !input.refreshParty ? before : null
   const company = posted?.company ?? letterheadOf(context.company)
@@ -108,6 +108,13 @@ function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
   const withoutPayment =
     input.withoutPayment && input.kind === 'sale' && isZeroRated(party.registration)
   const { kind, reverseCharge } = input
+  const sezNotAuthorised = input.sezNotAuthorised && kind === 'sale' && party.registration === 'sez'
+  if (sezNotAuthorised && withoutPayment)
+    throw invalid(
+      'mustBearTax',
+      say('A letter of undertaking covers only authorised operations.'),
+      'withoutPayment',
+    )
   if (reverseCharge && !company.gstin) {
     throw invalid(
       'unregistered',
@@ -128,7 +135,7 @@ function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
     reverseCharge,
     placeOfSupply: followed ? null : input.placeOfSupply,
   })
-  return { company, party, placeOfSupply, withoutPayment, reverseCharge }
+  return { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge }
 }
 
 /** The phone's review and the server's posting both come from here, so they cannot differ. */

@@ -88,6 +88,7 @@ const taxTerms = ({
   placeOfSupply,
   reverseCharge,
   withoutPayment,
+  sezNotAuthorised,
   noCredit,
   brokerId,
 }: Invoice): string =>
@@ -99,6 +100,7 @@ const taxTerms = ({
     placeOfSupply,
     reverseCharge,
     withoutPayment,
+    sezNotAuthorised,
     noCredit,
     brokerId,
   ])

@@ -229,3 +229,36 @@ scenario('the portal password is in no table and no log', async (books) => {
   expect(everything).toContain('irnCancel')
   for (const secret of Object.values(credentials)) expect(everything).not.toContain(secret)
 })
+
+scenario(
+  "a taxed SEZ sale's type follows its date and its purpose, and a note its bill",
+  async (books) => {
+    books.server.setClock('2027-01-05T14:05:00+05:30')
+    const [unit, cloth] = [
+      await books.party('customer', '24', { registration: 'sez' }),
+      await books.item(),
+    ]
+    const lines = [[cloth, '100', '100']]
+    const typeOf = async (document) => {
+      const [{ TranDtls }] = await books.user.get(`/invoices/${document.id}/einvoice/upload`)
+      expect((await handle(books, document).do('einvoice')).irn).toHaveLength(64)
+      return TranDtls.SupTyp
+    }
+    const date = '2027-01-01'
+    for (const [more, type] of [
+      [{ date: '2026-12-31', sezNotAuthorised: true }, 'SEZWP'],
+      [{ date }, 'SEZWPA'],
+      [{ date, withoutPayment: true }, 'SEZWOP'],
+    ])
+      expect(await typeOf(await books.sell(unit, lines, more))).toBe(type)
+    const canteen = await books.sell(unit, lines, { date, sezNotAuthorised: true })
+    const note = await books.sell(unit, [[cloth, '100', '1']], {
+      date,
+      type: 'creditNote',
+      againstId: canteen.id,
+    })
+    expect([await typeOf(canteen), await typeOf(note)]).toEqual(['SEZWPNA', 'SEZWPNA'])
+    const both = { date, sezNotAuthorised: true, withoutPayment: true }
+    expectRefusal(await books.trySell(unit, lines, both), 422, 'mustBearTax', 'withoutPayment')
+  },
+)
