@@ -224,7 +224,10 @@ test('a short bill waits while opening stock and a purchase are entered', async 
   await phone.shot('short-stock')
 
   await phone.control('Enter its opening stock').first().click()
-  await phone.fill({ 'Opening quantity': '1000', Cost: '30' })
+  await phone.fill({ 'Opening quantity': '1000' })
+  await phone.tap('Save')
+  await phone.see('Enter what one unit cost')
+  await phone.fill({ Cost: '30' })
   await phone.shot('short-opening')
   await phone.tap('Save')
   await phone.see('48 pcs short')
@@ -312,4 +315,47 @@ test("a lot's terms follow its mill, and takas sent by the taka come back by the
   await expect
     .poll(async () => (await books.user.get(`/items/${dyed.id}`)).stockQty)
     .toBe('100002.000')
+})
+
+test("a saved line's terms go with its item, and a draft's offers with its customer too", async () => {
+  const books = await openBooks(server)
+  const [old, fresh] = [await books.party(), await books.party()]
+  const [rayon, silk] = [await books.item({ rate: '60' }), await books.item({ rate: '300' })]
+  const packing = await books.item({ hsn: '998540', isService: true, openingQty: '0', rate: '2' })
+  const terms = { discountPct: '2', pieces: 10, cut: '25', fold: '98' }
+  const bill = await books.sell(old, [[rayon, '245', '55', terms]])
+  const draft = await books.sell(old, [[rayon, '245', '55', { ...terms, discountPct: '3' }]], {
+    status: 'draft',
+  })
+
+  const phone = await newPhone(books, { path: `/invoices/${draft.id}/edit` })
+  await phone.control('Next').waitFor()
+  await phone.page.waitForLoadState('networkidle')
+  await phone.pick('Customer', fresh.name)
+  await phone.tap('Next')
+  await expectFields(phone, { Rate: '60', 'Less %': '3' })
+
+  await phone.open(`/invoices/${bill.id}/edit`)
+  await phone.tap('Next')
+  await phone.pick('Item', silk.name)
+  await expectFields(phone, { Rate: '300', 'Less %': '' })
+  await phone.pick('Item', packing.name)
+  await phone.fill({ Quantity: '5' })
+  await phone.tap('Next')
+  await phone.see(/^5 m × ₹2.00$/)
+})
+
+test('the freight can be given back after all the goods', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party(), await books.item()]
+  const lines = [[cloth, '100', '100']]
+  const bill = await books.sell(buyer, lines, { freight: '500' })
+  await books.sell(buyer, lines, { type: 'creditNote', againstId: bill.id, goodsReturned: true })
+  const phone = await newPhone(books, { path: `/invoices/${bill.id}` })
+  await phone.tap('Give back the freight')
+  for (const step of ['Next', 'Next']) await phone.tap(step)
+  await phone.see('₹525.00')
+  await phone.tap('Save')
+  await phone.see(/is saved/)
+  expect((await books.reread(bill)).balanceDue).toBe('0.00')
 })

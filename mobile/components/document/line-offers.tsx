@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import type { Unit } from '@textile/core/item'
 import { Fragment, useEffect, type ReactElement } from 'react'
 import { useWatch, type UseFormReturn } from 'react-hook-form'
-import { hasTypedLength, qtyAfterChange, type MeasuredLine } from './measure-draft'
-import { takeOffer, type Figures, type Offered } from './offered'
+import { BLANK_MEASURE, hasTypedLength, qtyAfterChange, type MeasuredLine } from './measure-draft'
+import { sortOffer, takeOffer, type Figures, type Offered } from './offered'
 
 interface Line {
   itemId: string
@@ -51,6 +51,7 @@ interface Offer {
   to: string
   /** Undefined until the item is known. */
   unit: Unit | undefined
+  isService?: boolean
   figures: Partial<Figures>
   blank: Figures
   /** The read that `figures` come from. */
@@ -60,7 +61,7 @@ interface Offer {
 /** Keeps a line's offered figures in step with its item and party, and its quantity with its measures. */
 export function useOffer(
   { form, at, itemId }: OfferedLine,
-  { to, unit, figures, blank, source }: Offer,
+  { to, unit, isService, figures, blank, source }: Offer,
 ): void {
   const { getValues, setValue, clearErrors } = form
   const text = JSON.stringify(figures)
@@ -68,17 +69,23 @@ export function useOffer(
   useEffect(() => {
     const line = getValues(at) as (Line & Partial<MeasuredLine>) | undefined
     if (!unit || line?.itemId !== itemId) return
-    if (line.offered.isFinal && line.offered.itemId === itemId && line.offered.to === to) return
-    const measured = line.takas ? (line as Line & MeasuredLine) : null
     const offer = JSON.parse(text) as Partial<Figures>
+    const { isUnsorted, ...was } = line.offered
+    if ((was.isFinal || isUnsorted) && was.itemId === itemId && was.to === to) {
+      if (isUnsorted && isFinal) setValue(`${at}.offered`, sortOffer(was, offer))
+      return
+    }
+    const measured = line.takas ? (line as Line & MeasuredLine) : null
     const held = measured && hasTypedLength(measured, unit) && { cut: '', fold: '' }
     const { changes, offered } = takeOffer(line, to, { ...offer, ...held }, blank)
-    if (measured && (line.offered.itemId !== itemId || 'cut' in changes || 'fold' in changes))
-      changes.qty = qtyAfterChange(measured, { ...measured, ...changes }, unit)
+    // A service shows no measures, so it may keep none.
+    const cleared = measured && isService && BLANK_MEASURE
+    if (measured && (was.itemId !== itemId || 'cut' in changes || 'fold' in changes))
+      changes.qty = qtyAfterChange(measured, { ...measured, ...changes, ...cleared }, unit)
     setValue(`${at}.offered`, { ...offered, isFinal })
-    for (const [key, value] of Object.entries(changes)) {
+    for (const [key, value] of Object.entries({ ...changes, ...cleared })) {
       setValue(`${at}.${key}`, value)
       if (value) clearErrors(`${at}.${key}`)
     }
-  }, [at, itemId, to, unit, text, isFinal, blank, getValues, setValue, clearErrors])
+  }, [at, itemId, to, unit, isService, text, isFinal, blank, getValues, setValue, clearErrors])
 }

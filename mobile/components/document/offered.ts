@@ -1,3 +1,5 @@
+import { exact, typed } from '@textile/core/money'
+
 /** What the app filled into a line, kept in the line so that it outlives the step that showed it. */
 export interface Offered {
   itemId: string
@@ -7,6 +9,8 @@ export interface Offered {
   values: Record<string, string | null>
   /** The user has seen the server's answer, so a later one for this item and party changes nothing. */
   isFinal?: boolean
+  /** From a saved draft, which does not say which of its figures were typed. */
+  isUnsorted?: boolean
 }
 
 export type Figures = Record<string, string>
@@ -34,4 +38,13 @@ export function takeOffer(
     if (isFree && next !== text) changes[key] = next
   }
   return { changes, offered: { itemId, to, values } }
+}
+
+/** A saved draft's figures count as offered where they are what its party is offered, and else as typed. */
+export function sortOffer(offered: Offered, offer: Partial<Figures>): Offered {
+  const values = Object.entries(offered.values).map(([key, text]) => [
+    key,
+    exact(typed(text ?? '')).eq(typed(offer[key] ?? '')) ? text : null,
+  ])
+  return { ...offered, values: Object.fromEntries(values), isUnsorted: false, isFinal: true }
 }

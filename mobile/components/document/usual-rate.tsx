@@ -47,7 +47,14 @@ function UsualRate({ blank, ...line }: OfferedLine & { blank: Figures }): null {
     cut: asTyped(hint?.measure?.cut),
     fold: asTyped(hint?.measure?.fold),
   }
-  useOffer(line, { to: partyId as string, unit: item?.unit, figures, blank, source })
+  useOffer(line, {
+    to: partyId as string,
+    unit: item?.unit,
+    isService: item?.isService,
+    figures,
+    blank,
+    source,
+  })
   return null
 }
 

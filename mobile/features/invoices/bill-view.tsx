@@ -115,6 +115,7 @@ export function BillBody({ bill, brief }: { bill: DrawnInvoice; brief?: boolean 
         message={dotted(
           place,
           bill.reverseCharge && t('Reverse charge: the tax is not in the total'),
+          bill.sezNotAuthorised && t('Not for authorised operations'),
           !taxed && t('No GST is charged'),
         )}
       />

@@ -90,20 +90,21 @@ const NOTHING_TYPED = /^0\.0+$/
 
 export function lineDraft(values: object = {}): LineDraft {
   const line = draftOf(BLANK_LINE, values)
-  const { itemId, rate, orderLineId } = line
+  const { itemId, rate, cut, fold, orderLineId } = line
   const discountPct = line.discountPct.replace(NOTHING_TYPED, '')
   return {
     ...line,
     id: line.id || newId(),
     discountPct,
-    // An order's terms are for the ordered item alone.
-    offered: { itemId, to: null, values: orderLineId ? { rate, discountPct } : {} },
+    // Saved or ordered terms are for that item alone.
+    offered: { itemId, to: null, values: { rate, discountPct, cut, fold } },
     ordered: orderLineId ? { itemId, rate, discountPct } : null,
   }
 }
 
 export function invoiceDraft(values: {
   kind: InvoiceKind
+  status?: unknown
   shipTo?: unknown
   lines?: unknown
 }): InvoiceDraft {
@@ -115,7 +116,14 @@ export function invoiceDraft(values: {
     discount: draft.discount.replace(NOTHING_TYPED, ''),
     freight: draft.freight.replace(NOTHING_TYPED, ''),
     shipTo: draftOf(BLANK_SHIP_TO, draft.shipTo),
-    lines: lines.map(lineDraft),
+    // A posted bill that is moved to another party's ledger keeps its rates. A draft's offers still follow.
+    lines: lines
+      .map(lineDraft)
+      .map((line) =>
+        values.status === 'draft' && !line.ordered && !draft.againstId
+          ? { ...line, offered: { ...line.offered, to: draft.partyId, isUnsorted: true } }
+          : line,
+      ),
   }
 }
 
@@ -131,13 +139,15 @@ export function noteLine(
   const { id, itemId, design, shade } = billed
   const { qty, rate } = position.lines.get(id) ?? {}
   const about = { itemId, design, shade, againstLineId: id }
+  // With every unit returned, a note can still give back the line's freight.
+  if (!goodsReturned && qty?.isZero())
+    return lineDraft({ ...about, qty: plain(billed.qty), rate: '0' })
   if (!goodsReturned) return lineDraft({ ...about, qty: qty && plain(qty) })
   const terms =
     rate && !rate.eq(netRate(billed))
       ? { rate: plain(typedRate(rate)) }
       : { rate: billed.rate, discountPct: billed.discountPct }
-  const line = lineDraft({ ...about, ...terms, cut: billed.cut, fold: billed.fold })
-  return { ...line, offered: { ...line.offered, values: { cut: line.cut, fold: line.fold } } }
+  return lineDraft({ ...about, ...terms, cut: billed.cut, fold: billed.fold })
 }
 
 export const isKept = ({ id }: InvoiceLine, position: BillPosition): boolean =>
@@ -154,6 +164,10 @@ export function noteDraft(bill: Invoice, position: BillPosition, reason: NoteRea
     type: reason === 'higher' ? 'debitNote' : 'creditNote',
   }
   const kept = bill.lines.filter((line) => isKept(line, position))
+  if (!kept.length && reason === 'lower') {
+    const lines = bill.lines.map((line) => noteLine(line, position, false))
+    return { ...invoiceDraft(header), freight: plain(position.freight), lines }
+  }
   return {
     ...invoiceDraft(header),
     lines: kept.length === 1 ? kept.map((line) => noteLine(line, position, goodsReturned)) : [],

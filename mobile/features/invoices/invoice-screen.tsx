@@ -1,5 +1,5 @@
 import { formatDay } from '@textile/core/dates'
-import { invoiceTitle, isHeldByPortal, type Invoice } from '@textile/core/invoice'
+import { isSelfInvoiced, invoiceTitle, isHeldByPortal, type Invoice } from '@textile/core/invoice'
 import { formatRupees } from '@textile/core/money'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
@@ -28,6 +28,7 @@ function PostedSheet({ invoice }: { invoice: Invoice }): ReactElement {
     close()
     router.replace(`/invoices/new?kind=${invoice.kind}`)
   }
+  const isOurs = invoice.kind === 'sale' || isSelfInvoiced(invoice)
   const offersAnother = invoice.type === 'invoice'
   useShortcut('another', posted === '1' && offersAnother ? another : null)
   return (
@@ -37,11 +38,11 @@ function PostedSheet({ invoice }: { invoice: Invoice }): ReactElement {
       onClose={close}
     >
       <Notice tone="success" message={dotted(invoice.party.name, formatRupees(invoice.total))} />
-      {invoice.kind === 'sale' && invoice.number && <PapersDue invoice={invoice} />}
+      {isOurs && invoice.number && <PapersDue invoice={invoice} />}
       <InvoicePrint invoice={invoice} />
       <Button
         look="outlined"
-        label={invoice.kind === 'sale' ? t('View, e-invoice and e-way bill') : t('View')}
+        label={isOurs ? t('View, e-invoice and e-way bill') : t('View')}
         onPress={close}
       />
       {offersAnother && (

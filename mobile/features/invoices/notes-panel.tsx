@@ -23,6 +23,7 @@ export function NotesPanel({ bill }: { bill: Invoice }): ReactElement | null {
   // Read here, so that a note can still be made if the connection goes.
   const position = positionOf(bill, useBillNotes(canAdd ? bill.id : null) ?? [])
   const changed = bill.lines.filter((line) => describeKept(line, position))
+  const hasGoods = bill.lines.some((line) => isKept(line, position))
   const [choosing, setChoosing] = useState(false)
   const start = (reason: NoteReason) => (): void => {
     setChoosing(false)
@@ -46,7 +47,15 @@ export function NotesPanel({ bill }: { bill: Invoice }): ReactElement | null {
           ))}
         </Card>
       )}
-      {canAdd && bill.lines.some((line) => isKept(line, position)) && (
+      {canAdd && !hasGoods && position.freight.gt(0) && (
+        <Button
+          look="outlined"
+          icon="add"
+          label={t('Give back the freight')}
+          onPress={start('lower')}
+        />
+      )}
+      {canAdd && hasGoods && (
         <Button
           look="outlined"
           icon="add"

@@ -13,7 +13,10 @@ import {
 import { assertOpeningCount } from '@textile/core/measure'
 import { withRules } from '@textile/core/refusal'
 import { useLocalSearchParams } from 'expo-router'
+import { exact, typed } from '@textile/core/money'
+import { label } from '@textile/core/phrase'
 import type { ReactElement } from 'react'
+import { z } from 'zod'
 import {
   ChoiceField,
   NumberField,
@@ -53,6 +56,15 @@ const toInput = (draft: Draft): object => ({
   ...(draft.isService ? { openingQty: '', openingPieces: '', openingRate: '' } : { accountId: '' }),
 })
 
+/** Stock enters at no cost only if the user typed 0. */
+const costed = z.unknown().refine(
+  (input) => {
+    const { openingQty, openingRate } = input as Draft
+    return openingRate.trim() !== '' || exact(typed(openingQty)).isZero()
+  },
+  { error: label('Enter what one unit cost, or 0 if it cost nothing.'), path: ['openingRate'] },
+)
+
 function ExpenseField(props: FieldProps<Draft>): ReactElement {
   const accounts = useAll<Account>('accounts').data ?? []
   const options = accounts
@@ -62,11 +74,12 @@ function ExpenseField(props: FieldProps<Draft>): ReactElement {
 }
 
 function ItemForm({ item }: { item: Item | null }): ReactElement {
-  const initial = draftOf(BLANK, { ...item, ...usePrefill() })
+  const noOpening = exact(item?.openingQty).isZero() && { openingQty: '', openingRate: '' }
+  const initial = draftOf(BLANK, { ...item, ...noOpening, ...usePrefill() })
   const form = useRecordForm({
     collection: 'items',
     record: item,
-    schema: withRules(itemInput, (input) => assertOpeningCount(input, item)),
+    schema: costed.pipe(withRules(itemInput, (input) => assertOpeningCount(input, item))),
     initial,
     toInput,
     title: ({ name }) => dotted(t('Item'), name),

@@ -37,11 +37,13 @@ export type OrderDraft = typeof BLANK
 /** The id is made here, so that an order still waiting to be sent can be billed. */
 export function lineDraft(values: object = {}): LineDraft {
   const line = draftOf(BLANK_LINE, values)
+  const { itemId, rate } = line
+  const discountPct = line.discountPct.replace(/^0\.0+$/, '')
   return {
     ...line,
     id: line.id || newId(),
-    discountPct: line.discountPct.replace(/^0\.0+$/, ''),
-    offered: { ...NOT_OFFERED, itemId: line.itemId },
+    discountPct,
+    offered: { itemId, to: null, values: { rate, discountPct } },
   }
 }
 

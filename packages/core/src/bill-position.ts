@@ -78,6 +78,8 @@ function moved(from: LinePosition, line: InvoiceLine, note: Billed): LinePositio
 
 function lineExcess(from: LinePosition, line: InvoiceLine, note: Billed): Excess | null {
   const { unit } = line
+  // A line at no rate only carries its share of the note's freight.
+  if (!note.goodsReturned && exact(line.rate).isZero()) return null
   if (from.qty.lt(line.qty)) {
     const over = formatQty(exact(line.qty).minus(from.qty))
     const phrase = note.goodsReturned

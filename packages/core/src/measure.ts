@@ -16,9 +16,10 @@ export interface Count {
   pieces?: number | null
 }
 
-/** A line's pieces: as typed, or else as its counted quantity gives them. */
+/** A line's pieces: as typed, or else as its counted quantity gives them. A box or a bale may hold any number. */
 export function piecesOf({ qty, unit, pieces }: Count): number | null {
-  return pieces || (isCounted(unit) ? exact(qty).times(piecesPer(unit)).toNumber() : null)
+  const isKnown = isCounted(unit) && unit !== 'box' && unit !== 'bale'
+  return pieces || (isKnown ? exact(qty).times(piecesPer(unit)).toNumber() : null)
 }
 
 /** The length as folded, from the taka list or pieces × cut; null when the line has neither. */
