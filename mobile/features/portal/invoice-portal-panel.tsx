@@ -158,7 +158,7 @@ export function InvoicePortalPanel({ invoice }: { invoice: Invoice }): ReactElem
                   <Notice
                     tone="danger"
                     message={t(
-                      'The IRN of this number is cancelled on the portal. Cancel the bill here too, and make a new one.',
+                      'The IRN of this number is cancelled on the portal. Cancel the bill here too, and make a new one. If its return is filed, undo it with a credit note.',
                     )}
                   />
                 )}

@@ -14,7 +14,7 @@ import { useCan } from '@/lib/company'
 import { t } from '@/lib/i18n'
 import { notify } from '@/lib/notify'
 import { testBadges } from './eway-panel'
-import { usePortalLink, usePortalStatus } from './portal-link'
+import { ask, usePortalLink, usePortalStatus } from './portal-link'
 
 function standingOf({ status, irnCancelled }: Invoice, signature?: Signature | null): BadgeProps {
   if (status === 'cancelled') return { label: t('Cancelled') }
@@ -29,7 +29,7 @@ export function IrnCard({ invoice }: { invoice: Invoice }): ReactElement {
   const address = `/invoices/${id}`
   const { portal, signature } = usePortalStatus(address).data ?? {}
   const { direct, call } = usePortalLink(portal)
-  const [canAdd, isOwner] = [useCan('canAdd'), useCan('owner')]
+  const [canAdd, canEdit, isOwner] = [useCan('canAdd'), useCan('canEdit'), useCan('owner')]
   const stands = invoice.status === 'posted' && !invoice.irnCancelled
   // With an e-way bill, its own button asks about both.
   const mayAsk = direct && canAdd && !invoice.ewbNo && ackDate && !pastLookUp(ackDate, new Date())
@@ -56,6 +56,13 @@ export function IrnCard({ invoice }: { invoice: Invoice }): ReactElement {
           message={t(
             'The portal did not sign this QR. Look the bill up on its website, and take in the real result.',
           )}
+        />
+      )}
+      {stands && signature === 'wrong' && canEdit && (
+        <Button
+          look="danger"
+          label={t('Remove this IRN')}
+          onPress={() => ask(`${address}/portal/not-uploaded`)}
         />
       )}
       {stands && signature === 'notChecked' && isOwner && (

@@ -56,6 +56,7 @@ const ACTION_NAMES: Record<string, string> = {
   unbounce: label('Bounce taken back'),
   einvoice: label('IRN generated'),
   einvoiceUnchecked: label('IRN taken, signature not checked'),
+  falseIrnRemoved: label('False IRN removed'),
   gstinKept: label('Earlier GSTIN kept'),
   irnCancel: label('IRN cancelled'),
   ewayBill: label('E-way bill generated'),

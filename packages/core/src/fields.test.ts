@@ -51,6 +51,7 @@ test.each([
 
 test("a prefix must leave six digits within the portal's 16 characters", () => {
   const allowed = (prefix) => invoicePrefix.safeParse(prefix).success
+  expect(['RCM/{fy}/', 'rcm/26-27/'].map(allowed)).toEqual([false, false])
   expect(['INV/{fy}/', 'RF-'].map(allowed)).toEqual([true, true])
   expect(['SALE/{fy}/', '0A/', 'A B/', 'A1', 'cn/{fy}/'].map(allowed)).toEqual([
     false,

@@ -1,12 +1,13 @@
 import type { Company } from './company'
 import { addDays } from './dates'
-import type {
-  Invoice,
-  InvoiceInput,
-  InvoiceLine,
-  InvoiceLineInput,
-  ItemCopy,
-  PortalFacts,
+import {
+  isSelfInvoiced,
+  type Invoice,
+  type InvoiceInput,
+  type InvoiceLine,
+  type InvoiceLineInput,
+  type ItemCopy,
+  type PortalFacts,
 } from './invoice'
 import { calculateInvoice, isZeroRated, placeOfSupplyOf } from './invoice-tax'
 import type { ItemInput } from './item'
@@ -138,6 +139,15 @@ function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
   return { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge }
 }
 
+/** A purchase goes by its supplier's number and date, unless it is our own self-invoice. */
+function knownAs(bill: Invoice): Invoice['against'] {
+  const { number, date, supplierNo, supplierDate } = bill
+  if (!number) return null
+  return isSelfInvoiced(bill)
+    ? { number, date }
+    : { number: supplierNo ?? number, date: supplierDate ?? date }
+}
+
 /** The phone's review and the server's posting both come from here, so they cannot differ. */
 export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): DrawnInvoice {
   const { party, bill } = context
@@ -182,9 +192,7 @@ export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): Dra
     orderId: bill ? null : input.orderId,
     noCredit: (bill ?? input).noCredit,
     goodsReturned: input.type === 'creditNote' && input.goodsReturned,
-    against: bill?.number
-      ? { number: bill.supplierNo ?? bill.number, date: bill.supplierDate ?? bill.date }
-      : null,
+    against: bill && knownAs(bill),
     creditDays,
     dueDate: addDays(input.supplierDate ?? input.date, creditDays),
     cancelReason: null,

@@ -175,7 +175,7 @@ export interface Invoice
   placeOfSupply: string
   party: Letterhead & { registration: Registration; country?: string }
   company: Letterhead
-  /** A note's bill as the other party knows it: for a purchase, by the supplier's number and date. */
+  /** A note's bill as the other party knows it: for a purchase other than a self-invoice, by the supplier's number and date. */
   against: { number: string; date: Day } | null
   cancelReason: string | null
   enteredAt: string

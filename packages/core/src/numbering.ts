@@ -51,7 +51,8 @@ export const invoicePrefix = z
     (prefix) =>
       Object.entries(SERIES).every(
         ([key, other]) =>
-          key === 'saleInvoice' || other.prefix.toUpperCase() !== prefix.toUpperCase(),
+          key === 'saleInvoice' ||
+          other.prefix.toUpperCase() !== prefix.replace(/\d\d-\d\d/, '{fy}').toUpperCase(),
       ),
     label('Another kind of document uses this prefix.'),
   )

@@ -53,6 +53,7 @@ function repliesIn(rows: unknown[][]): object[] {
         // Braces would end the reply early for the server, which looks for it in any text.
         String(row[columnOf(headings, heading)] ?? '')
           .replace(/[{}]/g, '')
+          .replace(/^'?(\d+)(\.0+)?$/, '$1')
           .trim(),
       ]),
     ),

@@ -23,7 +23,9 @@ const irnCancelled = sql<boolean>`coalesce((select irn_cancelled from portal_sta
 
 const against = sql<
   Invoice['against']
->`(select json_build_object('number', coalesce(bill.supplier_no, bill.number), 'date', coalesce(bill.supplier_date, bill.date))
+>`(select case when bill.reverse_charge and bill.party ->> 'gstin' is null
+    then json_build_object('number', bill.number, 'date', bill.date)
+    else json_build_object('number', coalesce(bill.supplier_no, bill.number), 'date', coalesce(bill.supplier_date, bill.date)) end
   from invoices bill where bill.company_id = invoices.company_id and bill.id = invoices.against_id)`
 
 export async function readInvoices(db: Db, companyId: string, ids: string[]): Promise<Invoice[]> {

@@ -86,7 +86,7 @@ async function cancelOnPortal(errand: Errand<Invoice>, reason: string): Promise<
 /** A lorry may be waiting on an e-way bill that went before the rest failed. */
 async function sayHowFar({ job, papers }: Errand<Invoice>, error: unknown): Promise<never> {
   const gone = error instanceof Refusal && (await lastCancelledEway(job.access, papers.document))
-  if (!gone) throw error
+  if (!gone || !mayCancel(gone.cancelledAt, job.access.now)) throw error
   const phrase = say(
     'E-way bill {{ewbNo}} is cancelled, so the goods may not move on it. The bill itself is not cancelled yet. {{why}}',
     { ewbNo: gone.ewbNo, why: error.phrase },

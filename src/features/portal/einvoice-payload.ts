@@ -142,8 +142,6 @@ function supplyType({ kind, date, party, withoutPayment, sezNotAuthorised }: Inv
 export interface PayloadContext {
   version: string
   dispatchFrom: Place | null
-  /** A note's bill, by our own number. */
-  against: { number: string | null; date: Day } | null
 }
 
 /** Who sells to whom, and where the goods go. On a self-invoice we are the buyer. */
@@ -163,9 +161,9 @@ function partiesOf(invoice: Invoice, dispatchFrom: Place | null): object {
 /** The INV-01 document. Every figure is one that the books hold. */
 export function einvoicePayload(
   invoice: Invoice,
-  { version, dispatchFrom, against }: PayloadContext,
+  { version, dispatchFrom }: PayloadContext,
 ): object {
-  const { party, reverseCharge } = invoice
+  const { party, against, reverseCharge } = invoice
   const SupTyp = supplyType(invoice)
   const OrgCntry = SupTyp === 'RCMIMP' ? countryCode(party.country) : undefined
   return {
@@ -190,7 +188,7 @@ export function einvoicePayload(
       TotInvVal: Number(invoice.total),
     },
     RefDtls: against
-      ? { PrecDocDtls: [{ InvNo: against.number?.toUpperCase(), InvDt: slashed(against.date) }] }
+      ? { PrecDocDtls: [{ InvNo: against.number.toUpperCase(), InvDt: slashed(against.date) }] }
       : undefined,
   }
 }

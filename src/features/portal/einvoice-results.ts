@@ -1,12 +1,15 @@
+import { holds } from '@textile/core/access'
 import type { Invoice } from '@textile/core/invoice'
 import { say } from '@textile/core/phrase'
 import {
   dispatchOf,
   ewayNumber,
   usualValidity,
+  type Dispatch,
   type Outcome,
   type SignedResult,
 } from '@textile/core/portal'
+import { sameFigures } from '@textile/core/portal-figures'
 import { invalid, Refusal } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
 import { assertRight, type Books } from '../../books/books'
@@ -61,22 +64,31 @@ function checked(
     assertRight(access.membership, 'owner')
   }
   registration.ackNo ??= /^\d{15,20}$/.exec(String(reply.AckNo))?.[0] ?? null
-  registration.cancelled = /^(CNL|cancel)/i.test(String(reply.Status))
+  registration.cancelled = /^(CNL|cancell?ed)$/i.test(String(reply.Status))
+  // The status is not signed, so it counts as the user's word.
+  if (registration.cancelled && !holds(access.membership, 'canDelete'))
+    throw badResult(
+      'saysCancelled',
+      say(
+        'This file says that the IRN is cancelled. Someone who may cancel bills must take it in.',
+      ),
+    )
   return { registration, reply, verified: signature === 'verified' }
 }
 
-/** A spreadsheet gives only the number of an e-way bill, which was made with the IRN and as the bill asked. */
+/** A spreadsheet gives only the number of an e-way bill, which was made with the IRN and as the upload file asked. */
 async function takeEway(
   books: Books,
   job: Job<Invoice>,
   papers: Papers<Invoice>,
   { registration: { ackDate, test }, reply }: Result,
+  asked: Dispatch | undefined,
 ): Promise<void> {
   const { document } = papers
   const ewbNo = ewayNumber.safeParse(String(reply.EwbNo)).data
   const consignment = await job.consignor.consignment(books, document)
   if (!ewbNo || !consignment || document.ewbNo) return
-  const dispatch = dispatchOf(document)
+  const dispatch = asked ?? dispatchOf(document)
   const permit = orNull(() => irpPermit.parse(reply)) ?? {
     ewbNo,
     madeAt: ackDate,
@@ -95,17 +107,28 @@ async function takeResult(job: Job<Invoice>, result: Result): Promise<Invoice> {
         ),
       )
     assertIrnUsable(papers)
+    const { figures } = result.registration
+    const asked = papers.state.sent.find((each) => sameFigures(figures, each.figures))?.dispatch
     const action = takeIrn(papers, result.registration)
     if (action !== 'einvoice') return { action }
-    await takeEway(books, job, papers, result)
+    await takeEway(books, job, papers, result, asked)
     return { action: result.verified ? action : 'einvoiceUnchecked' }
   })
   const papers = await readPapers(job.access, job.consignor.kind, job.id)
   assertIrnUsable(papers)
   assertNoClash(papers)
+  const { ackNo, ewbNo } = papers.document
+  const isRounded = (cell: unknown): boolean => /^[\d.,]+E\+\d+$/i.test(String(cell))
+  if ((!ackNo && isRounded(result.reply.AckNo)) || (!ewbNo && isRounded(result.reply.EwbNo)))
+    throw invalid(
+      'roundedNumbers',
+      say(
+        'The IRN is on the bill, but a spreadsheet has rounded its Ack or e-way bill number. Take in the file as the portal gave it.',
+      ),
+    )
   // The spreadsheet's column for the number also holds the reason why there is none.
   const said = String(result.reply.EwbNo ?? '').slice(0, 300)
-  if (/\d\d|[a-z]{5}/i.test(said) && !papers.document.ewbNo)
+  if (/\d\d|[a-z]{5}/i.test(said) && !ewbNo)
     throw invalid(
       'noEwayBill',
       say('The IRN is on the bill, but no e-way bill came with it. ({{said}})', { said }),

@@ -103,14 +103,15 @@ export function assertNoClash({ state }: Papers): void {
     )
 }
 
-function noteSent({ document, state }: Papers<Invoice>): void {
+function noteSent({ document, state }: Papers<Invoice>, dispatch?: Dispatch): void {
   const figures = invoiceFigures(document)
   // Of versions with equal figures the portal kept the first.
-  if (!state.sent.some((each) => sameFigures(each.figures, figures)))
-    state.sent = [
-      ...state.sent,
-      { figures, input: invoiceInput.parse(document), party: document.party },
-    ]
+  const same = state.sent.find((each) => sameFigures(each.figures, figures))
+  const version = same ?? { figures, input: invoiceInput.parse(document), party: document.party }
+  state.sent = [
+    ...state.sent.filter((each) => each !== same),
+    { ...version, dispatch: dispatch ?? same?.dispatch },
+  ]
 }
 
 async function prepareIrn(books: Books, papers: Papers<Invoice>): Promise<Invoice> {
@@ -131,7 +132,6 @@ async function payloadOf(
   return einvoicePayload(invoice, {
     version: portal.schemaVersion,
     dispatchFrom: await dispatchPlace(access, invoice),
-    against: invoice.againstId ? await readRecord(access, invoiceKind, invoice.againstId) : null,
   })
 }
 
@@ -208,7 +208,7 @@ export function irnForUpload(job: Job<Invoice>, ewayBill: Dispatch | null = null
     await amendPapers(books, invoiceKind, id, (papers) => {
       if (dispatch) takeTransport(papers.document, dispatch)
       addDoubt(papers, { about: 'irn', via: 'upload', at: books.now.toISOString() })
-      noteSent(papers)
+      noteSent(papers, EwbDtls && (dispatch ?? dispatchOf(invoice)))
       return { action: 'uploadFile' }
     })
     return { ...(await payloadOf(books, job, invoice)), EwbDtls }

@@ -160,6 +160,9 @@ scenario(
     expect(file.hsn.hsn_b2b).toMatchObject([{ txval: 60000 }])
     expect(file.doc_issue.doc_det[0].docs).toMatchObject([{ totnum: 2, cancel: 1 }])
     expect(await problems(books)).toEqual(['Its IRN is cancelled on the portal'])
+    const note = { type: 'creditNote', againstId: bill.id }
+    const lines = [[{ id: bill.lines[0].itemId }, '300', '1']]
+    expectRefusal(await books.trySell({ id: bill.partyId }, lines, note), 422, 'irnCancelled')
     expectRefusal(await fileMay(books), 422, 'irnCancelled')
     await bill.do('cancel', { reason })
     expect(await gstr1(books)).toEqual(file)
@@ -358,3 +361,27 @@ scenario('a UIN holder gets an IRN, and has its own row in GSTR-3B', async (book
     },
   })
 })
+
+scenario(
+  'a cancelled IRN that comes to light after filing stays in, until a note undoes it',
+  async (books) => {
+    at('31T20:00:00')
+    const bill = await aBill(books, { date: '2026-05-31' })
+    await bill.do('einvoice')
+    await lose(bill, 'cancel', { reason })
+    server.setClock('2026-06-01T06:00Z')
+    await books.user.post(books.at('gst-returns'), {
+      form: 'gstr1',
+      period: '052026',
+      reference: 'AA1',
+      filedOn: '2026-06-01',
+    })
+    expect((await bill.do('portal/check')).irnCancelled).toBe(true)
+    expect((await gstr1(books)).b2b).toHaveLength(1)
+    const listed = async () => (await books.user.get(books.at('portal'))).cancelled.count
+    expect(await listed()).toBe(1)
+    const note = { type: 'creditNote', againstId: bill.id, goodsReturned: true, date: '2026-06-01' }
+    await books.sell({ id: bill.partyId }, [[{ id: bill.lines[0].itemId }, '300', '200']], note)
+    expect(await listed()).toBe(0)
+  },
+)

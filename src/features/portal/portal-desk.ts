@@ -53,13 +53,15 @@ function lackingIrn(access: Access): Promise<Listed> {
   return listed(access, sql.join(kinds, sql` union all `))
 }
 
-/** Void on the portal, and still posted in the books. */
+/** Void on the portal, and still standing in the books. One in a filed return is undone by credit notes. */
 function cancelledThere(access: Access): Promise<Listed> {
   const { companyId } = access
   return listed(
     access,
-    sql`select ${INVOICE_ROW}, entered_at as rank from invoices
-      where company_id = ${companyId} and status = 'posted' and id in (${irnCancelled(companyId)})`,
+    sql`select ${INVOICE_ROW}, entered_at as rank from invoices i
+      where company_id = ${companyId} and status = 'posted' and id in (${irnCancelled(companyId)})
+      and not exists (select from invoices n where n.company_id = i.company_id and n.against_id = i.id
+        and n.status = 'posted' and n.type = 'creditNote' having sum(n.total) >= i.total - 1)`,
   )
 }
 

@@ -11,7 +11,7 @@ import {
   type PortalStatus,
 } from '@textile/core/portal'
 import { invalid } from '@textile/core/refusal'
-import type { Watcher } from '../../books/books'
+import { assertRight, type Watcher } from '../../books/books'
 import { ownFigures } from '../statutory/statutory-service'
 import { invoiceFigures } from './einvoice-payload'
 import { checkIrn, registeredVersion } from './einvoice-service'
@@ -119,7 +119,14 @@ export function checkWithPortal(job: Job, credentials: Credentials | null): Prom
 }
 
 export function disown(job: Job): Promise<Carried> {
-  return atDesk(job, (papers) => {
+  return atDesk(job, async (papers, books) => {
+    // Release 0.2.0 took a QR without verifying it.
+    if ((await signatureOf({ ...job, access: books }, papers)) === 'wrong') {
+      assertRight(books.membership, 'canEdit')
+      Object.assign(papers.document, { irn: null, ackNo: null, ackDate: null, signedQr: null })
+      papers.state.signedInvoice = null
+      return { action: 'falseIrnRemoved' }
+    }
     if (!mayDisown(job, papers))
       throw invalid('askThePortal', say('Only the portal can settle this. Check with it first.'))
     Object.assign(papers.state, { doubts: [], sent: [] })

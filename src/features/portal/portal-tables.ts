@@ -1,5 +1,5 @@
 import type { Invoice, InvoiceInput } from '@textile/core/invoice'
-import type { Doubt, EwayBill } from '@textile/core/portal'
+import type { Dispatch, Doubt, EwayBill } from '@textile/core/portal'
 import type { Figures } from '@textile/core/portal-figures'
 import { sql } from 'drizzle-orm'
 import {
@@ -25,6 +25,8 @@ export interface SentVersion {
   input: InvoiceInput
   /** Its copy of the party. Release 0.2.0 kept none. */
   party?: Invoice['party']
+  /** The e-way bill that its last upload file asked for. */
+  dispatch?: Dispatch
 }
 
 /** How one document stands with the portal, beyond the numbers that the document itself shows. */

@@ -86,7 +86,6 @@ async function tryBill(portal: Portal, trial: Trial, print: (line: string) => vo
   const payload = einvoicePayload(bill, {
     version: portal.schemaVersion,
     dispatchFrom: null,
-    against: null,
   })
   const keys = (): typeof SHIPPED_KEYS => [...SHIPPED_KEYS, ...portal.signingKeys]
   const { irn } = await step(

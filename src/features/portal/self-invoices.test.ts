@@ -156,3 +156,16 @@ scenario("a self-invoice's goods get their e-way bill apart, in either order", a
     expect((await bill.do('cancel', { reason: 'duplicate' })).status).toBe('cancelled')
   }
 })
+
+scenario('one whose IRN is cancelled is left out of the returns', async (books) => {
+  const bill = await freightBill(books)
+  await bill.do('einvoice')
+  await books.user.post('/stand-in/next', { outcome: 'lostReply' })
+  await bill.try('cancel', { reason: 'duplicate' })
+  await bill.do('portal/check')
+  const returned = (form) => books.user.get(books.at(`returns/${form}?period=012027`))
+  expect((await returned('gstr3b')).sup_details.isup_rev.txval).toBe(0)
+  expect((await returned('gstr1')).doc_issue.doc_det[0].docs).toMatchObject([
+    { totnum: 1, cancel: 1 },
+  ])
+})

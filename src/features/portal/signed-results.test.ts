@@ -76,6 +76,7 @@ scenario('a false QR that an earlier release stored is shown up, and gives way',
     sql`update invoices set irn = ${forged.Irn}, signed_qr = ${forged.SignedQRCode} where id = ${bill.id}`,
   )
   expect((await bill.status()).signature).toBe('wrong')
+  expect(await bill.do('portal/not-uploaded')).toMatchObject({ irn: null, signedQr: null })
   await addKey(books)
   await bill.do('einvoice/result', { text: JSON.stringify(real) })
   expect((await bill.status()).signature).toBe('verified')
@@ -193,3 +194,33 @@ scenario('the desk says which file a bill waits on, and gives that file again', 
   })
   expect([await fileFor('einvoice', bill), await fileFor('ewaybill', other)]).toEqual(files)
 })
+
+scenario(
+  'an Excel result gives the e-way bill that the file asked for, whatever was edited since',
+  async (books) => {
+    await addKey(books)
+    const bill = await aBill(books, lorry)
+    const reply = { ...(await uploaded(books, bill)), EwbNo: "'35100272123412" }
+    await bill.edit({ vehicleNo: 'MH04CD5678', distanceKm: 900 })
+    await takeIn(books, downloadText(resultSheet([reply], 'csv')))
+    expect((await bill.status()).ewayBill).toMatchObject({
+      validUntil: '2026-05-12T18:29:00.000Z',
+      legs: [{ vehicleNo: 'GJ05AB1234' }],
+    })
+  },
+)
+
+scenario(
+  'numbers that a spreadsheet rounded are named, and only Delete may say "cancelled"',
+  async (books) => {
+    await addKey(books)
+    const [bill, clerk] = [await aBill(books), await books.member({ canAdd: true })]
+    const reply = await uploaded(books, bill)
+    const asClerk = (change) =>
+      takeIn({ ...books, user: clerk }, downloadText(resultSheet([{ ...reply, ...change }], 'csv')))
+    expect(await asClerk({ Status: 'Cancelled' })).toEqual(['saysCancelled'])
+    expect(await asClerk({ AckNo: '1.6261E+14' })).toEqual(['roundedNumbers'])
+    expect(await asClerk({ Status: 'Cancellation failed' })).toEqual([undefined])
+    expect(await bill.read()).toMatchObject({ ackNo: '162610000000001', irnCancelled: false })
+  },
+)

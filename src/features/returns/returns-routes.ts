@@ -9,6 +9,7 @@ import { gstr3bFile, gstr3bOf } from './gstr3b'
 import { returnsReports } from './returns-reports'
 import { filingKind, gstinOf, returnSummary } from './returns-service'
 import type { ReturnScope } from './supplies'
+import { voidBillGuard } from './void-bills'
 
 type Answer = (
   scope: ReturnScope,
@@ -18,7 +19,7 @@ type Answer = (
 export const returnsFeature: Feature = {
   records: [filingKind],
   reports: returnsReports,
-  watchers: [filedPeriodGuard],
+  watchers: [voidBillGuard, filedPeriodGuard],
   routes(api) {
     // One snapshot, so that a bill saved meanwhile is in every table of a file or in none.
     const forPeriod = (path: string, summary: string, answer: Answer): void =>

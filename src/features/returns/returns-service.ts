@@ -26,7 +26,7 @@ import { problemsIn } from './return-problems'
 import { gstReturns } from './returns-tables'
 import { setOffFor, setOffLines } from './set-off'
 import { inReturn } from './supplies'
-import { voidSales } from './void-sales'
+import { voidBills } from './void-bills'
 
 export async function gstinOf(db: Db, companyId: string): Promise<string> {
   const { gstin } = await onlyRow<{ gstin: string | null }>(
@@ -78,7 +78,7 @@ async function save(
   // Filing would shut it in: left out of the return, and no longer open to cancelling.
   const cancelledIrn = await firstRow<{ number: string }>(
     db,
-    sql`select number from (${voidSales([companyId])}) void where date between ${days.from} and ${days.to} limit 1`,
+    sql`select number from (${voidBills([companyId])}) void where date between ${days.from} and ${days.to} limit 1`,
   )
   if (cancelledIrn)
     throw invalid(

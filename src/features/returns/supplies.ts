@@ -6,7 +6,7 @@ import { sql, type SQL } from 'drizzle-orm'
 import { ofCompanies, type Db } from '../../db/sql'
 import { named } from '../reports/report-definition'
 import { MOVED_QTY, SIGN } from '../reports/trade-reports'
-import { isVoid } from './void-sales'
+import { isVoid } from './void-bills'
 
 export interface ReturnScope extends Days {
   db: Db

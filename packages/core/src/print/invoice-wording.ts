@@ -1,12 +1,12 @@
-import { isSelfInvoice, type Invoice } from '../invoice'
+import { isSelfInvoice, isSelfInvoiced, type Invoice } from '../invoice'
 import { carriesTax } from '../invoice-tax'
 import { exact } from '../money'
 import { stateTaxName } from '../states'
 
 export function printedTitle(invoice: Invoice): string {
   const { kind, type, company, party, lines } = invoice
-  if (kind === 'purchase') {
-    if (isSelfInvoice(invoice)) return 'Self invoice'
+  if (isSelfInvoice(invoice)) return 'Self invoice'
+  if (kind === 'purchase' && !isSelfInvoiced(invoice)) {
     // The supplier's credit note is, in our hands, a debit to their account.
     return { invoice: 'Purchase bill', creditNote: 'Debit note', debitNote: 'Credit note' }[type]
   }
@@ -24,7 +24,9 @@ export function noteReason({ kind, type, goodsReturned }: Invoice): string | nul
 
 /** The words that the proviso to rule 46 prescribes for a zero-rated supply. */
 export function endorsement(invoice: Invoice): string | null {
-  if (invoice.kind !== 'sale' || !invoice.company.gstin || invoice.sezNotAuthorised) return null
+  if (invoice.kind !== 'sale' || !invoice.company.gstin) return null
+  if (invoice.sezNotAuthorised)
+    return 'SUPPLY TO SEZ UNIT OR SEZ DEVELOPER, NOT FOR AUTHORISED OPERATIONS, ON PAYMENT OF INTEGRATED TAX'
   const { registration } = invoice.party
   if (registration !== 'sez' && registration !== 'overseas') return null
   const supply =
