@@ -16,7 +16,8 @@ import type { Books } from '../../books/books'
 import { parties } from '../../books/master-tables'
 import { notInBooks, referenced, storeRow, withIds } from '../../books/record-store'
 import { readRecord, type RecordKind } from '../../books/records'
-import { firstRow, insertion, onlyRow, together } from '../../db/sql'
+import { findRepeat, ledgersOf } from '../../books/repeated-bills'
+import { insertion, onlyRow, together } from '../../db/sql'
 import { billReading, paymentReading } from './agency-store'
 import { agencyAllocations, agencyBills, agencyPayments } from './agency-tables'
 
@@ -74,9 +75,12 @@ export const agencyBillKind: RecordKind<AgencyBillInput, AgencyBill> = {
   async save(books, input, stamp, before) {
     await assertPair(books, input)
     if (before) await assertStillFits(books, input, before)
-    const twin = sql`select from agency_bills where company_id = ${books.companyId} and supplier_id = ${input.supplierId}
-      and upper(number) = upper(${input.number}) and id <> ${stamp.id} and date between ${yearStart(input.date)} and ${yearEnd(input.date)}`
-    if (await firstRow(books.db, twin))
+    const others = sql`select number from agency_bills where company_id = ${books.companyId}
+      and supplier_id in ${ledgersOf(books.companyId, input.supplierId)}
+      and id <> ${stamp.id} and date between ${yearStart(input.date)} and ${yearEnd(input.date)}`
+    const bill = { ...input, partyId: input.supplierId }
+    const was = before && { ...before, partyId: before.supplierId }
+    if (await findRepeat(books.db, { bill, before: was, others }))
       throw invalid('repeatedBill', say("This supplier's bill is in the book already."), 'number')
     await storeRow(books.db, agencyBills, { ...input, ...stamp })
     return readRecord(books, agencyBillKind, stamp.id)

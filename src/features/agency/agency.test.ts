@@ -61,7 +61,7 @@ scenario(
     const { user, at } = books
     const { fields, bill, payment, paying } = await partPaidBill(books)
     expectRefusal(
-      await user.send('POST', at('agency-bills'), fields),
+      await user.send('POST', at('agency-bills'), { ...fields, number: `-${fields.number}` }),
       422,
       'repeatedBill',
       'number',

@@ -1,4 +1,4 @@
-import { financialYear, formatDay } from '@textile/core/dates'
+import { formatDay } from '@textile/core/dates'
 import { exact, formatRupees, sum, toAmount, type Exact } from '@textile/core/money'
 import { usualSide, type Party } from '@textile/core/party'
 import { label, say } from '@textile/core/phrase'
@@ -7,6 +7,7 @@ import { eq } from 'drizzle-orm'
 import { forbidden } from '../../books/books'
 import { parties } from '../../books/master-tables'
 import { updateRecord } from '../../books/records'
+import { billKey } from '../../books/repeated-bills'
 import { aboveOpening } from '../parties/opening-balance'
 import { addOpeningBills, notOpening } from '../parties/opening-bills'
 import { partyKind } from '../parties/parties-service'
@@ -38,8 +39,6 @@ interface NewBill {
   input: OpeningBillInput
 }
 
-const keyOf = ({ partyId, date, number }: OpeningBillInput): string =>
-  `${partyId} ${financialYear(date)} ${number.toUpperCase()}`
 const totalOf = (bills: { amount: string }[]): Exact => sum(bills.map(({ amount }) => amount))
 const debitOf = ({ party, input }: NewBill): Exact => asDebit(input.amount, usualSide(party.type))
 
@@ -141,7 +140,7 @@ export const openingBillImporter: Importer = {
       await db.select().from(parties).where(eq(parties.companyId, company.id)),
     )
     const known = await db.select().from(openingBills).where(eq(openingBills.companyId, company.id))
-    const knownByKey = indexBy(known, keyOf)
+    const knownByKey = indexBy(known, billKey)
     const inFile = new Map<string, NewBill>()
     for (const row of rows) {
       const party = partyOf(row)
@@ -165,13 +164,13 @@ export const openingBillImporter: Importer = {
           acceptedOn,
         })
       if (!input) continue
-      const [inBooks, earlier] = [knownByKey.get(keyOf(input))?.[0], inFile.get(keyOf(input))]
+      const [inBooks, earlier] = [knownByKey.get(billKey(input))?.[0], inFile.get(billKey(input))]
       // Two equal rows may be one bill twice or two halves of it, and the difference is money.
       if (earlier)
         row.fault('number', say('Row {{row}} has this bill too.', { row: earlier.row.number }))
       else if (!inBooks) {
         refuseIfLocked(company, row, 'amount')
-        inFile.set(keyOf(input), { row, party, input })
+        inFile.set(billKey(input), { row, party, input })
       } else if (inBooks.amount !== input.amount)
         row.note(
           say('This bill is in the books for {{amount}}, and stays as it is.', {

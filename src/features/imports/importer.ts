@@ -85,8 +85,7 @@ export interface Importer {
   plan(setting: Setting, rows: FileRow[], request: ImportRequest): Promise<Plan>
 }
 
-export const nameKey = (name: string): string =>
-  name.normalize('NFC').replace(/\s+/g, ' ').toLowerCase()
+export { nameKey } from '@textile/core/spelling'
 
 export function indexBy<Item>(
   items: Item[],

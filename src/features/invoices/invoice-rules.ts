@@ -1,4 +1,4 @@
-import { formatDay, yearEnd, yearStart } from '@textile/core/dates'
+import { formatDay } from '@textile/core/dates'
 import type { Invoice, InvoiceInput, InvoiceLine } from '@textile/core/invoice'
 import { exact, formatQty, formatRate, formatRupees, sum, type Exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
@@ -6,7 +6,7 @@ import { invalid } from '@textile/core/refusal'
 import { sql } from 'drizzle-orm'
 import type { Books } from '../../books/books'
 import { notInBooks } from '../../books/record-store'
-import { firstRow, rows } from '../../db/sql'
+import { rows } from '../../db/sql'
 import { readInvoices } from './invoices-store'
 
 /** The posted bill that a note corrects; null for a bill. */
@@ -175,38 +175,6 @@ export function assertNotesStillFit(bill: Invoice, before: Invoice, notes: Invoi
     }
     if (exact(valueLeft(bill, notes)).lt(ROUNDING_ROOM)) refuse('lines.0.rate')
   }
-}
-
-/** Credit on a bill booked twice is claimed twice. */
-export async function assertSupplierBill(
-  { db, companyId }: Books,
-  purchase: Invoice,
-): Promise<void> {
-  const { id, partyId, type, supplierNo, supplierDate, date } = purchase
-  if (supplierDate && supplierDate > date) {
-    throw invalid(
-      'billedLater',
-      say("The supplier's date cannot be after the day the bill is booked."),
-      'supplierDate',
-    )
-  }
-  if (!supplierNo) {
-    if (type !== 'invoice' || !purchase.party.gstin) return
-    throw invalid('supplierNoNeeded', say("Enter the number on the supplier's bill."), 'supplierNo')
-  }
-  const billDate = supplierDate ?? date
-  const twin = await firstRow<{ number: string }>(
-    db,
-    sql`select number from invoices where company_id = ${companyId} and party_id = ${partyId} and id <> ${id}
-      and kind = 'purchase' and type = ${type} and status = 'posted' and upper(supplier_no) = upper(${supplierNo})
-      and coalesce(supplier_date, date) between ${yearStart(billDate)} and ${yearEnd(billDate)} limit 1`,
-  )
-  if (twin)
-    throw invalid(
-      'repeatedBill',
-      say("This supplier's bill is booked already, as {{number}}.", twin),
-      'supplierNo',
-    )
 }
 
 export function assertWithinLimit({ total, taxable }: Invoice): void {

@@ -29,13 +29,13 @@ import { invoicePostings } from './invoice-postings'
 import {
   assertNoteFits,
   assertNotesStillFit,
-  assertSupplierBill,
   assertWithinLimit,
   billBehind,
   liveNotes,
 } from './invoice-rules'
 import { listInvoices, patchInvoice, readInvoices, storeInvoice } from './invoices-store'
 import { invoices } from './invoices-tables'
+import { assertSupplierBill } from './supplier-bill'
 
 const NOT_SENT: PortalFacts = {
   irn: null,
@@ -163,7 +163,7 @@ async function save(
     return invoice
   }
 
-  if (invoice.kind === 'purchase') await assertSupplierBill(books, invoice)
+  if (invoice.kind === 'purchase') await assertSupplierBill(books, invoice, before)
   if (bill) await assertNoteFits(books, invoice, bill)
   else if (before) assertNotesStillFit(invoice, before, await liveNotes(books, before.id))
 

@@ -64,7 +64,7 @@ scenario(
   async ({ user, company, split, buyer }) => {
     await split('811', '2025-12-01', '30000')
     expectRefusal(await split('812', '2025-12-01', '20000.01'), 422, 'aboveOpening', 'amount')
-    expectRefusal(await split('811', '2026-01-01', '1'), 422, 'repeatedBill', 'number')
+    expectRefusal(await split('0811', '2026-01-01', '1'), 422, 'repeatedBill', 'number')
     expectRefusal(await split('813', '2026-04-01', '1'), 422, 'notOpening', 'date')
     const change = (fields) => user.send('PUT', `/parties/${buyer.id}`, { ...buyer, ...fields })
     expectRefusal(await change({ openingBalance: '29999' }), 422, 'aboveOpening', 'openingBalance')

@@ -19,7 +19,8 @@ import {
   settlementsOf,
   type Settlement,
 } from '../../books/settlements'
-import { containing, firstRow } from '../../db/sql'
+import { findRepeat } from '../../books/repeated-bills'
+import { containing } from '../../db/sql'
 import { parsed } from '../../http/errors'
 import { postOpening } from './opening-balance'
 import { openingBills } from './parties-tables'
@@ -58,9 +59,9 @@ async function assertFits(
   if (before && before.partyId !== bill.partyId)
     throw invalid('otherParty', say('An opening bill cannot move to another party.'), 'partyId')
   if (bill.date >= company.fyStart) throw invalid('notOpening', notOpening(company), 'date')
-  const twin = sql`select from opening_bills where company_id = ${company.id} and party_id = ${bill.partyId} and id <> ${bill.id}
-    and date between ${yearStart(bill.date)} and ${yearEnd(bill.date)} and upper(number) = upper(${bill.number})`
-  if (await firstRow(db, twin))
+  const others = sql`select number from opening_bills where company_id = ${company.id} and party_id = ${bill.partyId} and id <> ${bill.id}
+    and date between ${yearStart(bill.date)} and ${yearEnd(bill.date)}`
+  if (await findRepeat(db, { bill, before, others }))
     throw invalid(
       'repeatedBill',
       say('This party already has an opening bill with this number.'),

@@ -5,6 +5,7 @@ import { TAX_HEADS } from '@textile/core/invoice-tax'
 import { exact } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
+import { billNumberKey, billNumberParts } from '@textile/core/spelling'
 import { and, between, eq, sql } from 'drizzle-orm'
 import type { Books } from '../../books/books'
 import { derivedId } from '../../books/ledger'
@@ -69,8 +70,9 @@ export async function keepGstr2b(
 /** Ways to spell a bill's number, strictest first, so that a loose match never takes an exact one's place. */
 const SPELLINGS: ((number: string) => string)[] = [
   (number) => number,
+  billNumberKey,
   (number) => number.replace(/[^A-Z0-9]/g, ''),
-  (number) => number.replace(/(^|\D)0+(?=\d)/g, '$1').replace(/[^A-Z0-9]/g, ''),
+  (number) => billNumberParts(number).join(''),
 ]
 
 const apart = (a: Named, b: Named): number => Math.abs(daysBetween(a.date, b.date))
