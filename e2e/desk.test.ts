@@ -3,11 +3,10 @@ import { addDays, today } from '@textile/core/dates'
 import { expect, test } from 'vitest'
 import { openBooks } from '../src/testing/test-books'
 import { useServer } from '../src/testing/test-server'
-import { usePhones } from './phone'
+import { DESK, usePhones } from './phone'
 
 const server = useServer()
 const newPhone = usePhones(server)
-const DESK = { viewport: { width: 1366, height: 800 }, hasTouch: false }
 
 /** Types each text, or presses each key in braces, as fast as a clerk would. */
 async function type({ page }, ...strokes) {

@@ -42,7 +42,15 @@ test.each([
 
     const page = await (await fetch(url)).text()
     const script = await fetch(url + /<script src="(.+?)"/.exec(page)[1])
-    expect(await script.text()).toContain('Create your first company')
+    const app = await script.text()
+    expect(app).toContain('Create your first company')
+    // What a PDF needs is fetched later, and a missing file would be answered with the page.
+    const later = app.match(/\/app\/[^"]+(\.wasm|\.ttf|worker-\w+\.js)(?=")/g)
+    expect(later.join()).toMatch(/^(?=.*\.wasm)(?=.*Tamil)(?=.*worker-)/)
+    for (const path of later) {
+      const { headers } = await fetch(url + path, { method: 'HEAD' })
+      expect(headers.get('content-type'), path).toMatch(/wasm|font|javascript/)
+    }
     const { party, item, sell } = await openBooks({ url })
     expect(await sell(await party(), [[await item(), '100', '200']])).toMatchObject({
       total: '21000.00',

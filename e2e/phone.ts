@@ -1,8 +1,11 @@
 import { execSync } from 'node:child_process'
+import { readFileSync } from 'node:fs'
 import { chromium } from 'playwright-core'
 import { afterAll, afterEach, beforeAll, expect } from 'vitest'
+import { readPdf } from './pdf'
 
 const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true, locale: 'en-IN' }
+export const DESK = { viewport: { width: 1366, height: 800 }, hasTouch: false }
 
 /** A user's ways on one page. Each looks only at the top sheet or, with none open, at the screen in front. */
 function handsOn(page, server) {
@@ -51,6 +54,14 @@ function handsOn(page, server) {
     }
   }
 
+  const pdfs = []
+  page.on('download', (file) => file.suggestedFilename().endsWith('.pdf') && pdfs.push(file))
+  /** The next PDF that was downloaded. */
+  async function savedPdf() {
+    await expect.poll(() => pdfs.length).toBeGreaterThan(0)
+    return readPdf(readFileSync(await pdfs.shift().path()))
+  }
+
   return {
     page,
     ...within(front),
@@ -62,8 +73,27 @@ function handsOn(page, server) {
       await page.waitForTimeout(400)
       await page.screenshot({ path: `e2e/screenshots/${name}.png` })
     },
-    /** The page that "PDF" last sent to the printer. */
-    printed: () => page.locator('iframe#print-frame').getAttribute('srcdoc'),
+    async newTab(path) {
+      const tab = handsOn(await page.context().newPage(), server)
+      await tab.open(path)
+      return tab
+    },
+    async signInAs({ token, refreshToken, user }, company) {
+      await page.goto(`${server.url}/health`)
+      const kept = {
+        session: JSON.stringify({ token, refreshToken, user }),
+        [`company.${user.id}`]: company.id,
+      }
+      await page.evaluate(
+        (entries) => Object.assign(globalThis.localStorage, entries) && null,
+        kept,
+      )
+    },
+    savedPdf,
+    /** The text of that PDF. */
+    printed: async () => (await savedPdf()).text,
+    /** The HTML that a desk last sent to the print dialog. */
+    inPrintDialog: () => page.locator('iframe#print-frame').getAttribute('srcdoc'),
     async download(action) {
       const [file] = await Promise.all([page.waitForEvent('download'), action()])
       return { name: file.suggestedFilename(), path: await file.path() }
@@ -101,19 +131,8 @@ export function usePhones(server) {
     const page = await context.newPage()
     page.on('pageerror', (error) => thrown.push(error.stack ?? error.message))
     page.on('dialog', (dialog) => dialog.accept())
-    if (books) {
-      await page.goto(`${server.url}/health`)
-      const session = { token: user.token, refreshToken: user.refreshToken, user: user.user }
-      const kept = {
-        session: JSON.stringify(session),
-        [`company.${user.user.id}`]: books.company.id,
-      }
-      await page.evaluate(
-        (entries) => Object.assign(globalThis.localStorage, entries) && null,
-        kept,
-      )
-    }
     const phone = handsOn(page, server)
+    if (books) await phone.signInAs(user, books.company)
     await phone.open(path)
     return phone
   }

@@ -10,7 +10,7 @@ import {
 } from '../packages/core/src/testing/sample-invoice'
 import { openBooks } from '../src/testing/test-books'
 import { useServer } from '../src/testing/test-server'
-import { usePhones } from './phone'
+import { DESK, usePhones } from './phone'
 
 const server = useServer()
 const newPhone = usePhones(server)
@@ -36,10 +36,10 @@ test('the QR on the printed invoice reads back as the signed QR, on one page', a
   const { id } = await books.sell(buyer, [[await books.item(), '100', '200']], { date: today() })
   const credentials = { username: 'user', password: 'password' }
   const { signedQr, irn } = await books.user.post(`/invoices/${id}/einvoice`, { credentials })
-  const phone = await newPhone(books, { path: `/invoices/${id}` })
-  await phone.tap('PDF')
+  const desk = await newPhone(books, { path: `/invoices/${id}`, ...DESK })
+  await desk.tap('Print')
 
-  const page = await onPaper(await phone.printed())
+  const page = await onPaper(await desk.inPrintDialog())
   const { data, width, height } = PNG.sync.read(await page.screenshot())
   expect(jsQR(new Uint8ClampedArray(data), width, height)?.data).toBe(signedQr)
   expect(await page.innerText('body')).toMatch(new RegExp(`Test, not valid[^]*श्री गणेश[^]*${irn}`))

@@ -26,8 +26,15 @@ const config: ExpoConfig = {
     'expo-font',
     'expo-sharing',
     '@react-native-community/datetimepicker',
-    // A server on the office network has no certificate, and Android refuses plain HTTP by default.
-    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    [
+      'expo-build-properties',
+      {
+        // A server on the office network has no certificate, and Android refuses plain HTTP by default.
+        android: { usesCleartextTraffic: true },
+        // Without scenes, a build made with Xcode 27 stops at launch.
+        ios: { enableSceneSupport: true },
+      },
+    ],
   ],
   // Only the web build that the server ships lives under a path.
   experiments: { baseUrl: process.env.WEB_BASE_URL },

@@ -8,4 +8,7 @@ config.transformer.getTransformOptions = async (_entries, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 })
 
+// The browser's PDF maker.
+config.resolver.assetExts.push('wasm')
+
 module.exports = withNativewind(config)

@@ -2,6 +2,20 @@ export interface OutgoingFile {
   name: string
   mimeType: string
   data: string | Uint8Array
+  /** Of `data`, where that is a string of bytes and not text. */
+  encoding?: 'base64'
+  /** What a message calls it, where that is more than its name. */
+  title?: string
+}
+
+export const PDF_TYPE = 'application/pdf'
+
+/** The WhatsApp chat that a browser with no share sheet opens. */
+export interface Chat {
+  /** Without one, WhatsApp asks whom to send it to. */
+  phone?: string | null
+  /** The message's line under the file's title. */
+  detail?: string
 }
 
 export type SaveOutcome = 'saved' | 'cancelled' | 'denied'

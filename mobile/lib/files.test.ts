@@ -1,7 +1,7 @@
 import { page } from '@textile/core/print/page'
 import { coded, files, fileSystem, pickerClosed, print, sharing } from '../testing/device'
 import { safeFileName } from './file-types'
-import { printHtml, saveFile, sharePdf } from './files'
+import { pdfFile, pickFile, printHtml, saveFile, sharePdf } from './files'
 
 const SHEET = { name: 'Stock.xlsx', mimeType: 'application/vnd.ms-excel', data: 'first' }
 
@@ -16,8 +16,15 @@ test('a landscape page is shared on its side, under a name that a file can have'
   expect(print.printToFileAsync).toHaveBeenCalledWith(
     expect.objectContaining({ width: 842, height: 595, textZoom: 100 }),
   )
-  expect([...files]).toEqual([['file:///cache/INV-26-27-1 M-s. અંબિકા.pdf', html]])
+  expect(files.get('file:///cache/INV-26-27-1 M-s. અંબિકા.pdf')).toBe(html)
   expect(sharing.shareAsync).toHaveBeenCalledTimes(1)
+})
+
+test('a PDF is saved and a picked file is read, also inside Expo Go', async () => {
+  expect(await saveFile(await pdfFile('<p>₹5', 'Ledger'))).toBe('saved')
+  expect(files.get('file:///Documents/Ledger.pdf')).toBe('<p>₹5')
+  const picked = await pickFile(['text/csv'])
+  expect([picked.name, picked.size, await picked.text()]).toEqual(['Parties.csv', 3, 'a,b'])
 })
 
 test('closing the print panel is no failure, but a failed job is', async () => {

@@ -1,8 +1,9 @@
 import { formatDay, isDay, today } from '@textile/core/dates'
 import type { Stored } from '@textile/core/fields'
-import { fieldFaults, Refusal } from '@textile/core/refusal'
+import { say } from '@textile/core/phrase'
+import { fieldFaults, invalid, Refusal } from '@textile/core/refusal'
 import { router, useLocalSearchParams } from 'expo-router'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
 import {
   useForm,
   type DefaultValues,
@@ -12,10 +13,12 @@ import {
   type UseFormReturn,
 } from 'react-hook-form'
 import { z } from 'zod'
-import { confirm } from '@/components/ui/confirm'
+import { choose, confirm } from '@/components/ui/confirm'
 import { useCompanyPath, write } from './data'
-import { spoken, t } from './i18n'
-import { goBack, handBack } from './navigation'
+import { FormKeeper } from './form-keeper'
+import { dotted, spoken, t } from './i18n'
+import type { Master } from './known-record'
+import { goBack, handBack, useOwnHref } from './navigation'
 import { newId } from './new-id'
 import { messageOf, notify, notifyError } from './notify'
 
@@ -72,12 +75,23 @@ export interface FormStatus {
   hasUnsavedWork(): boolean
   /** Tells, whenever it changes, whether the draft differs from what it started as. */
   watchDirty(listener: (isDirty: boolean) => void): () => void
+  /** `keeper.restored` is set when the form opened with what was typed into it earlier. */
+  keeper: Pick<
+    FormKeeper<FieldValues>,
+    'id' | 'href' | 'restored' | 'outdated' | 'name' | 'settleOutdated'
+  >
+  /** Keeps what is typed on the device, until the function that it gives is called. */
+  startKeeping(): () => void
+  /** Gives up what is typed, so that the form can be left without a question. */
+  discard(): void
 }
 
 export interface EntryForm<Draft extends FieldValues, Input>
   extends UseFormReturn<Draft>, FormStatus {
   /** Marks the faults of the fields that pass `only`, and says whether there were none. */
   check(only?: (field: string) => boolean): boolean
+  /** The draft in the schema's shape, once it has passed `check`. */
+  input(): Input
   /** Checks the draft and runs `save`. A refusal lands on its field, and the typed text stays. */
   submit(save: (input: Input) => Promise<unknown>): Promise<void>
 }
@@ -86,6 +100,8 @@ export interface EntryFormOptions<Draft, Input> {
   /** The same schema that the server checks with. */
   schema: z.ZodType<Input>
   initial: Draft
+  /** Of the record being edited, so that an unsaved edit is not restored over a later one. */
+  version?: number
   /** Where the draft is not already in the schema's shape. */
   toInput?(draft: Draft): unknown
 }
@@ -104,9 +120,18 @@ export function fieldsShownBy(control: object): ShownFields {
 export function useEntryForm<Draft extends FieldValues, Input>({
   schema,
   initial,
+  version,
   toInput,
 }: EntryFormOptions<Draft, Input>): EntryForm<Draft, Input> {
-  const form = useForm<Draft>({ defaultValues: initial as DefaultValues<Draft> })
+  const href = useOwnHref()
+  const [keeper] = useState(() => new FormKeeper(initial, href, version))
+  const form = useForm<Draft>({ defaultValues: keeper.values as DefaultValues<Draft> })
+  const { subscribe, getValues, resetDefaultValues } = form
+  // Restored values count as typed ones.
+  useLayoutEffect(() => {
+    if (keeper.restored) resetDefaultValues(keeper.initial)
+    return keeper.open()
+  }, [keeper, resetDefaultValues])
   const [busy, setBusy] = useState(false)
   const [fault, setFault] = useState<Fault | null>(null)
   // A ref, because a second tap and the leaving that follows a save both come before the next render.
@@ -114,7 +139,6 @@ export function useEntryForm<Draft extends FieldValues, Input>({
   const saved = useRef<string | null>(null)
 
   // Once the user changes anything, the last attempt's fault is no longer news.
-  const { subscribe } = form
   useEffect(
     () =>
       fault
@@ -135,6 +159,7 @@ export function useEntryForm<Draft extends FieldValues, Input>({
   }
   const parse = (): z.ZodSafeParseResult<Input> =>
     schema.safeParse(toInput ? toInput(form.getValues()) : form.getValues())
+  const input = (): Input => parse().data as Input
 
   function check(only: (field: string) => boolean = () => true): boolean {
     const { error } = parse()
@@ -147,9 +172,11 @@ export function useEntryForm<Draft extends FieldValues, Input>({
     saving.current = true
     setBusy(true)
     try {
-      await save(parse().data as Input)
+      keeper.drop()
+      await save(input())
       saved.current = JSON.stringify(form.getValues())
     } catch (error) {
+      keeper.resume()
       mark([
         { field: (error instanceof Refusal && error.extra.field) || '', message: messageOf(error) },
       ])
@@ -183,9 +210,19 @@ export function useEntryForm<Draft extends FieldValues, Input>({
     busy,
     fault,
     check,
+    input,
     submit,
     watchDirty,
     reveal,
+    keeper,
+    startKeeping: useCallback(
+      () => keeper.follow({ subscribe, getValues }),
+      [keeper, subscribe, getValues],
+    ),
+    discard() {
+      keeper.drop()
+      saved.current = JSON.stringify(getValues())
+    },
     hasUnsavedWork: () => !saving.current && saved.current !== JSON.stringify(form.getValues()),
   }
 }
@@ -199,6 +236,8 @@ export interface RecordFormOptions<Draft, Input, Item> extends EntryFormOptions<
   preview?(input: Input): object
   /** Where an edit is sent, if not to the record's own address. */
   editPath?: string
+  /** The record that this one may repeat, which the user is offered before it is saved. */
+  lookAlike?: { title: string; find(input: Input): Promise<Master | undefined> }
   /** Else a new record's screen opens, and an edit goes back. `saved` is null when the entry was queued. */
   onSaved?(saved: Item | null, id: string): void
 }
@@ -213,14 +252,12 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
   options: RecordFormOptions<Draft, Input, Item>,
 ): RecordForm<Draft, Input> {
   const { collection } = options
-  const form = useEntryForm(options)
+  const form = useEntryForm({ ...options, version: options.record?.version })
   const inCompany = useCompanyPath()
   const { returning } = useLocalSearchParams<{ returning?: string }>()
   // The version that the draft was made from, even if a newer one is fetched meanwhile.
-  const [{ id, version }] = useState(() => ({
-    id: options.record?.id ?? newId(),
-    version: options.record?.version,
-  }))
+  const [version] = useState(options.record?.version)
+  const [id, setId] = useState(options.record?.id ?? form.keeper.id)
 
   function leave(saved: Item | null): void {
     if (returning) return handBack(id)
@@ -248,6 +285,15 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
         })
         ;(options.onSaved ?? leave)(saved, id)
       } catch (error) {
+        if (error instanceof Refusal && error.code === 'idTaken') {
+          setId(newId())
+          throw invalid(
+            error.code,
+            say(
+              'This was saved already, perhaps in another tab. Save again only to add a second one.',
+            ),
+          )
+        }
         // Neither can be mended here: the change is dropped, and the server's version stands.
         if (
           !(error instanceof Refusal) ||
@@ -260,13 +306,36 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
     })
 
   /** A slip in the year would take a number in that year's series, and no edit can move it back. */
-  async function save(change?: Partial<Input>): Promise<void> {
+  async function isDateMeant(): Promise<boolean> {
     const { date = '' } = form.getValues() as { date?: string }
     const isKept = version && date === options.initial.date
-    if (isKept || !isDay(date) || date <= today() || !form.check()) return store(change)
+    if (isKept || !isDay(date) || date <= today()) return true
     const title = t('Date it {{day}}?', { day: formatDay(date) })
-    if (await confirm({ title, message: t('That day has not come yet.'), yes: t('Save') }))
-      await store(change)
+    return confirm({ title, message: t('That day has not come yet.'), yes: t('Save') })
+  }
+
+  /** False when the user turns to the record that the books have, or goes back to the form. */
+  async function isRepeatMeant(): Promise<boolean> {
+    const { lookAlike } = options
+    const known = await lookAlike?.find(form.input())
+    if (!lookAlike || !known) return true
+    // An edit has a record of its own, and an archived one has to be brought back first.
+    const canUse = !version && !known.archived
+    const answer = await choose({
+      title: lookAlike.title,
+      message: dotted(known.name, known.archived && t('Archived')),
+      yes: canUse ? t('Use that one') : t('Open that one'),
+      no: version ? t('Save anyway') : t('Add another'),
+    })
+    if (answer !== 'yes') return answer === 'no'
+    if (canUse) form.discard()
+    if (canUse && returning) handBack(known.id)
+    else router[canUse ? 'replace' : 'push'](`/${collection}/${known.id}`)
+    return false
+  }
+
+  async function save(change?: Partial<Input>): Promise<void> {
+    if (form.check() && (await isDateMeant()) && (await isRepeatMeant())) await store(change)
   }
 
   return { ...form, save }

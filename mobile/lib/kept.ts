@@ -22,7 +22,15 @@ export function openCopies(userId: string | null): void {
   copyTimes.set({})
 }
 
-export const shrinkCopies = async (): Promise<boolean> => (await cache?.shrink()) ?? false
+/** Stores what the user typed, which matters more than any copy of a list. */
+export async function makingRoom(store: () => void | Promise<void>): Promise<void> {
+  try {
+    await store()
+  } catch (error) {
+    if (!(await cache?.shrink())) throw error
+    await makingRoom(store)
+  }
+}
 
 export const keepCopy = (key: ReadKey, data: unknown, at?: number): void =>
   void cache?.keep(hashKey(key), data, at)

@@ -1,4 +1,5 @@
-import { router } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
+import { useRoute } from 'expo-router/react-navigation'
 
 /** A screen opened by its address has nothing behind it, so Back leads Home. */
 export function goBack(): void {
@@ -9,6 +10,18 @@ export function goBack(): void {
 /** The address of a form that opens with these fields of its input filled in. */
 export function prefilled(href: string, fields: object): string {
   return `${href}${href.includes('?') ? '&' : '?'}prefill=${encodeURIComponent(JSON.stringify(fields))}`
+}
+
+/** This screen's address, the same whether it was pushed or loaded. `usePathname` is the front screen's. */
+export function useOwnHref(): string {
+  const [{ name }, params] = [useRoute(), useLocalSearchParams<Record<string, string>>()]
+  const valueOf = (key: string): string => encodeURIComponent(params[key] ?? '')
+  const path = name.replace(/\/index$/, '').replace(/\[(\w+)\]/g, (_, key: string) => valueOf(key))
+  const query = Object.keys(params)
+    .filter((key) => !name.includes(`[${key}]`) && !key.startsWith('__'))
+    .sort()
+    .map((key) => `${key}=${valueOf(key)}`)
+  return [`/${path}`, query.join('&')].filter(Boolean).join('?')
 }
 
 let waiting: ((id: string) => void) | null = null

@@ -6,7 +6,7 @@ import { Queue } from '@textile/client/queue'
 import { say, type Phrase } from '@textile/core/phrase'
 import { Refusal } from '@textile/core/refusal'
 import { dotted, spoken, t } from './i18n'
-import { copyTimes, keepCopy, openCopies, readCopy, shrinkCopies } from './kept'
+import { copyTimes, keepCopy, makingRoom, openCopies, readCopy } from './kept'
 import { ask, checkLine, online, watchLine } from './line'
 import { newId } from './new-id'
 import { notify, notifyError } from './notify'
@@ -24,23 +24,15 @@ export function myQueue(): Queue {
   return current.queue
 }
 
-/** An entry matters more than any copy of a list. */
 const storage: Storage = {
   getAllKeys: () => AsyncStorage.getAllKeys(),
   getItem: (key) => AsyncStorage.getItem(key),
   removeItem: (key) => AsyncStorage.removeItem(key),
-  async setItem(key, value) {
-    try {
-      await AsyncStorage.setItem(key, value)
-    } catch (error) {
-      if (!(await shrinkCopies())) throw error
-      await storage.setItem(key, value)
-    }
-  },
+  setItem: (key, value) => makingRoom(() => AsyncStorage.setItem(key, value)),
 }
 
 /** Puts a record into its whole list, or takes a deleted one out. */
-async function patchList(path: string, record: Fields): Promise<void> {
+export async function patchList(path: string, record: Fields): Promise<void> {
   const key = [path, 'all'] as const
   const patched = (rows: Fields[]): Fields[] => {
     const others = rows.filter(({ id }) => id !== record.id)

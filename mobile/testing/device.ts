@@ -6,6 +6,14 @@ export const files = new Map()
 
 export const coded = (code) => Object.assign(new Error(code), { code })
 
+/** Inside Expo Go on Android, other modules write to a cache that expo-file-system may not touch. */
+const MODULES_CACHE = Platform.OS === 'android' ? 'file:///expo-go-cache' : 'file:///cache'
+
+function reachable(uri) {
+  if (uri.startsWith('file:///expo-go-cache')) throw coded('ERR_INVALID_PERMISSION')
+  return uri
+}
+
 export const secureStore = {
   getItemAsync: jest.fn(async (key) => secrets.get(key) ?? null),
   deleteItemAsync: jest.fn(async (key) => void secrets.delete(key)),
@@ -18,16 +26,24 @@ export const secureStore = {
 /** A "PDF" here is its HTML, so a test can read what was shared. */
 export const print = {
   printAsync: jest.fn(async () => undefined),
-  printToFileAsync: jest.fn(async ({ html }) => {
-    const uri = `file:///cache/Print/${Math.random()}.pdf`
+  printToFileAsync: jest.fn(async ({ html, base64 }) => {
+    const uri = `${MODULES_CACHE}/Print/${Math.random()}.pdf`
     files.set(uri, html)
-    return { uri }
+    return { uri, base64: base64 ? Buffer.from(html).toString('base64') : undefined }
+  }),
+}
+
+export const documentPicker = {
+  getDocumentAsync: jest.fn(async ({ copyToCacheDirectory = true }) => {
+    const uri = copyToCacheDirectory ? `${MODULES_CACHE}/DocumentPicker/1.csv` : 'content://docs/1'
+    files.set(uri, 'a,b')
+    return { assets: [{ uri, name: 'Parties.csv', size: 3 }] }
   }),
 }
 
 export const sharing = {
   shareAsync: jest.fn(async (uri) => {
-    if (!files.has(uri)) throw new Error(`No file at ${uri}`)
+    if (!files.has(reachable(uri))) throw new Error(`No file at ${uri}`)
   }),
 }
 
@@ -40,14 +56,20 @@ class File {
     if (files.has(this.uri) && !overwrite) throw coded('ERR_FILE_ALREADY_EXISTS')
     files.set(this.uri, '')
   }
-  write(data) {
-    files.set(this.uri, Buffer.from(data).toString())
+  get exists() {
+    return files.has(this.uri)
+  }
+  write(data, { encoding = 'utf8' } = {}) {
+    files.set(reachable(this.uri), Buffer.from(data, encoding).toString())
+  }
+  textSync() {
+    return files.get(reachable(this.uri))
+  }
+  async text() {
+    return this.textSync()
   }
   async bytes() {
-    return Buffer.from(files.get(this.uri))
-  }
-  delete() {
-    files.delete(this.uri)
+    return Buffer.from(this.textSync())
   }
 }
 
@@ -67,6 +89,6 @@ export const pickerClosed = () =>
 
 export const fileSystem = {
   File,
-  Paths: { cache: { uri: 'file:///cache' } },
+  Paths: { cache: { uri: 'file:///cache' }, document: { uri: 'file:///app' } },
   Directory: { pickDirectoryAsync: jest.fn(async () => folder) },
 }

@@ -1,10 +1,15 @@
-import type { OutgoingFile, SaveOutcome } from '@/lib/file-types'
-import { saveFile, savePdf, shareFile, sharePdf } from '@/lib/files'
+import type { OutgoingFile } from '@/lib/file-types'
+import { ASKS_FOR_FOLDER, saveFile, shareFile } from '@/lib/files'
 import { t } from '@/lib/i18n'
 import { notify } from '@/lib/notify'
-import { confirm } from '../ui/confirm'
+import { choose, confirm } from '../ui/confirm'
 
-async function afterSaving(outcome: SaveOutcome, share: () => Promise<void>): Promise<void> {
+/** iOS drops a system sheet that opens while the question is still closing. */
+const questionClosed = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 400))
+
+/** Saves the file. If access is denied, it explains and offers the share sheet. */
+export async function saveToDevice(file: OutgoingFile): Promise<void> {
+  const outcome = await saveFile(file)
   if (outcome === 'saved') notify(t('File saved'))
   if (outcome !== 'denied') return
   const shares = await confirm({
@@ -15,14 +20,20 @@ async function afterSaving(outcome: SaveOutcome, share: () => Promise<void>): Pr
     yes: t('Share instead'),
   })
   if (!shares) return
-  // iOS drops a share sheet that opens while the question is still closing.
-  await new Promise((resolve) => setTimeout(resolve, 400))
-  await share()
+  await questionClosed()
+  await shareFile(file)
 }
 
-/** Saves into a folder. If access is denied, it explains and offers the share sheet. */
-export const saveOrShare = async (file: OutgoingFile): Promise<void> =>
-  afterSaving(await saveFile(file), () => shareFile(file))
-
-export const savePdfOrShare = async (html: string, fileName: string): Promise<void> =>
-  afterSaving(await savePdf(html, fileName), () => sharePdf(html, fileName))
+/** For a screen with no Share button of its own: Android 11 and later refuse Downloads as a folder. */
+export async function saveOrShare(file: OutgoingFile): Promise<void> {
+  if (!ASKS_FOR_FOLDER) return saveToDevice(file)
+  const answer = await choose({
+    title: t('The file is ready'),
+    message: file.name,
+    yes: t('Share file'),
+    no: t('Save file'),
+  })
+  if (!answer) return
+  await questionClosed()
+  await (answer === 'yes' ? shareFile(file) : saveToDevice(file))
+}

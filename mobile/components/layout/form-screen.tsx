@@ -4,21 +4,27 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { useIsDesk } from '@/lib/desk'
 import type { FormStatus } from '@/lib/form'
-import { t } from '@/lib/i18n'
+import { dotted, t } from '@/lib/i18n'
 import { goToFault, startAtFirstField, useEnterMovesOn, useShortcut } from '@/lib/keys'
 import { isAddressOf, useWarnOnClose } from '@/lib/warn-on-close'
 import { Button } from '../ui/button'
 import { confirm } from '../ui/confirm'
 import { Notice } from '../ui/notice'
 import { Text } from '../ui/text'
+import { RestoredNotice } from './restored-notice'
 import { Screen, type ScreenProps } from './screen'
 
-/** Leaving a half-filled form asks first. */
-export function useLeaveGuard(form: FormStatus): void {
+/** Leaving a half-filled form asks first. Where no question can be put, the form is kept. */
+export function useLeaveGuard(
+  form: FormStatus,
+  { title, subtitle }: Pick<ScreenProps, 'title' | 'subtitle'>,
+): void {
   const navigation = useNavigation()
   const pathname = usePathname()
-  const [isDirty, setDirty] = useState(false)
-  const { watchDirty } = form
+  const [isDirty, setDirty] = useState(Boolean(form.keeper.restored))
+  const { watchDirty, keeper, startKeeping } = form
+  useEffect(() => keeper.name(dotted(title, subtitle)), [keeper, title, subtitle])
+  useEffect(startKeeping, [startKeeping])
   useEffect(() => watchDirty(setDirty), [watchDirty])
   useWarnOnClose(() => isDirty && form.hasUnsavedWork())
   usePreventRemove(isDirty, ({ data }) => {
@@ -31,7 +37,11 @@ export function useLeaveGuard(form: FormStatus): void {
       yes: t('Leave'),
       no: t('Keep editing'),
       danger: true,
-    }).then((leave) => leave && navigation.dispatch(data.action))
+    }).then((leave) => {
+      if (!leave) return
+      form.discard()
+      navigation.dispatch(data.action)
+    })
   })
 }
 
@@ -82,9 +92,10 @@ export function FormScreen({
   summary,
   beside,
   danger,
+  children,
   ...screen
 }: FormScreenProps): ReactElement {
-  useLeaveGuard(form)
+  useLeaveGuard(form, screen)
   useFormKeys(onSave)
   const save = (
     <Button
@@ -119,5 +130,10 @@ export function FormScreen({
       {actions}
     </>
   )
-  return <Screen {...screen} wideFooter footer={footer} />
+  return (
+    <Screen {...screen} wideFooter footer={footer}>
+      <RestoredNotice form={form} />
+      {children}
+    </Screen>
+  )
 }

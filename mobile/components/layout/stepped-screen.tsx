@@ -7,6 +7,7 @@ import { t } from '@/lib/i18n'
 import { Button, ButtonRow } from '../ui/button'
 import { Text } from '../ui/text'
 import { FormFault, FormScreen, useLeaveGuard } from './form-screen'
+import { RestoredNotice } from './restored-notice'
 import { Screen, type ScreenProps } from './screen'
 import { Section } from './section'
 
@@ -86,7 +87,7 @@ function StepByStep({
   beside: _inReview,
   ...screen
 }: SteppedScreenProps): ReactElement {
-  useLeaveGuard(form)
+  useLeaveGuard(form, screen)
   const stepOf = (field: string): number =>
     Math.max(
       0,
@@ -127,6 +128,7 @@ function StepByStep({
       footer={footer}
       underTitle={<Progress steps={steps} current={current} onPress={goTo} />}
     >
+      {current === startAt && <RestoredNotice form={form} />}
       {steps[current]?.content}
     </Screen>
   )

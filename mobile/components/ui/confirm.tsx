@@ -15,24 +15,34 @@ interface Question {
   danger?: boolean
 }
 
+/** Null when the sheet was closed, with neither button. */
+type Answer = { button: 'yes' | 'no'; reason: string } | null
+
 interface Asked extends Question {
   needsReason: boolean
-  answer(reason: string | null): void
+  answer(answer: Answer): void
 }
 
 const asked = createStore<Asked | null>(null)
 
-function ask(question: Question, needsReason: boolean): Promise<string | null> {
+function ask(question: Question, needsReason: boolean): Promise<Answer> {
   asked.get()?.answer(null)
   return new Promise((answer) => asked.set({ ...question, needsReason, answer }))
 }
 
+/** For a question whose two buttons both act. Closing it gives null. */
+export const choose = async (question: Question): Promise<'yes' | 'no' | null> =>
+  (await ask(question, false))?.button ?? null
+
 /** Close any open sheet first: iOS shows one at a time. */
 export const confirm = async (question: Question): Promise<boolean> =>
-  (await ask(question, false)) !== null
+  (await choose(question)) === 'yes'
 
 /** Gives the typed reason, or null if the user backed out. */
-export const askReason = (question: Question): Promise<string | null> => ask(question, true)
+export async function askReason(question: Question): Promise<string | null> {
+  const answer = await ask(question, true)
+  return answer?.button === 'yes' ? answer.reason : null
+}
 
 function QuestionSheet({
   title,
@@ -45,12 +55,12 @@ function QuestionSheet({
 }: Asked): ReactElement {
   const [reason, setReason] = useState('')
   const [error, setError] = useState<string>()
-  const close = (result: string | null): void => {
+  const close = (button: 'yes' | 'no' | null): void => {
     asked.set(null)
-    answer(result)
+    answer(button && { button, reason: reason.trim() })
   }
   const goAhead = (): void =>
-    needsReason && !reason.trim() ? setError(t('This is needed.')) : close(reason.trim())
+    needsReason && !reason.trim() ? setError(t('This is needed.')) : close('yes')
   return (
     <Sheet open title={title} onClose={() => close(null)}>
       {message ? <Text color="muted">{message}</Text> : null}
@@ -65,7 +75,7 @@ function QuestionSheet({
         />
       )}
       <ButtonRow>
-        <Button grow look="outlined" label={no ?? t('Go back')} onPress={() => close(null)} />
+        <Button grow look="outlined" label={no ?? t('Go back')} onPress={() => close('no')} />
         <Button grow look={danger ? 'danger' : 'filled'} label={yes} onPress={goAhead} />
       </ButtonRow>
     </Sheet>

@@ -12,6 +12,8 @@ interface NoticeProps {
   onPress?(): void
   /** Pressing puts it away; else pressing leads somewhere. */
   dismisses?: boolean
+  /** A button at its end, for a notice that is not itself pressed. */
+  action?: ReactElement
 }
 
 const ICONS: Partial<Record<Tone, IconName>> = {
@@ -27,6 +29,7 @@ export function Notice({
   icon,
   onPress,
   dismisses,
+  action,
 }: NoticeProps): ReactElement {
   const { box, color } = TONES[tone]
   const className = clsx(
@@ -39,6 +42,7 @@ export function Notice({
       <Text color={color} className="flex-1">
         {message}
       </Text>
+      {action && <View>{action}</View>}
       {onPress && <Icon name={dismisses ? 'close' : 'chevron-forward'} size={16} color={color} />}
     </>
   )

@@ -43,6 +43,7 @@ function Figures({ broker, from, to }: { broker: Party; from: string; to: string
         <Fact label={t('Other entries')} value={moved('other')} />
       </TotalsPanel>
       <PrintActions
+        partyId={brokerId}
         fileName={`Commission ${broker.name} ${to}`}
         html={async () => {
           const lines = await everyRow<StatementLine>('commission', {

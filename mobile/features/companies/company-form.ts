@@ -47,6 +47,7 @@ export function useCompanyForm(company: MyCompany | null): {
 } {
   const form = useEntryForm({
     schema: companyInput,
+    version: company?.version,
     initial: draftOf(BLANK, company ?? { fyStart: yearStart(today()) }),
   })
   const [{ id, version }] = useState(() => company ?? { id: newId(), version: undefined })

@@ -1,9 +1,12 @@
+import { formatDay } from '@textile/core/dates'
 import type { Invoice } from '@textile/core/invoice'
+import { formatRupees } from '@textile/core/money'
 import { invoiceHtml } from '@textile/core/print/invoice-html'
 import type { ReactElement } from 'react'
 import { PrintActions } from '@/components/document/print-actions'
 import { useCompany } from '@/lib/company'
 import { useGet, useParties } from '@/lib/data'
+import { dotted } from '@/lib/i18n'
 
 export function InvoicePrint({ invoice }: { invoice: Invoice }): ReactElement {
   const company = useCompany()
@@ -13,6 +16,8 @@ export function InvoicePrint({ invoice }: { invoice: Invoice }): ReactElement {
   return (
     <PrintActions
       fileName={`${invoice.number ?? 'Draft'} ${invoice.party.name}`}
+      partyId={invoice.partyId}
+      detail={dotted(formatDay(invoice.date), formatRupees(invoice.total))}
       copies={
         invoice.kind === 'sale' &&
         invoice.type === 'invoice' &&

@@ -28,8 +28,10 @@ import type { InvoiceEntry } from './invoice-form'
 export function useFollowParty({ form, context, before }: InvoiceEntry): void {
   const party = context?.party
   const { setValue, getValues } = form
-  // An order has named its own broker already.
-  const followed = useRef(before?.partyId ?? (getValues('orderId') ? getValues('partyId') : ''))
+  // A saved bill, a restored form and an order have named their own broker already.
+  const followed = useRef(
+    before || form.keeper.restored || getValues('orderId') ? getValues('partyId') : '',
+  )
   useEffect(() => {
     if (!party) return
     if (!getValues('creditDays') || followed.current !== party.id)

@@ -23,6 +23,7 @@ import { WithRecord } from '@/components/layout/with-record'
 import { useAll } from '@/lib/data'
 import { draftOf, setField, usePrefill, useRecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useKnownRecord } from '@/lib/known-record'
 
 const BLANK = {
   name: '',
@@ -57,10 +58,12 @@ function ExpenseField(props: FieldProps<Draft>): ReactElement {
 
 function ItemForm({ item }: { item: Item | null }): ReactElement {
   const initial = draftOf(BLANK, { ...item, ...usePrefill() })
+  const withName = useKnownRecord<Item>('items', 'name', item)
   const form = useRecordForm({
     collection: 'items',
     record: item,
     schema: itemInput,
+    lookAlike: { title: t('An item has this name already'), find: ({ name }) => withName(name) },
     initial,
     toInput,
     title: ({ name }) => dotted(t('Item'), name),

@@ -9,7 +9,7 @@ import {
 import { exact, formatRate, formatRupees, plain, sum, toAmount, typed } from '@textile/core/money'
 import type { Tds } from '@textile/core/tds'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
-import { Fragment, useEffect, useRef, type ReactElement } from 'react'
+import { Fragment, useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { Card, Fact, FigureStrip } from '@/components/data/facts'
 import { Row } from '@/components/data/row'
@@ -90,13 +90,20 @@ export function NewBillScreen(): ReactElement {
     ownGoods: String(ownGoods),
   })
 
-  // Everything unbilled starts ticked, once for each party chosen.
+  // Everything unbilled starts ticked, once for each party chosen. A restored form keeps its ticks.
   const tickedFor = useRef('')
+  const [restored] = useState(form.keeper.restored && { partyId, lines })
   useEffect(() => {
     if (!charges.data || charges.isFetching || tickedFor.current === partyId) return
+    const typedBefore = !tickedFor.current && restored?.partyId === partyId && restored.lines
+    const unbilled = new Set(charges.data.map(({ receiptLineId }) => receiptLineId))
     tickedFor.current = partyId
-    replace(charges.data.map(asAgreed))
-  }, [charges.data, charges.isFetching, partyId, replace])
+    replace(
+      typedBefore
+        ? typedBefore.filter(({ receiptLineId }) => unbilled.has(receiptLineId))
+        : charges.data.map(asAgreed),
+    )
+  }, [charges.data, charges.isFetching, partyId, replace, restored])
 
   const amount = toAmount(sum(lines.map(amountOf)))
   const { data: tds } = useGet<Tds>(

@@ -66,7 +66,11 @@ function IssueDetail({ issue }: { issue: JobIssue }): ReactElement {
       }
       footer={
         number ? (
-          <PrintActions fileName={`${number} ${issue.party.name}`} html={() => issueHtml(issue)} />
+          <PrintActions
+            partyId={issue.partyId}
+            fileName={`${number} ${issue.party.name}`}
+            html={() => issueHtml(issue)}
+          />
         ) : null
       }
     >
@@ -181,6 +185,7 @@ function ReceiptDetail({ receipt }: { receipt: JobReceipt }): ReactElement {
       footer={
         number ? (
           <PrintActions
+            partyId={receipt.partyId}
             fileName={`${number} ${receipt.party.name}`}
             html={() => receiptHtml(receipt)}
           />

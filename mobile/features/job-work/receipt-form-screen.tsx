@@ -70,7 +70,7 @@ function ReceiptForm({
   ].filter((lot) => lot.partyId === partyId)
 
   const wanted = lots.find(({ id }) => id === asked.lotId)
-  const started = useRef(false)
+  const started = useRef(Boolean(form.keeper.restored))
   useEffect(() => {
     if (!wanted || started.current) return
     started.current = true

@@ -121,6 +121,9 @@ export function MoneyForm({
     toInput: (draft) => toInput(kind, draft, bills),
   })
   const draft = form.watch()
+  // The form is made from the bills, so their party is held apart from it, and follows it.
+  if (draft.partyId !== partyId || draft.refund !== refund)
+    setSettling({ partyId: draft.partyId, refund: draft.refund })
   const amount = useField<string, Draft>({ form, name: 'amount' }, () =>
     setField(form, 'amountTyped', true),
   )
@@ -129,15 +132,12 @@ export function MoneyForm({
   const usual = accounts.find(({ key }) => key === (isCash ? 'cash' : 'bank'))
   const { errors } = form.formState
 
-  function settleAnew(change: { partyId?: string; refund?: boolean }): void {
-    setSettling({ partyId, refund, ...change })
-    setField(form, 'ticks', [])
-  }
+  const settleAnew = (): void => setField(form, 'ticks', [])
   function switchTarget(): void {
     setField(form, 'byAccount', !draft.byAccount)
     setField(form, 'partyId', '')
     setField(form, 'forAccountId', '')
-    settleAnew({ partyId: '' })
+    settleAnew()
   }
   function tick(ticks: Tick[]): void {
     if (!draft.amount) setField(form, 'amountTyped', false)
@@ -172,7 +172,7 @@ export function MoneyForm({
                 name="partyId"
                 label={who}
                 type={kind === 'receipt' ? 'customer' : 'supplier'}
-                onChanged={(id) => settleAnew({ partyId: id })}
+                onChanged={settleAnew}
               />
             )}
             {!partyId && (
@@ -262,7 +262,7 @@ export function MoneyForm({
                 ? t("Gives back a buyer's advance or excess.")
                 : t('A supplier gives back our advance or excess.')
             }
-            onChanged={(on) => settleAnew({ refund: on })}
+            onChanged={settleAnew}
           />
         )}
       </Fold>

@@ -35,7 +35,9 @@ export function StatementPanel({ party }: { party: Party }): ReactElement | null
   return (
     <Section icon="document-text-outline" title={t('Statement')}>
       <PeriodFields period={period} onChange={setPeriod} />
-      {isPeriod(period) && <PrintActions html={html} fileName={`Statement ${party.name} ${to}`} />}
+      {isPeriod(period) && (
+        <PrintActions partyId={party.id} html={html} fileName={`Statement ${party.name} ${to}`} />
+      )}
     </Section>
   )
 }

@@ -92,7 +92,11 @@ function VoucherDetail({ voucher }: { voucher: Voucher }): ReactElement {
       removal={status === 'posted' && 'cancel'}
       footer={
         number && (
-          <PrintActions fileName={number} html={() => voucherHtml(voucher, company, party)} />
+          <PrintActions
+            partyId={voucher.partyId}
+            fileName={number}
+            html={() => voucherHtml(voucher, company, party)}
+          />
         )
       }
     >

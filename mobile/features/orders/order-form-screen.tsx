@@ -146,7 +146,7 @@ function OrderForm({ before, values }: { before: Order | null; values: object })
   // A newly chosen party brings its broker.
   const partyId = useWatch({ control: form.control, name: 'partyId' })
   const party = parties.find(({ id }) => id === partyId)
-  const followed = useRef(before?.partyId)
+  const followed = useRef(form.keeper.restored ? partyId : before?.partyId)
   const { setValue } = form
   useEffect(() => {
     if (!party || followed.current === party.id) return

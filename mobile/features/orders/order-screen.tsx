@@ -52,6 +52,7 @@ function OrderDetail({ order }: { order: Order }): ReactElement {
   const toBill = canAdd && isPending(order)
   const print = number ? (
     <PrintActions
+      partyId={order.partyId}
       fileName={`${number} ${order.party.name}`}
       html={() => orderHtml(order, company)}
     />

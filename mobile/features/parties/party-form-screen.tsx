@@ -23,6 +23,7 @@ import { WithRecord } from '@/components/layout/with-record'
 import { useCompany } from '@/lib/company'
 import { draftOf, setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useKnownRecord } from '@/lib/known-record'
 
 const BLANK = {
   name: '',
@@ -176,12 +177,17 @@ function Msme({ form, isNew }: PartProps): ReactElement {
 function PartyForm({ party }: { party: Party | null }): ReactElement {
   const { stateCode } = useCompany()
   const initial = draftOf(BLANK, { stateCode, ...party, ...usePrefill() })
+  const withGstin = useKnownRecord<Party>('parties', 'gstin', party)
   const form = useRecordForm({
     collection: 'parties',
     record: party,
     schema: partyInput,
     initial,
     title: ({ name }) => dotted(t('Party'), name),
+    lookAlike: {
+      title: t('A party has this GSTIN already'),
+      find: ({ gstin }) => withGstin(gstin),
+    },
     // The registration is a choice only where there is a GSTIN.
     toInput: (draft) => ({
       ...draft,

@@ -5,13 +5,14 @@ import { shownColumns, tableLines, totalLine, type ReportSheet } from '@textile/
 import { reportWorkbook, WORKBOOK_TYPE } from '@textile/core/report-workbook'
 import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
-import { saveOrShare, savePdfOrShare } from '@/components/document/save-or-share'
+import { saveToDevice } from '@/components/document/save-or-share'
 import { Button, ButtonRow } from '@/components/ui/button'
 import { Labelled } from '@/components/ui/input'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { requireConnection } from '@/lib/data'
-import { shareFile, sharePdf } from '@/lib/files'
+import { requireConnection, useParties } from '@/lib/data'
+import type { OutgoingFile } from '@/lib/file-types'
+import { pdfFile, shareFile } from '@/lib/files'
 import { dotted, spoken, t } from '@/lib/i18n'
 import { api } from '@/lib/session'
 import { assertFits, readWholeReport, type Format, type Progress } from './report-export'
@@ -51,17 +52,9 @@ function sheetOf(
   }
 }
 
-function fileOf(
-  sheet: ReportSheet,
-  format: Format,
-  name: string,
-): Record<'save' | 'share', () => Promise<unknown>> {
-  if (format === 'pdf') {
-    const html = reportHtml(sheet)
-    return { save: () => savePdfOrShare(html, name), share: () => sharePdf(html, name) }
-  }
-  const file = { name: `${name}.xlsx`, mimeType: WORKBOOK_TYPE, data: reportWorkbook(sheet) }
-  return { save: () => saveOrShare(file), share: () => shareFile(file) }
+async function fileOf(sheet: ReportSheet, format: Format, name: string): Promise<OutgoingFile> {
+  if (format === 'pdf') return pdfFile(reportHtml(sheet), name)
+  return { name: `${name}.xlsx`, mimeType: WORKBOOK_TYPE, data: reportWorkbook(sheet) }
 }
 
 const nextPaint = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 100))
@@ -84,6 +77,7 @@ function ProgressBar({ read, of }: Progress): ReactElement {
 export function ExportSheet(props: ExportSheetProps): ReactElement {
   const { listing, report, query, onClose } = props
   const [progress, setProgress] = useState<Progress | null>(null)
+  const { data: parties } = useParties()
   const isOpen = useRef(true)
   useEffect(() => {
     isOpen.current = true
@@ -102,15 +96,19 @@ export function ExportSheet(props: ExportSheetProps): ReactElement {
       if (!pages) return
       await nextPaint()
       const sheet = sheetOf(props, pages)
-      const file = fileOf(
+      const file = await fileOf(
         sheet,
         format,
         [sheet.title, report.asked.to, report.asked.names.partyId ?? sheet.firm].join(' '),
       )
+      if (!isOpen.current) return
       // iOS shows one sheet at a time, and a question about file access may follow.
       onClose()
       await nextPaint()
-      await file[how]()
+      const phone = parties?.find(({ id }) => id === query.partyId)?.phone
+      await (how === 'save'
+        ? saveToDevice(file)
+        : shareFile(file, { phone, detail: sheet.subtitle }))
     } finally {
       setProgress(null)
     }

@@ -3,12 +3,10 @@ import { formatQty } from '@textile/core/money'
 import { say } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { MAX_EXPORT_ROWS, type Report } from '@textile/core/report'
+import { assertFitsPdf } from '@/lib/report-rows'
 import type { Params } from './report-params'
 
 export type Format = 'excel' | 'pdf'
-
-/** A PDF is laid out on the phone, and 10,000 rows are some 250 pages. */
-const MAX_ROWS: Record<Format, number> = { excel: MAX_EXPORT_ROWS, pdf: 10_000 }
 
 export interface Progress {
   read: number
@@ -17,13 +15,12 @@ export interface Progress {
 }
 
 export function assertFits(rows: number, format: Format): void {
-  if (rows <= MAX_ROWS[format]) return
-  const max = formatQty(MAX_ROWS[format])
+  if (format === 'pdf') return assertFitsPdf(rows)
+  if (rows <= MAX_EXPORT_ROWS) return
+  const max = formatQty(MAX_EXPORT_ROWS)
   throw invalid(
     'tooManyRows',
-    format === 'pdf'
-      ? say('A PDF holds {{max}} rows at most. Choose a shorter period, or Excel.', { max })
-      : say('An export holds {{max}} rows at most. Choose a shorter period.', { max }),
+    say('An export holds {{max}} rows at most. Choose a shorter period.', { max }),
   )
 }
 

@@ -103,7 +103,7 @@ export function sums(steps: Fact[], total: Fact): Html {
   const row = ([name, value]: Fact, style = ''): Html =>
     html`<tr class="${style}">
       <td>${name}</td>
-      <td>${value}</td>
+      <td class="figure">${value}</td>
     </tr>`
   return html`<table class="sums">
     ${given(steps).map((step) => row(step))} ${row(total, 'total')}

@@ -18,6 +18,7 @@ const ENTITIES: Record<string, string> = {
   '"': '&quot;',
   "'": '&#39;',
 }
+const CHARACTERS = new Map(Object.entries(ENTITIES).map(([sign, entity]) => [entity, sign]))
 
 function render(content: Content): string {
   if (content instanceof Html) return content.toString()
@@ -25,6 +26,10 @@ function render(content: Content): string {
   if (content === null || content === undefined || typeof content === 'boolean') return ''
   return String(content).replace(/[&<>"']/g, (character) => ENTITIES[character] ?? '')
 }
+
+/** The text that `html` escaped. */
+export const unescaped = (markup: string): string =>
+  markup.replace(/&#?\w+;/g, (entity) => CHARACTERS.get(entity) ?? entity)
 
 export const isBlank = (content: Content): boolean => render(content).trim() === ''
 

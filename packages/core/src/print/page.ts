@@ -1,4 +1,4 @@
-import { cssString, html, trusted, type Content } from './html'
+import { cssString, html, trusted, unescaped, type Content } from './html'
 import { PAPER, STYLES } from './styles'
 
 export interface Page {
@@ -11,13 +11,14 @@ export interface Page {
   landscape?: boolean
 }
 
+const FOOT = 'font-size: 7pt; font-family: sans-serif; color: #515a68'
+
 /** A whole A4 document. It loads nothing and runs nothing. */
 export function page({ title, sheets, stamp, landscape }: Page): string {
-  const foot = 'font: 7pt sans-serif; color: #515a68'
   const paper = `@page {
     size: A4 ${landscape ? 'landscape' : 'portrait'}; margin: ${PAPER.margin}pt;
-    @bottom-left { content: ${cssString(title)}; ${foot} }
-    @bottom-right { content: "Page " counter(page) " of " counter(pages); ${foot} }
+    @bottom-left { content: ${cssString(title)}; ${FOOT} }
+    @bottom-right { content: "Page " counter(page) " of " counter(pages); ${FOOT} }
   }`
   return html`<!doctype html>
     <html lang="en-IN">
@@ -49,4 +50,18 @@ export function paperOf(document: string): { width: number; height: number; marg
   const { width, height } = PAPER
   const turned = /size: A4 (\w+)/.exec(document.slice(document.indexOf('<style>')))?.[1]
   return turned === 'landscape' ? { ...PAPER, width: height, height: width } : PAPER
+}
+
+export const titleOf = (document: string): string =>
+  unescaped(/<title>([^<]*)/.exec(document)?.[1] ?? '')
+
+/** The foot of a document's pages as markup, for takumi-pdf, which reads no `@page`. */
+export function footerOf(document: string): string {
+  const row = `display: flex; gap: 12pt; width: 100%; padding: 0 ${PAPER.margin}pt; ${FOOT}`
+  return html`<div style="${row}">
+    <div style="flex: 1; min-width: 0; overflow: hidden; white-space: nowrap">
+      ${titleOf(document)}
+    </div>
+    <div>Page <span class="pageNumber"></span> of <span class="totalPages"></span></div>
+  </div>`.toString()
 }

@@ -53,6 +53,8 @@ export function reportHtml({
     lines.filter((line) => line !== total),
     {
       dense: width > TURNED * 0.9,
+      // With very many columns the table shrinks, since what passes the page's edge is lost.
+      scale: Math.min(1, (TURNED * 1.1) / width),
       rowStyle: ({ kind, cells }) =>
         kind === 'group' ? 'heading' : kind === 'subtotal' || cells.strong ? 'strong' : undefined,
     },
@@ -69,8 +71,7 @@ export function reportHtml({
             cellText(column, value, translate),
           ]),
         ),
-        // With very many columns the table shrinks, since what passes the page's edge is lost.
-        html`<div style="zoom: ${Math.min(1, (TURNED * 1.2) / width).toFixed(2)}">${rows}</div>`,
+        rows,
         notes.map((note) => notice(note)),
       ],
     ],

@@ -15,15 +15,19 @@ export interface Column<Row> {
 export interface TableOptions<Row> {
   /** Smaller type, for many columns. */
   dense?: boolean
+  /** Below 1, a dense table's type is that much smaller again. */
+  scale?: number
   /** `heading` opens a group and `strong` is a subtotal. */
   rowStyle?(row: Row): 'heading' | 'strong' | undefined
 }
+
+const DENSE_POINTS = 7.5
 
 /** A table whose headings repeat on every page. */
 export function table<Row>(
   all: Column<Row>[],
   rows: Row[],
-  { dense, rowStyle }: TableOptions<Row> = {},
+  { dense, scale = 1, rowStyle }: TableOptions<Row> = {},
 ): Html {
   const shown = all.filter(
     (column) => !column.optional || rows.some((row, index) => !isBlank(column.cell(row, index))),
@@ -32,7 +36,8 @@ export function table<Row>(
     html`<tr class="${style}">
       ${shown.map((column) => html`<td class="${column.kind}">${of(column)}</td>`)}
     </tr>`
-  return html`<table class="rows ${dense && 'dense'}">
+  const size = dense && `font-size: ${(DENSE_POINTS * scale).toFixed(2)}pt`
+  return html`<table class="rows ${dense && 'dense'}" style="${size}">
     <thead>
       <tr>
         ${shown.map(({ kind, heading }) => html`<th class="${kind}">${heading}</th>`)}
