@@ -40,9 +40,9 @@ test('grey goes from its purchase through two mills and their bills to a sale', 
   await sendTo(phone, 'Indra Dyeing', 'Dyeing', { 'Job rate': '10', 'Allowed shrinkage': '8' })
   await phone.shot('job-issue')
   await phone.tap('PDF')
-  await expect
-    .poll(phone.printed)
-    .toMatch(/Original for consignee[^]*Duplicate for transporter[^]*Triplicate for consigner/)
+  expect(await phone.printed()).toMatch(
+    /Original for consignee[^]*Duplicate for transporter[^]*Triplicate for consigner/,
+  )
 
   await phone.tap('Receive from mill')
   await phone.fill({ 'Their challan no.': 'ID-1' })
@@ -52,6 +52,9 @@ test('grey goes from its purchase through two mills and their bills to a sale', 
   await phone.tap(/^Tick takas/)
   await phone.fill({ 'Finished length of taka 1': '91', 'Finished length of taka 2': '89' })
   await phone.pick('Fresh item', 'Dyed Georgette')
+  await phone.page.reload()
+  await phone.see('Brought back')
+  await phone.tap('Next')
   await phone.see(/Shrinkage 20 m \(10%\) · 8% allowed · 4 m over/)
   await phone.shot('job-receipt-goods')
   await phone.tap('Save')
@@ -76,6 +79,7 @@ test('grey goes from its purchase through two mills and their bills to a sale', 
 
   await phone.open(`/job-bills/new?partyId=${dyer.id}`)
   await phone.fill({ 'Their bill no.': 'ID-B-1', 'Billed rate': '10.5' })
+  await phone.page.reload()
   await phone.see('₹90.00 more than agreed')
   await phone.shot('job-bill')
   await phone.tap('Save')

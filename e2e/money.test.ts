@@ -150,7 +150,7 @@ test("a party's screen splits its opening balance, allocates an advance and prin
   await phone.see('of ₹21,000.00')
   await phone.tap('PDF')
   expect(await phone.printed()).toMatch(
-    /Statement of account[^]*5,000\.00 Dr[^]*26,000\.00 Dr[^]*20,000\.00 Dr[^]*Our bills unpaid/,
+    /Statement of account[^]*5,000\.00 Dr[^]*26,000\.00 Dr[^]*20,000\.00 Dr[^]*Our bills unpaid/i,
   )
   await phone.text('Balance ₹20,000.00 Dr').scrollIntoViewIfNeeded()
   await phone.shot('party-ledger')

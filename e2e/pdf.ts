@@ -14,7 +14,7 @@ export function readPdf(bytes) {
     .toString()
     .split('\f')
     .slice(0, -1)
-    .map((page) => page.replace(/\s+/g, ' ').trim())
+    .map((page) => page.replace(/[\s\u200e]+/g, ' ').trim())
   return {
     pages,
     text: pages.join(' '),
