@@ -63,6 +63,7 @@ export interface Fault {
   /** Empty when the fault is about no one field. */
   field: string
   message: string
+  error?: unknown
 }
 
 /** What a screen's frame needs of its form. */
@@ -178,7 +179,11 @@ export function useEntryForm<Draft extends FieldValues, Input>({
     } catch (error) {
       keeper.resume()
       mark([
-        { field: (error instanceof Refusal && error.extra.field) || '', message: messageOf(error) },
+        {
+          field: (error instanceof Refusal && error.extra.field) || '',
+          message: messageOf(error),
+          error,
+        },
       ])
     } finally {
       saving.current = false

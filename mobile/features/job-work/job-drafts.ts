@@ -1,5 +1,5 @@
 import { today } from '@textile/core/dates'
-import type { Item, Unit } from '@textile/core/item'
+import { isCounted, isPieceUnit, type Item, type Unit } from '@textile/core/item'
 import { workedLine } from '@textile/core/job-outcome'
 import type {
   Grade,
@@ -11,7 +11,8 @@ import type {
   ReceiptLineInput,
 } from '@textile/core/job-work'
 import { exact, plain, sum, typed } from '@textile/core/money'
-import { BLANK_MEASURE } from '@/components/document/measure-fields'
+import { BLANK_MEASURE } from '@/components/document/measure-draft'
+import { NOT_OFFERED } from '@/components/document/offered'
 import { draftOf, type RecordForm } from '@/lib/form'
 import { dotted } from '@/lib/i18n'
 import { newId } from '@/lib/new-id'
@@ -40,6 +41,7 @@ const BLANK_LOT = {
   ...{ fromLotId: '', fromReceiptLineId: '', reprocessOfLotId: '' },
   ...BLANK_MEASURE,
   ...BLANK_TERMS,
+  offered: NOT_OFFERED,
 }
 const BLANK_CHALLAN = { partyId: '', date: '', challanNo: '', remarks: '', ...BLANK_TRANSPORT }
 const BLANK_ISSUE = {
@@ -54,7 +56,12 @@ const BLANK_ISSUE = {
 export type IssueDraft = typeof BLANK_ISSUE
 export type IssueForm = RecordForm<IssueDraft, JobIssueInput>
 
-export const lotDraft = (values?: object): typeof BLANK_LOT => typedDraft(BLANK_LOT, values)
+/** A saved lot has its terms, and one sent back to be done again is free. Any other follows its mill. */
+export function lotDraft(values?: object): typeof BLANK_LOT {
+  const lot = typedDraft(BLANK_LOT, values)
+  const to = lot.id || lot.reprocessOfLotId ? null : ''
+  return { ...lot, offered: { itemId: lot.itemId, to, values: {} } }
+}
 
 export function issueDraft(values: object): IssueDraft {
   const draft = draftOf({ ...BLANK_ISSUE, date: today() }, values)
@@ -175,16 +182,23 @@ export function queuedGoods(
 export function tickedTotals(
   lot: LotView,
   ticked: Map<number, string>,
+  outputUnit: Unit,
 ): { takaNos: number[]; clearedQty: string; takas: string[]; qty: string } {
   const takaNos = [...ticked.keys()].sort((a, b) => a - b)
   const takas = takaNos.map((no) => typed(ticked.get(no))).filter((length) => exact(length).gt(0))
   const grey = sum(takaNos.map((no) => lot.takas[no - 1]))
     .times(lot.fold ?? 100)
     .div(100)
+  // Boxes or sets are not told by the takas, so their count is typed.
+  const made = isCounted(outputUnit)
+    ? exact(isPieceUnit(outputUnit) ? takaNos.length : 0)
+    : sum(takas)
   return {
     takaNos,
     takas,
-    clearedQty: takaNos.length ? plain(grey.toDecimalPlaces(3)) : '',
-    qty: takas.length ? plain(sum(takas)) : '',
+    clearedQty: takaNos.length
+      ? plain(isPieceUnit(lot.unit) ? takaNos.length : grey.toDecimalPlaces(3))
+      : '',
+    qty: made.isZero() ? '' : plain(made),
   }
 }

@@ -1,3 +1,4 @@
+import { isCounted, isPieceUnit, type Unit } from '@textile/core/item'
 import {
   GRADE_NAMES,
   GRADES,
@@ -6,7 +7,7 @@ import {
   type LotView,
 } from '@textile/core/job-work'
 import { formatQty, plain } from '@textile/core/money'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { useFieldArray, useWatch } from 'react-hook-form'
 import { View } from 'react-native'
 import { LineCard } from '@/components/document/line-card'
@@ -30,7 +31,7 @@ interface LineProps {
 }
 
 /** Typing a finished length ticks its taka. The line's totals follow. */
-function TakaTicks({ form, index, lot }: LineProps): ReactElement {
+function TakaTicks({ form, index, lot, unit }: LineProps & { unit: Unit }): ReactElement {
   const at = `lines.${index}` as const
   const [own] = useState(() => form.getValues(at))
   const [ticked, setTicked] = useState(
@@ -41,13 +42,20 @@ function TakaTicks({ form, index, lot }: LineProps): ReactElement {
     if (length === null) next.delete(no)
     else next.set(no, length)
     setTicked(next)
-    const { takaNos, clearedQty, takas, qty } = tickedTotals(lot, next)
+    const { takaNos, clearedQty, takas, qty } = tickedTotals(lot, next, unit)
     setField(form, `${at}.takaNos`, takaNos)
     setField(form, `${at}.clearedQty`, clearedQty)
     setField(form, `${at}.outputs.0.takas`, takas.length === takaNos.length ? takas : [])
     setField(form, `${at}.outputs.0.pieces`, takaNos.length ? String(takaNos.length) : '')
     setField(form, `${at}.outputs.0.qty`, qty)
   }
+  // The fresh item, and so its unit, may be chosen after the ticks.
+  const tickedIn = useRef(unit)
+  useEffect(() => {
+    if (tickedIn.current !== unit && ticked.size && !own.id)
+      setField(form, `${at}.outputs.0.qty`, tickedTotals(lot, ticked, unit).qty)
+    tickedIn.current = unit
+  })
   const open = lot.takas
     .map((length, place) => ({ length, no: place + 1 }))
     .filter(({ no }) => own.takaNos.includes(no) || !lot.closedTakaNos.includes(no))
@@ -120,7 +128,9 @@ export function ReceiptLineCard({
       onRemove={onRemove}
     >
       <Text color="muted">{dotted(lot.itemName, lot.design, lot.shade, lot.process)}</Text>
-      {lot.takas.length > 0 && <TakaTicks {...props} />}
+      {lot.takas.length > 0 && (isPieceUnit(lot.unit) || !isCounted(lot.unit)) && (
+        <TakaTicks {...props} unit={unit} />
+      )}
       <View className="flex-row items-end gap-3">
         <NumberField
           grow
@@ -140,6 +150,8 @@ export function ReceiptLineCard({
       </View>
       {outputs.fields.map(({ key, grade }, place) => {
         const output = `${at}.outputs.${place}` as const
+        const outputUnit = itemOf(line.outputs[place]?.itemId)?.unit
+        const isByPiece = isPieceUnit(outputUnit)
         const labels = {
           fresh: [t('Fresh item'), t('Fresh quantity')],
           seconds: [t('Seconds item'), t('Seconds quantity')],
@@ -166,8 +178,11 @@ export function ReceiptLineCard({
                   form={form}
                   name={`${output}.qty`}
                   label={labels[1]}
-                  suffix={itemOf(line.outputs[place]?.itemId)?.unit}
-                  onChanged={() => setField(form, `${output}.takas`, [])}
+                  suffix={outputUnit}
+                  onChanged={() => {
+                    setField(form, `${output}.takas`, [])
+                    if (isByPiece) setField(form, `${output}.pieces`, '')
+                  }}
                 />
                 {grade !== 'fresh' && lot.ownGoods ? (
                   <NumberField
@@ -177,7 +192,7 @@ export function ReceiptLineCard({
                     label={t('Worth per unit')}
                   />
                 ) : null}
-                {grade === 'fresh' || lot.chargeOn === 'pieces' ? (
+                {(grade === 'fresh' || lot.chargeOn === 'pieces') && !isByPiece ? (
                   <NumberField
                     grow
                     whole
@@ -228,13 +243,15 @@ export function ReceiptLineCard({
             label={t('Returned unprocessed')}
             suffix={lot.unit}
           />
-          <NumberField
-            grow
-            whole
-            form={form}
-            name={`${at}.unprocessedPieces`}
-            label={t('Unprocessed pieces')}
-          />
+          {!isPieceUnit(lot.unit) && (
+            <NumberField
+              grow
+              whole
+              form={form}
+              name={`${at}.unprocessedPieces`}
+              label={t('Unprocessed pieces')}
+            />
+          )}
         </FieldRow>
         <NumberField
           form={form}

@@ -10,6 +10,7 @@ import type {
 } from './invoice'
 import { calculateInvoice, isZeroRated, placeOfSupplyOf } from './invoice-tax'
 import type { ItemInput } from './item'
+import { assertCounts, countFault } from './measure'
 import { letterheadOf, type PartyInput } from './party'
 import { say } from './phrase'
 import { invalid } from './refusal'
@@ -92,14 +93,14 @@ export const partyCopy = (party: PartyInput): Invoice['party'] => ({
 
 type Terms = Pick<
   Invoice,
-  'company' | 'party' | 'placeOfSupply' | 'withoutPayment' | 'reverseCharge'
+  'company' | 'party' | 'placeOfSupply' | 'withoutPayment' | 'sezNotAuthorised' | 'reverseCharge'
 >
 
 function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
   const { before, bill } = context
   if (bill) {
-    const { company, party, placeOfSupply, withoutPayment, reverseCharge } = bill
-    return { company, party, placeOfSupply, withoutPayment, reverseCharge }
+    const { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge } = bill
+    return { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge }
   }
   const posted = before?.status === 'posted' && !input.refreshParty ? before : null
   const company = posted?.company ?? letterheadOf(context.company)
@@ -107,6 +108,13 @@ function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
   const withoutPayment =
     input.withoutPayment && input.kind === 'sale' && isZeroRated(party.registration)
   const { kind, reverseCharge } = input
+  const sezNotAuthorised = input.sezNotAuthorised && kind === 'sale' && party.registration === 'sez'
+  if (sezNotAuthorised && withoutPayment)
+    throw invalid(
+      'mustBearTax',
+      say('A letter of undertaking covers only authorised operations.'),
+      'withoutPayment',
+    )
   if (reverseCharge && !company.gstin) {
     throw invalid(
       'unregistered',
@@ -127,7 +135,7 @@ function termsOf(input: InvoiceInput, context: InvoiceContext): Terms {
     reverseCharge,
     placeOfSupply: followed ? null : input.placeOfSupply,
   })
-  return { company, party, placeOfSupply, withoutPayment, reverseCharge }
+  return { company, party, placeOfSupply, withoutPayment, sezNotAuthorised, reverseCharge }
 }
 
 /** The phone's review and the server's posting both come from here, so they cannot differ. */
@@ -146,6 +154,13 @@ export function drawUpInvoice(input: InvoiceInput, context: InvoiceContext): Dra
       pieces: line.takas.length || line.pieces,
     }
   })
+  // What was billed in parts can be taken back in parts.
+  const miscounted = new Set(bill?.lines.filter(countFault).map(({ id }) => id))
+  assertCounts(
+    copied,
+    (line) => (miscounted.has(line.againstLineId ?? '') ? undefined : line),
+    context.before?.status === 'posted' ? context.before.lines : [],
+  )
   const figures = calculateInvoice({
     ...input,
     ...terms,

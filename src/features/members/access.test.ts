@@ -17,7 +17,7 @@ const EXPECTED = {
     GET /report-views, POST /report-views, DELETE /report-views/{id}`,
   member: `GET ~*, GET ~/open-items*, GET ~/settlements*, GET ~/opening-split, GET ~/line-hint, GET ~/portal,
     GET ~/job-lots, GET /job-lots/{id}, GET ~/job-parties, GET ~/job-terms, GET ~/job-charges,
-    GET /invoices/{id}/msme, GET /parties/{id}/msme, GET ~/audit/entries/{seq}`,
+    GET /invoices/{id}/notes, GET /invoices/{id}/msme, GET /parties/{id}/msme, GET ~/audit/entries/{seq}`,
   canAdd: `PUT /invoices/{id}/draft, POST ~/allocations, POST ~/returns/gstr2b,
     GET ~/imports/template, POST ~/imports/preview, POST ~/imports,
     GET ~/job-tds, POST /job-issues/{id}/lot-note, POST /job-receipts/{id}/sale, POST /job-bills/{id}/claim,
@@ -25,7 +25,7 @@ const EXPECTED = {
     POST /invoices/{id}/einvoice/upload, POST ~/einvoice/upload, POST ~/einvoice/results, POST ~/ewaybill/upload,
     GET ~/held-numbers, PUT ~/held-numbers/claim, DELETE ~/held-numbers/claim`,
   canEdit: `POST /orders/{id}/close*, POST /orders/{id}/reopen*, POST /invoices/{id}/einvoice/restore,
-    POST ~/allocations/undo, POST /vouchers/{id}/bounce, POST /vouchers/{id}/bounce/undo,
+    POST /invoices/{id}/gstin, POST ~/allocations/undo, POST /vouchers/{id}/bounce, POST /vouchers/{id}/bounce/undo,
     GET ~/audit/lost-edits`,
   canDelete: `POST /invoices/{id}/cancel`,
   canViewReports: `GET ~/home, GET ~/check, GET ~/audit/verify, GET ~/audit/download,
@@ -40,7 +40,7 @@ const EXPECTED = {
 /** Each has the five usual routes. */
 const COLLECTIONS = `parties*, invoices*, orders*, brokerage-bills*, statutory-figures*, items, accounts, vouchers, opening-bills,
   stock-entries, commission-terms, tds-deductions, gst-returns, agency-bills, agency-payments, agency-invoices,
-  job-issues, job-receipts, job-bills`
+  job-issues, job-receipts, job-bills, signing-keys`
 
 /** Each can have an e-way bill. */
 const CONSIGNMENTS = ['invoices', 'job-issues', 'job-receipts']

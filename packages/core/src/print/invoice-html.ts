@@ -1,7 +1,7 @@
 import type { Company } from '../company'
 import { formatDay, formatMoment } from '../dates'
-import type { Invoice, InvoiceLine } from '../invoice'
-import { foldedLength } from '../measure'
+import { isSelfInvoice, type Invoice, type InvoiceLine } from '../invoice'
+import { foldedLength, lengthUnit } from '../measure'
 import { formatQty, plain } from '../money'
 import { stateName } from '../states'
 import {
@@ -22,7 +22,7 @@ import {
 } from './blocks'
 import { html, type Content } from './html'
 import { designAndShade, hsnTable, linesTable, totals } from './invoice-figures'
-import { cautions, endorsement, isSelfInvoice, noteReason, printedTitle } from './invoice-wording'
+import { cautions, endorsement, noteReason, printedTitle } from './invoice-wording'
 import { COPIES, page } from './page'
 import { takaGrid } from './table'
 
@@ -91,7 +91,9 @@ function portalFacts(invoice: Invoice): Fact[] {
 
 /** Who, when and how it travels; the signed QR stands beside them, on the first page. */
 function particulars(invoice: Invoice, extras: InvoiceExtras): Content {
-  const { irn, signedQr } = invoice
+  const { irn } = invoice
+  // A cancelled IRN's QR would still scan as good.
+  const signedQr = invoice.irnCancelled ? null : invoice.signedQr
   const who = together(
     signedQr
       ? boxes(parties(invoice), documentFacts(invoice, extras))
@@ -137,7 +139,7 @@ function billSheet(invoice: Invoice, company: Company, extras: InvoiceExtras): C
 function takaCaption(line: InvoiceLine, index: number): Content {
   const { takas, fold, qty, unit } = line
   const counted = `${takas.length} ${takas.length === 1 ? 'taka' : 'takas'}`
-  const measured = `${counted}, ${formatQty(foldedLength(line) ?? qty)} ${unit === 'kg' ? 'kg' : 'm'}`
+  const measured = `${counted}, ${formatQty(foldedLength(line) ?? qty)} ${lengthUnit(unit)}`
   const billed = fold && `L${plain(fold)}, billed ${formatQty(qty)} ${unit}`
   const notes = [designAndShade(line), measured, billed].filter(Boolean).join(' · ')
   return html`<b>${index + 1}. ${line.itemName}</b> · ${notes}`
