@@ -32,6 +32,7 @@ import { WithRecord } from '@/components/layout/with-record'
 import { useAll } from '@/lib/data'
 import { draftOf, setField, usePrefill, useRecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useKnownRecord } from '@/lib/known-record'
 
 const BLANK = {
   name: '',
@@ -76,9 +77,11 @@ function ExpenseField(props: FieldProps<Draft>): ReactElement {
 function ItemForm({ item }: { item: Item | null }): ReactElement {
   const noOpening = exact(item?.openingQty).isZero() && { openingQty: '', openingRate: '' }
   const initial = draftOf(BLANK, { ...item, ...noOpening, ...usePrefill() })
+  const withName = useKnownRecord<Item>('items', 'name', item)
   const form = useRecordForm({
     collection: 'items',
     record: item,
+    lookAlike: { title: t('An item has this name already'), find: ({ name }) => withName(name) },
     schema: costed.pipe(withRules(itemInput, (input) => assertOpeningCount(input, item))),
     initial,
     toInput,
