@@ -13,7 +13,7 @@ import { Button, ButtonRow } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
 import { Text } from '@/components/ui/text'
 import { useCan } from '@/lib/company'
-import { requireConnection } from '@/lib/data'
+import { requireConnection, useParties } from '@/lib/data'
 import { printHtml, sharePdf } from '@/lib/files'
 import { dotted, spoken, t } from '@/lib/i18n'
 import { messageOf, notify } from '@/lib/notify'
@@ -32,6 +32,7 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
   const { ewbNo, validUntil, typed } = bill
   const live = hasLiveEwayBill(document, now)
   const vehicleNo = bill.legs.at(-1)?.vehicleNo
+  const phone = useParties().data?.find(({ id }) => id === document.partyId)?.phone
   const html = (): string => ewayBillHtml(bill, document.irn ?? null)
   const open = (screen: string) => (): void => router.push(`/portal${address}/${screen}`)
   const standing: BadgeProps = status.doubts.some(
@@ -81,7 +82,9 @@ function Made({ address, document, status, bill }: PanelProps & { bill: EwayBill
           look="outlined"
           icon="share-outline"
           label={t('Share')}
-          onPress={() => requireConnection().then(() => sharePdf(html(), `EWB ${ewbNo}`))}
+          onPress={() =>
+            requireConnection().then(() => sharePdf(html(), `EWB ${ewbNo}`, { phone }))
+          }
         />
       </ButtonRow>
       {canAdd && direct && live && (

@@ -102,6 +102,19 @@ describe.each(RELEASES)('what $version stored', ({ version, migrations }) => {
     expect(groups).toMatchObject([{ outcome: 'removed', records: [{ id: party.id }] }])
   })
 
+  test.runIf(version === '0.2.0')(
+    'a bill that the portal holds otherwise goes back to that',
+    async () => {
+      const { document_id: id } = JSON.parse(stored.portal_states).find((state) => state.other_irn)
+      const restored = await owner.post(`/invoices/${id}/einvoice/restore`)
+      expect(restored).toMatchObject({
+        irn: expect.any(String),
+        freight: '0.00',
+        lines: [{ qty: '302.400' }],
+      })
+    },
+  )
+
   test('its backup loads onto a new server', async () => {
     await loadBackupCommand(other.services, [fileOf('backup.gz'), 'heir@example.com'], ignore)
     const billed = JSON.parse(stored.invoices).filter((row) => row.company_id === backup.company_id)
