@@ -4,7 +4,7 @@ import { usualSide, type Party } from '@textile/core/party'
 import { say, type Phrase } from '@textile/core/phrase'
 import { invalid } from '@textile/core/refusal'
 import { openingBillInput, type OpeningBill, type OpeningBillInput } from '@textile/core/settlement'
-import { and, eq, ilike, sql } from 'drizzle-orm'
+import { and, eq, ilike, sql, type SQL } from 'drizzle-orm'
 import { z } from 'zod'
 import type { Books } from '../../books/books'
 import type { Source } from '../../books/ledger'
@@ -19,7 +19,7 @@ import {
   settlementsOf,
   type Settlement,
 } from '../../books/settlements'
-import { findRepeat } from '../../books/repeated-bills'
+import { findRepeat, ledgersOf } from '../../books/repeated-bills'
 import { containing } from '../../db/sql'
 import { parsed } from '../../http/errors'
 import { postOpening } from './opening-balance'
@@ -59,12 +59,22 @@ async function assertFits(
   if (before && before.partyId !== bill.partyId)
     throw invalid('otherParty', say('An opening bill cannot move to another party.'), 'partyId')
   if (bill.date >= company.fyStart) throw invalid('notOpening', notOpening(company), 'date')
-  const others = sql`select number from opening_bills where company_id = ${company.id} and party_id = ${bill.partyId} and id <> ${bill.id}
-    and date between ${yearStart(bill.date)} and ${yearEnd(bill.date)}`
+  const [ledgers, from, to] = [
+    ledgersOf(company.id, bill.partyId),
+    yearStart(bill.date),
+    yearEnd(bill.date),
+  ]
+  // A customer's bills bear our numbers and a supplier's its own, so only those of one side can meet.
+  const isCustomer = (id: unknown): SQL =>
+    sql`(select type = 'customer' from parties where company_id = ${company.id} and id = ${id})`
+  const others = sql`select number from opening_bills b where company_id = ${company.id} and party_id in ${ledgers}
+      and id <> ${bill.id} and date between ${from} and ${to} and ${isCustomer(sql`b.party_id`)} = ${isCustomer(bill.partyId)}
+    union all select supplier_no from invoices where company_id = ${company.id} and party_id in ${ledgers} and kind = 'purchase'
+      and type = 'invoice' and status = 'posted' and supplier_date between ${from} and ${to} and not ${isCustomer(bill.partyId)}`
   if (await findRepeat(db, { bill, before, others }))
     throw invalid(
       'repeatedBill',
-      say('This party already has an opening bill with this number.'),
+      say('The books have a bill of this party with this number already.'),
       'number',
     )
 }
