@@ -107,12 +107,13 @@ test('a refused bill stays kept, and one saved in another tab is not saved again
   for (const name of ['Next', 'Save']) await phone.tap(name)
   await phone.see('Refused.')
 
-  const tab = await phone.newTab(NEW_BILL)
+  const tab = await phone.newTab('/')
+  await tab.tapRow('Not saved yet')
   await tab.see(BACK)
   await finishBill(tab)
   await tab.see('is saved')
   await phone.tap('Save')
-  await phone.see('This was saved already')
+  await phone.see('Another tab has saved this form')
   expect(await invoicesOf(books)).toHaveLength(1)
 })
 
@@ -168,4 +169,73 @@ test('a form is kept for its own user and company only, and a login never', asyn
     await phone.seeNo(BACK)
   }
   expect(await keptForms(phone)).toBe(1)
+})
+
+test('a second tab starts its own bill, and each row on Home opens its own', async () => {
+  const { books, phone } = await halfFilledBill()
+  await books.party('customer', '24', { name: 'Bharat Textiles' })
+  await expect.poll(() => keptForms(phone)).toBe(1)
+  const tab = await phone.newTab(NEW_BILL)
+  await tab.pick('Customer', 'Bharat Textiles')
+  await tab.seeNo(BACK)
+  await expect.poll(() => keptForms(phone)).toBe(2)
+  await phone.page.reload()
+  await phone.see('New · Ambika Cloth')
+  await tab.open('/')
+  await tab.tapRow('Not saved yet: Sale invoice · New · Ambika Cloth')
+  await tab.see(BACK)
+  await tab.see('New · Ambika Cloth')
+})
+
+test('a return is not brought back unasked at a rate that a later note has changed', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party(), await books.item()]
+  const bill = await books.sell(buyer, [[cloth, '100', '100']])
+  const phone = await newPhone(books, { path: `/invoices/new?against=${bill.id}&reason=return` })
+  await phone.tap('Next')
+  await phone.fill({ Quantity: '50' })
+  await expect.poll(() => keptForms(phone)).toBe(1)
+  await books.sell(buyer, [[cloth, '100', '10']], { type: 'debitNote', againstId: bill.id })
+  await phone.page.reload()
+  await phone.see('this record has changed since')
+  await phone.tap('Next')
+  await valueOf(phone, 'Rate').toBe('110')
+  await phone.fill({ Quantity: '50' })
+  for (const name of ['Next', 'Save']) await phone.tap(name)
+  await phone.see('₹5,775.00')
+  await expect.poll(() => keptForms(phone)).toBe(0)
+})
+
+test('a receipt that comes back keeps its amount, though a ticked bill was paid meanwhile', async () => {
+  const books = await openBooks(server)
+  const [buyer, cloth] = [await books.party(), await books.item()]
+  const sell = (qty) => books.sell(buyer, [[cloth, qty, '200']], { date: today() })
+  const bills = [await sell('100'), await sell('50')]
+  const phone = await newPhone(books, { path: '/vouchers/new?kind=receipt' })
+  await phone.pick('Received from', buyer.name)
+  for (const { number } of bills) await phone.tapRow(number)
+  await valueOf(phone, 'Amount').toMatch(/^31,?500/)
+  await books.user.post(books.at('vouchers'), {
+    ...{ kind: 'receipt', mode: 'cash', date: today(), partyId: buyer.id, amount: '10500' },
+    allocations: [{ invoiceId: bills[1].id, amount: '10500' }],
+  })
+  await phone.open('/')
+  await phone.tapRow(`Not saved yet: New receipt · ${buyer.name}`)
+  await phone.see(bills[0].number)
+  await valueOf(phone, 'Amount').toMatch(/^31,?500/)
+})
+
+test('a form that is not queued outlives an app that dies while it is being saved', async () => {
+  const phone = await newPhone(await openBooks(server), { path: '/company' })
+  await phone.fill({ City: 'Navsari' })
+  await phone.page.route(
+    '**/companies/*',
+    (route) => route.request().method() === 'PUT' || route.continue(),
+  )
+  await Promise.all([
+    phone.page.waitForRequest((each) => each.method() === 'PUT'),
+    phone.tap('Save'),
+  ])
+  await phone.page.reload()
+  await valueOf(phone, 'City').toBe('Navsari')
 })

@@ -22,7 +22,7 @@ import { ask, checkLine, online } from './line'
 import { myQueue, outbox, refreshReads } from './outbox'
 import { isLongList, queryClient } from './query-client'
 import { openCompanyId } from './session'
-import { useStore } from './store'
+import { createStore, useStore } from './store'
 
 export type Query = ApiRequest['query']
 
@@ -191,8 +191,12 @@ export interface Entry extends Pick<ApiRequest, 'method' | 'path' | 'body'> {
   preview?: object
 }
 
+/** Tells when the queue is about to take an entry. */
+export const queueing = createStore(null)
+
 /** Every entry in the books goes through here. It gives the server's reply, or null if the entry was queued. */
 export async function write<Reply>({ id, body, preview, ...entry }: Entry): Promise<Reply | null> {
+  queueing.set(null)
   try {
     return (await myQueue().submit({
       ...entry,

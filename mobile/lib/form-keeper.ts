@@ -1,6 +1,7 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 import { AppState } from 'react-native'
-import { t } from './i18n'
+import { windowId } from './form-storage'
+import { dotted, t } from './i18n'
 import { makingRoom } from './kept'
 import { newId } from './new-id'
 import { notify, notifyError } from './notify'
@@ -33,6 +34,8 @@ export class FormKeeper<Draft extends FieldValues> {
   /** The values to keep. Null while the user has changed nothing, or no frame can say that they are back. */
   private unsaved: (() => Draft) | null = null
   private isHeld = false
+  /** Making room takes time, and a copy must not be written after it was dropped. */
+  private drops = 0
 
   constructor(
     readonly initial: Draft,
@@ -46,6 +49,7 @@ export class FormKeeper<Draft extends FieldValues> {
     const found = (this.userId ? unsavedForms(this.userId) : []).find(
       (form) =>
         form.companyId === companyId &&
+        form.window === windowId() &&
         form.href === href &&
         form.fields === fields &&
         !openIds.has(form.id),
@@ -83,9 +87,13 @@ export class FormKeeper<Draft extends FieldValues> {
     return () => {
       openIds.delete(this.id)
       if (this.timer) this.keep()
-      if (this.userId && unsavedForms(this.userId).some(({ id }) => id === this.id))
+      if (!this.isHeld && this.isKept)
         notify(t('What you typed is kept. Open the form again to go on.'))
     }
+  }
+
+  get isKept(): boolean {
+    return !!this.userId && unsavedForms(this.userId).some(({ id }) => id === this.id)
   }
 
   /** What Home calls it. */
@@ -93,12 +101,16 @@ export class FormKeeper<Draft extends FieldValues> {
     this.title = title
   }
 
-  /**
-   * Forgets the kept copy and keeps no other until `resume`. A save does this first: the queue has
-   * the entry from then on, and an app that dies before the answer must not offer it again.
-   */
+  /** Leaves the kept copy as it is now, until `resume`. */
+  hold(): void {
+    this.keep()
+    this.isHeld = true
+  }
+
+  /** Forgets the kept copy, and keeps no other until `resume`. */
   drop(): void {
     this.isHeld = true
+    this.drops += 1
     if (this.userId) forgetUnsavedForm(this.userId, this.id)
   }
 
@@ -117,15 +129,18 @@ export class FormKeeper<Draft extends FieldValues> {
   private keep(): void {
     clearTimeout(this.timer)
     this.timer = undefined
-    const { userId, id, title } = this
+    const { userId, id } = this
     if (!userId || !this.unsaved || this.isHeld) return
-    const changed = Object.entries(this.unsaved()).filter(
+    const values = this.unsaved()
+    const title = dotted(this.title, values.name as string | undefined)
+    const changed = Object.entries(values).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(this.initial[name]),
     )
     if (!changed.length) return forgetUnsavedForm(userId, id)
     const [changes, at] = [Object.fromEntries(changed), new Date().toISOString()]
+    const { drops } = this
     makingRoom(() => {
-      if (!this.isHeld) keepUnsavedForm(userId, { ...this.place, id, title, at, changes })
+      if (this.drops === drops) keepUnsavedForm(userId, { ...this.place, id, title, at, changes })
     }).catch(notifyError)
   }
 }

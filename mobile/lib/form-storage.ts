@@ -10,3 +10,6 @@ export const formStorage = {
   },
   write: (name: string, text: string): void => fileOf(name).write(text),
 }
+
+/** A browser has several windows on the same storage. The app has one. */
+export const windowId = (): string => 'app'

@@ -14,11 +14,11 @@ import {
 } from 'react-hook-form'
 import { z } from 'zod'
 import { choose, confirm } from '@/components/ui/confirm'
-import { useCompanyPath, write } from './data'
+import { queueing, useCompanyPath, write } from './data'
 import { FormKeeper } from './form-keeper'
 import { dotted, spoken, t } from './i18n'
 import type { Master } from './known-record'
-import { goBack, handBack, useOwnHref } from './navigation'
+import { goBack, handBack, useIsAwaited, useOwnHref } from './navigation'
 import { newId } from './new-id'
 import { messageOf, notify, notifyError } from './notify'
 
@@ -79,7 +79,7 @@ export interface FormStatus {
   /** `keeper.restored` is set when the form opened with what was typed into it earlier. */
   keeper: Pick<
     FormKeeper<FieldValues>,
-    'id' | 'href' | 'restored' | 'outdated' | 'name' | 'settleOutdated'
+    'id' | 'href' | 'restored' | 'outdated' | 'name' | 'isKept' | 'settleOutdated'
   >
   /** Keeps what is typed on the device, until the function that it gives is called. */
   startKeeping(): () => void
@@ -101,7 +101,7 @@ export interface EntryFormOptions<Draft, Input> {
   /** The same schema that the server checks with. */
   schema: z.ZodType<Input>
   initial: Draft
-  /** Of the record being edited, so that an unsaved edit is not restored over a later one. */
+  /** Of what the form is drawn from, so that what was typed is not restored unasked over a later one. */
   version?: number
   /** Where the draft is not already in the schema's shape. */
   toInput?(draft: Draft): unknown
@@ -172,9 +172,13 @@ export function useEntryForm<Draft extends FieldValues, Input>({
     if (saving.current || !check()) return
     saving.current = true
     setBusy(true)
+    keeper.hold()
+    // Once the queue has the entry, an app that dies before the answer must not offer it again.
+    const stopWatching = queueing.subscribe(() => keeper.drop())
     try {
-      keeper.drop()
       await save(input())
+      keeper.drop()
+      keeper.settleOutdated({ isWanted: false })
       saved.current = JSON.stringify(form.getValues())
     } catch (error) {
       keeper.resume()
@@ -186,6 +190,7 @@ export function useEntryForm<Draft extends FieldValues, Input>({
         },
       ])
     } finally {
+      stopWatching()
       saving.current = false
       setBusy(false)
     }
@@ -257,9 +262,10 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
   options: RecordFormOptions<Draft, Input, Item>,
 ): RecordForm<Draft, Input> {
   const { collection } = options
-  const form = useEntryForm({ ...options, version: options.record?.version })
+  const form = useEntryForm({ version: options.record?.version, ...options })
   const inCompany = useCompanyPath()
-  const { returning } = useLocalSearchParams<{ returning?: string }>()
+  const returning = useIsAwaited()
+  const asking = useRef(false)
   // The version that the draft was made from, even if a newer one is fetched meanwhile.
   const [version] = useState(options.record?.version)
   const [id, setId] = useState(options.record?.id ?? form.keeper.id)
@@ -295,7 +301,7 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
           throw invalid(
             error.code,
             say(
-              'This was saved already, perhaps in another tab. Save again only to add a second one.',
+              'Another tab has saved this form, perhaps with changes. Look at that entry, and save again only to add a second one.',
             ),
           )
         }
@@ -340,7 +346,13 @@ export function useRecordForm<Draft extends FieldValues, Input, Item extends Sto
   }
 
   async function save(change?: Partial<Input>): Promise<void> {
-    if (form.check() && (await isDateMeant()) && (await isRepeatMeant())) await store(change)
+    if (asking.current || !form.check()) return
+    asking.current = true
+    try {
+      if ((await isDateMeant()) && (await isRepeatMeant())) await store(change)
+    } finally {
+      asking.current = false
+    }
   }
 
   return { ...form, save }

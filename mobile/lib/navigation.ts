@@ -32,6 +32,11 @@ export function addAndReturn(href: string, fields: object, onAdded: (id: string)
   router.push(`${prefilled(href, fields)}&returning=1`)
 }
 
+/** Whether this form was opened by `addAndReturn`. After a reload nothing waits for it any more. */
+export function useIsAwaited(): boolean {
+  return Boolean(useLocalSearchParams<{ returning?: string }>().returning && waiting)
+}
+
 export function handBack(id: string): void {
   waiting?.(id)
   waiting = null

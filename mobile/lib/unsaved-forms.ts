@@ -1,5 +1,5 @@
 import Constants from 'expo-constants'
-import { formStorage } from './form-storage'
+import { formStorage, windowId } from './form-storage'
 import { createStore } from './store'
 
 /** What was typed into a form and not saved. */
@@ -10,6 +10,8 @@ export interface UnsavedForm {
   /** The form's address, and its fields' names, since one screen may hold several forms. */
   href: string
   fields: string
+  /** The tab that has it. Another tab opens it only from Home, since it may still be open here. */
+  window?: string
   title: string
   /** When it was last changed. */
   at: string
@@ -45,9 +47,10 @@ function store(userId: string, forms: UnsavedForm[]): void {
   unsavedFormChanges.set(unsavedFormChanges.get() + 1)
 }
 
+/** Makes it this tab's newest, and so the one that its address opens. */
 export function keepUnsavedForm(userId: string, form: UnsavedForm): void {
   const others = unsavedForms(userId).filter(({ id }) => id !== form.id)
-  store(userId, [form, ...others].slice(0, MAX_FORMS))
+  store(userId, [{ ...form, window: windowId() }, ...others].slice(0, MAX_FORMS))
 }
 
 export function forgetUnsavedForm(userId: string, formId: string): void {

@@ -17,12 +17,14 @@ export function RestoredNotice({ form }: { form: FormStatus }): ReactElement | n
     form.discard()
     router.replace(keeper.href)
   }
+  const mayLose = (title: string, yes: string): Promise<boolean> =>
+    confirm({ title, message: t('What you typed here will be lost.'), yes, danger: true })
   async function startAfresh(): Promise<void> {
-    const message = t('What you typed here will be lost.')
-    const yes = t('Start afresh')
-    if (await confirm({ title: t('Start afresh?'), message, yes, danger: true })) reopen()
+    if (await mayLose(t('Start afresh?'), t('Start afresh'))) reopen()
   }
-  function settle(isWanted: boolean): void {
+  async function settle(isWanted: boolean): Promise<void> {
+    if (isWanted && keeper.isKept && !(await mayLose(t('Discard what you typed?'), t('Discard'))))
+      return
     keeper.settleOutdated({ isWanted })
     if (isWanted) reopen()
     else setOutdated(undefined)

@@ -5,14 +5,14 @@ import { drawUpInvoice, type InvoiceContext } from '@textile/core/invoice-draw-u
 import type { Party } from '@textile/core/party'
 import { withRules } from '@textile/core/refusal'
 import type { OwnFigure } from '@textile/core/statutory'
-import { router, useLocalSearchParams } from 'expo-router'
+import { router } from 'expo-router'
 import { useMemo, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { useCompany } from '@/lib/company'
 import { useCompanyPath, useGet, useItems, useParties } from '@/lib/data'
 import { useRecordForm, type RecordForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
-import { goBack, handBack } from '@/lib/navigation'
+import { goBack, handBack, useIsAwaited } from '@/lib/navigation'
 import { newId } from '@/lib/new-id'
 import { notify } from '@/lib/notify'
 import { toInvoiceInput, type InvoiceDraft } from './invoice-draft'
@@ -47,7 +47,7 @@ export function useInvoiceEntry({
     return bill && positionOf(bill, (own < 0 ? notes : notes?.slice(0, own)) ?? [])
   }, [bill, notes, before?.id])
   const [initial] = useState(() => start(position))
-  const { returning } = useLocalSearchParams<{ returning?: string }>()
+  const returning = useIsAwaited()
   const company = useCompany()
   const [{ data: parties }, { data: items }] = [useParties(), useItems()]
   const ownFigures = useGet<Page<OwnFigure>>(useCompanyPath()('statutory-figures'), { limit: 1000 })
@@ -81,6 +81,10 @@ export function useInvoiceEntry({
   const form = useRecordForm<InvoiceDraft, InvoiceInput, Invoice>({
     collection: 'invoices',
     record: before,
+    // A new note's rates come from its bill and the earlier notes.
+    version:
+      before?.version ??
+      (bill ? [bill, ...(notes ?? [])].reduce((all, each) => all + each.version, 0) : undefined),
     schema,
     initial,
     toInput: (draft) => toInvoiceInput(draft, position),

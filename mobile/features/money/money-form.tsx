@@ -2,7 +2,7 @@ import { today } from '@textile/core/dates'
 import { toAmount } from '@textile/core/money'
 import { MODE_NAMES, sideOf, type Voucher } from '@textile/core/voucher'
 import { useLocalSearchParams } from 'expo-router'
-import { useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { EmptyBox, Waiting } from '@/components/data/states'
 import {
   ChoiceField,
@@ -18,7 +18,7 @@ import { FormScreen } from '@/components/layout/form-screen'
 import { Columns, FieldRow, Fold, Stacked } from '@/components/layout/section'
 import { Button } from '@/components/ui/button'
 import { Notice } from '@/components/ui/notice'
-import { draftOf, setField, useRecordForm } from '@/lib/form'
+import { draftOf, setField, useRecordForm, type EntryForm } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { AccountField } from './account-field'
 import { BillPicker, TickTotals } from './bill-picker'
@@ -45,6 +45,8 @@ const BLANK = {
   amount: '',
   /** Until the user types an amount, it follows the ticks. */
   amountTyped: false,
+  /** What the ticks last came to, for a form that is brought back. */
+  tickedAmount: '',
   mode: 'bank',
   accountId: '',
   instrumentNo: '',
@@ -87,6 +89,31 @@ function toInput(kind: Kind, draft: Draft, bills: Bill[]): object {
   }
 }
 
+/**
+ * The money in hand does not change because a ticked bill was paid while the form lay unsaved, so
+ * then the earlier amount counts as typed. `ticked` is null while the bills are being read.
+ */
+function useSteadyAmount(
+  {
+    keeper,
+    getValues,
+    setValue,
+  }: Pick<EntryForm<Draft, unknown>, 'keeper' | 'getValues' | 'setValue'>,
+  ticked: string | null,
+): void {
+  const isBack = useRef(Boolean(keeper.restored))
+  useEffect(() => {
+    if (ticked === null) return
+    const earlier = getValues('tickedAmount')
+    if (isBack.current && earlier && ticked && earlier !== ticked) {
+      setValue('amount', earlier)
+      setValue('amountTyped', true)
+    }
+    isBack.current = false
+    if (earlier !== ticked) setValue('tickedAmount', ticked)
+  }, [ticked, getValues, setValue])
+}
+
 function titleOf(kind: Kind, isEdit: boolean): string {
   if (kind === 'receipt') return isEdit ? t('Edit receipt') : t('New receipt')
   return isEdit ? t('Edit payment') : t('New payment')
@@ -126,6 +153,12 @@ export function MoneyForm({
     setSettling({ partyId: draft.partyId, refund: draft.refund })
   const amount = useField<string, Draft>({ form, name: 'amount' }, () =>
     setField(form, 'amountTyped', true),
+  )
+  const isTicked =
+    !draft.amountTyped && JSON.stringify(draft.ticks) !== JSON.stringify(initial.ticks)
+  useSteadyAmount(
+    form,
+    open.data && !open.isFetching ? (isTicked ? amountOf(draft, bills) : '') : null,
   )
   const accounts = useAccounts()
   const isCash = draft.mode === 'cash'

@@ -5,15 +5,33 @@ import { IconButton } from '@/components/ui/button'
 import { confirm } from '@/components/ui/confirm'
 import { Notice } from '@/components/ui/notice'
 import { useCompany } from '@/lib/company'
-import { t } from '@/lib/i18n'
+import { useParties } from '@/lib/data'
+import { dotted, t } from '@/lib/i18n'
 import { session } from '@/lib/session'
 import { useStore } from '@/lib/store'
 import {
   forgetUnsavedForm,
+  keepUnsavedForm,
   unsavedFormChanges,
   unsavedForms,
   type UnsavedForm,
 } from '@/lib/unsaved-forms'
+
+function Resume({ userId, form }: { userId: string; form: UnsavedForm }): ReactElement {
+  const party = useParties().data?.find(({ id }) => id === form.changes.partyId)?.name
+  const title = dotted(form.title, party && !form.title.includes(party) && party)
+  function open(): void {
+    keepUnsavedForm(userId, form)
+    router.push(form.href)
+  }
+  return (
+    <Notice
+      icon="create-outline"
+      message={t('Not saved yet: {{title}}', { title })}
+      onPress={open}
+    />
+  )
+}
 
 function UnsavedForms({ userId }: { userId: string }): ReactElement | null {
   const company = useCompany()
@@ -29,11 +47,7 @@ function UnsavedForms({ userId }: { userId: string }): ReactElement | null {
       {forms.map((form) => (
         <View key={form.id} className="flex-row items-center gap-1">
           <View className="flex-1">
-            <Notice
-              icon="create-outline"
-              message={t('Not saved yet: {{title}}', { title: form.title })}
-              onPress={() => router.push(form.href)}
-            />
+            <Resume userId={userId} form={form} />
           </View>
           <IconButton icon="trash-outline" label={t('Discard')} onPress={() => discard(form)} />
         </View>

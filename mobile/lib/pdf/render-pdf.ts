@@ -43,7 +43,7 @@ export async function renderPdf(html: string): Promise<Uint8Array> {
   throw invalid(
     'pdfFailed',
     say(
-      'The PDF could not be made. Check the connection and reload the page. ({{failure}})',
+      'The PDF could not be made. The first one on a device needs a connection. If there is one, reload the page. ({{failure}})',
       result,
     ),
   )

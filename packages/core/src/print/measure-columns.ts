@@ -22,7 +22,8 @@ export function measureColumns<Line extends Count & Partial<Measure> & { isServi
     {
       heading: 'Metres',
       cell: (line) => shown(metresOf(line)),
-      total: formatQty(sum(lines.map(metresOf))),
+      // Beside cloth that is billed by the metre, it would read as the whole bill's.
+      total: lines.some(({ unit }) => unit === 'm') ? '' : formatQty(sum(lines.map(metresOf))),
     },
   ]
   return columns.map((column) => ({ ...column, kind: 'figure', optional: true }))

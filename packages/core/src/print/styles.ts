@@ -53,7 +53,7 @@ h2 { font-size: 7pt; font-weight: 700; letter-spacing: .06em; text-transform: up
 
 table { width: 100%; border-collapse: collapse; }
 thead { display: table-header-group; }
-tr { break-inside: avoid; }
+tr, td { break-inside: avoid; }
 th, td { padding: 3pt 4pt; text-align: left; vertical-align: top; }
 .rows th { font-size: 7.5pt; color: var(--accent); background: var(--tint); border-top: .9pt solid var(--accent); border-bottom: .6pt solid var(--accent); vertical-align: bottom; overflow-wrap: normal; }
 .rows td { border-bottom: .4pt solid var(--rule); }
