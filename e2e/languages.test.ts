@@ -10,12 +10,26 @@ test.each([
   [
     'hi',
     'हिन्दी',
-    { sales: 'आज की बिक्री', next: 'आगे', save: 'सेव करें', short: 'कम पड़ेगा', heading: 'कर योग्य' },
+    {
+      sales: 'आज की बिक्री',
+      next: 'आगे',
+      save: 'सेव करें',
+      close: 'बंद करें',
+      short: 'कम पड़ेगा',
+      heading: 'कर योग्य',
+    },
   ],
   [
     'gu',
     'ગુજરાતી',
-    { sales: 'આજનું વેચાણ', next: 'આગળ', save: 'સેવ કરો', short: 'ખૂટશે', heading: 'કરપાત્ર' },
+    {
+      sales: 'આજનું વેચાણ',
+      next: 'આગળ',
+      save: 'સેવ કરો',
+      close: 'બંધ કરો',
+      short: 'ખૂટશે',
+      heading: 'કરપાત્ર',
+    },
   ],
 ])(
   "in %s, the screens, a server's refusal and a report's headings are translated",
@@ -37,7 +51,7 @@ test.each([
       lines: [{ itemId: cloth.id, qty: '60', rate: '200' }],
     })
     await phone.open(`/invoices/new?prefill=${encodeURIComponent(prefill)}`)
-    for (const button of [words.next, words.next, words.save]) await phone.tap(button)
+    for (const button of [words.next, words.next, words.save, words.close]) await phone.tap(button)
     await phone.see(words.short)
     await phone.shot(`${code}-form`)
 
