@@ -47,6 +47,10 @@ export const isPieceUnit = (unit: Unit | undefined): boolean =>
 /** The pieces that one counted unit stands for, where a line does not say. */
 export const piecesPer = (unit: Unit): number => (unit === 'doz' ? 12 : 1)
 
+/** Whether a line's count tells its pieces. A box or a bale may hold any number. */
+export const countsPieces = (unit: Unit): boolean =>
+  isCounted(unit) && unit !== 'box' && unit !== 'bale'
+
 /** The band goes by the price of a piece. A set or a pair is sold as one; a box may hold any number. */
 export const takesPriceBand = (unit: string | null): boolean =>
   ['pcs', 'set', 'pair', 'doz'].some((each) => each === unit)

@@ -1,4 +1,4 @@
-import { isCounted, isPieceUnit, piecesPer, type ItemInput, type Unit } from './item'
+import { countsPieces, isCounted, isPieceUnit, piecesPer, type ItemInput, type Unit } from './item'
 import { exact, sum, toQty } from './money'
 import { say, type Phrase } from './phrase'
 import { invalid } from './refusal'
@@ -16,10 +16,9 @@ export interface Count {
   pieces?: number | null
 }
 
-/** A line's pieces: as typed, or else as its counted quantity gives them. A box or a bale may hold any number. */
+/** A line's pieces: as typed, or else as its counted quantity gives them. */
 export function piecesOf({ qty, unit, pieces }: Count): number | null {
-  const isKnown = isCounted(unit) && unit !== 'box' && unit !== 'bale'
-  return pieces || (isKnown ? exact(qty).times(piecesPer(unit)).toNumber() : null)
+  return pieces || (countsPieces(unit) ? exact(qty).times(piecesPer(unit)).toNumber() : null)
 }
 
 /** The length as folded, from the taka list or pieces × cut; null when the line has neither. */

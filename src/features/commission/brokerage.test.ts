@@ -185,7 +185,15 @@ test('earned is settled plus unsettled, and any split of the year adds up to the
       if (act === 'return' && stands) await trade.note(bill, String(1 + (size % 9)), '40', { date })
       // A bill with a note refuses a new rate and a cancellation, which is a step too.
       if (act === 'edit' && stands)
-        await user.send('PUT', `/invoices/${bill.id}`, withLine(bill, { rate: `4${size % 10}.5` }))
+        expect([undefined, 'noteInTheWay']).toContain(
+          (
+            await user.send(
+              'PUT',
+              `/invoices/${bill.id}`,
+              withLine(bill, { rate: `4${size % 10}.5` }),
+            )
+          ).body.code,
+        )
       if (act === 'cancel') await user.send('DELETE', `/invoices/${bill.id}`, {})
       if (act === 'bounce' && cheques.length)
         await user.post(`/vouchers/${cheques.pop().id}/bounce`, { date })

@@ -96,6 +96,13 @@ scenario('yards earn as metres, and a dozen as twelve pieces', async (books) => 
   await terms({ kind: 'purchase', method: 'pcs', rate: '2' })
   await books.buy(firm, [[await books.item({ unit: 'doz' }), '2.5', '600']])
   expect(await earned()).toBe('151.44')
+  // 8 boxes of 48 pieces earn ₹96. Boxes whose pieces are not given print none, and earn none.
+  const boxed = await books.item({ unit: 'box' })
+  await books.buy(firm, [
+    [boxed, '8', '600', { pieces: 48 }],
+    [boxed, '5', '600'],
+  ])
+  expect(await earned()).toBe('247.44')
 })
 
 scenario('purchases earn only under terms for purchases', async (books) => {

@@ -1,6 +1,6 @@
 import type { Basis } from '@textile/core/commission'
 import type { Day } from '@textile/core/dates'
-import { isCounted, isPieceUnit, piecesPer, UNITS } from '@textile/core/item'
+import { countsPieces, isPieceUnit, piecesPer, UNITS } from '@textile/core/item'
 import { sql, type SQL } from 'drizzle-orm'
 
 /** Which commission is meant. It is worked out from the books each time; only settled lines are stored. */
@@ -82,7 +82,7 @@ export const isOn = (basis: Basis): SQL =>
 
 /** The pieces of the line `l`. */
 const PIECES = sql.raw(
-  `case l.unit ${UNITS.filter(isCounted)
+  `case l.unit ${UNITS.filter(countsPieces)
     .map(
       (unit) =>
         `when '${unit}' then ${isPieceUnit(unit) ? 'l.qty' : `coalesce(l.pieces, l.qty * ${piecesPer(unit)})`}`,
