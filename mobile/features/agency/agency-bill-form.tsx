@@ -8,8 +8,9 @@ import { FormScreen } from '@/components/layout/form-screen'
 import { FieldRow, Section, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { useCompanyPath, useGet } from '@/lib/data'
-import { draftOf, useRecordForm } from '@/lib/form'
+import { draftOf } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useRecordForm } from '@/lib/record-form'
 import { PairFields, usePairNames } from './pair-fields'
 
 const BLANK = {

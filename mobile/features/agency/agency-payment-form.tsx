@@ -17,8 +17,9 @@ import { FieldRow, Section, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { Toggle } from '@/components/ui/toggle'
 import { useCompanyPath, useGet } from '@/lib/data'
-import { draftOf, setField, usePrefill, useRecordForm } from '@/lib/form'
+import { draftOf, setField, usePrefill } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useRecordForm } from '@/lib/record-form'
 import { PairFields, usePairNames } from './pair-fields'
 
 const BLANK_LINE = { billId: '', amount: '', goodsReturn: '', rateDifference: '', discount: '' }

@@ -17,9 +17,10 @@ import { WithRecord } from '@/components/layout/with-record'
 import { Button } from '@/components/ui/button'
 import { useCan } from '@/lib/company'
 import { useParties } from '@/lib/data'
-import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
+import { draftOf, usePrefill } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
+import { useRecordForm } from '@/lib/record-form'
 
 const BLANK = {
   brokerId: '',

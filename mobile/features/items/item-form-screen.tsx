@@ -30,9 +30,10 @@ import { FormScreen } from '@/components/layout/form-screen'
 import { FieldRow, Section, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { useAll } from '@/lib/data'
-import { draftOf, setField, usePrefill, useRecordForm } from '@/lib/form'
+import { draftOf, setField, usePrefill } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { useKnownRecord } from '@/lib/known-record'
+import { useRecordForm } from '@/lib/record-form'
 
 const BLANK = {
   name: '',

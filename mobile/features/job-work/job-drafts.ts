@@ -13,9 +13,10 @@ import type {
 import { exact, plain, sum, typed } from '@textile/core/money'
 import { BLANK_MEASURE } from '@/components/document/measure-draft'
 import { NOT_OFFERED } from '@/components/document/offered'
-import { draftOf, type RecordForm } from '@/lib/form'
+import { draftOf } from '@/lib/form'
 import { dotted } from '@/lib/i18n'
 import { newId } from '@/lib/new-id'
+import type { RecordForm } from '@/lib/record-form'
 import { BLANK_TRANSPORT } from '../invoices/invoice-draft'
 
 const FIGURE = /^(qty|rate|cut|fold|weightKg|consumptionPer100)$|(Qty|Pct|Rate)$/

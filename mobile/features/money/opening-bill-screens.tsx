@@ -14,9 +14,10 @@ import { FieldRow, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { useCompany } from '@/lib/company'
 import { useCompanyPath, useGet, useParties } from '@/lib/data'
-import { draftOf, useRecordForm } from '@/lib/form'
+import { draftOf } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
+import { useRecordForm } from '@/lib/record-form'
 import { SettlementRows } from './settlement-rows'
 
 const BLANK = { partyId: '', number: '', date: '', dueDate: '', acceptedOn: '', amount: '' }

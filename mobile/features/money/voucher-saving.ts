@@ -7,8 +7,8 @@ import {
   type VoucherInput,
 } from '@textile/core/voucher'
 import { useParties } from '@/lib/data'
-import type { RecordFormOptions } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import type { RecordFormOptions } from '@/lib/record-form'
 import type { Bill } from './bill-ticks'
 import { useAccounts } from './money-data'
 

@@ -18,8 +18,9 @@ import { LineCards } from '@/components/document/line-card'
 import { UsualRates } from '@/components/document/usual-rate'
 import { Chips } from '@/components/ui/chips'
 import { useItems, useParties } from '@/lib/data'
-import { setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
+import { setField, usePrefill } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useRecordForm, type RecordForm } from '@/lib/record-form'
 import { typedValue } from '../invoices/invoice-draft'
 import {
   lineDraft,

@@ -21,9 +21,10 @@ import { FormScreen } from '@/components/layout/form-screen'
 import { FieldRow, Fold, Section, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { useCompany } from '@/lib/company'
-import { draftOf, setField, usePrefill, useRecordForm, type RecordForm } from '@/lib/form'
+import { draftOf, setField, usePrefill } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
 import { useKnownRecord } from '@/lib/known-record'
+import { useRecordForm, type RecordForm } from '@/lib/record-form'
 
 const BLANK = {
   name: '',

@@ -14,9 +14,10 @@ import { ChoiceField, DateField, NumberField, StateField } from '@/components/fo
 import { FormScreen } from '@/components/layout/form-screen'
 import { Stacked } from '@/components/layout/section'
 import { useAll } from '@/lib/data'
-import { draftOf, usePrefill, useRecordForm } from '@/lib/form'
+import { draftOf, usePrefill } from '@/lib/form'
 import { t } from '@/lib/i18n'
 import { goBack } from '@/lib/navigation'
+import { useRecordForm } from '@/lib/record-form'
 
 const VALUES = {
   pct: { title: label('Rate'), suffix: '%' },

@@ -19,8 +19,9 @@ import { Columns, FieldRow, Stacked } from '@/components/layout/section'
 import { WithRecord } from '@/components/layout/with-record'
 import { AddLine } from '@/components/document/add-line'
 import { useItems } from '@/lib/data'
-import { draftOf, usePrefill, useRecordForm, withoutBlankEnd } from '@/lib/form'
+import { draftOf, usePrefill, withoutBlankEnd } from '@/lib/form'
 import { dotted, t } from '@/lib/i18n'
+import { useRecordForm } from '@/lib/record-form'
 
 const BLANK_LINE = { itemId: '', direction: 'out', qty: '', pieces: '', rate: '' }
 const BLANK = { kind: 'shrinkage', date: '', reason: '', lines: [BLANK_LINE] }
